@@ -1,0 +1,1 @@
+"""Shoalbook's HTTP API. `shoalbook.app.create_app` is the entry point."""

@@ -1,0 +1,1 @@
+"""Accounts, sign-in by emailed code, and revocable bearer tokens."""

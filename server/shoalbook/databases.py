@@ -1,0 +1,25 @@
+"""Creates and drops a PostgreSQL database, given the URL that names it."""
+
+from psycopg import Connection, connect, sql
+from sqlalchemy import URL
+
+
+def connect_to_maintenance_database(url: URL) -> Connection:
+    maintenance_url = url.set(drivername="postgresql", database="postgres")
+    return connect(
+        maintenance_url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
+    )
+
+
+def create_database(url: URL) -> None:
+    """Create the database unless it exists."""
+    name = str(url.database)
+    with connect_to_maintenance_database(url) as connection:
+        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+
+
+def drop_database(url: URL) -> None:
+    name = sql.Identifier(str(url.database))
+    with connect_to_maintenance_database(url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(name))

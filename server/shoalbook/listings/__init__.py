@@ -1,0 +1,1 @@
+"""The stock that an account offers for sale."""

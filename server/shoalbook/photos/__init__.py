@@ -1,0 +1,1 @@
+"""Photo upload, background processing and delivery."""
