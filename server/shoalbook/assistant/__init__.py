@@ -1,3 +1,5 @@
-from apiflask import APIBlueprint
+"""Turns a keeper's sentence into proposed operations. docs/assistant.md describes the stages."""
 
-blueprint = APIBlueprint("assistant", __name__)
+from shoalbook.assistant.routes import blueprint
+
+__all__ = ["blueprint"]
