@@ -1,3 +1,5 @@
-from apiflask import APIBlueprint
+"""Species lookup over a bundled table."""
 
-blueprint = APIBlueprint("species", __name__)
+from shoalbook.species.routes import blueprint
+
+__all__ = ["blueprint"]
