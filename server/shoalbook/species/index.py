@@ -15,7 +15,7 @@ from shoalbook.species.tokens import list_singular_forms, tokenize_text
 TRADE_NAME_COST = 1.25
 PREFIX_COST = 1.0
 ALIAS_COST = 0.75
-ALIAS_PREFIX_COST = 2.5
+ALIAS_PREFIX_COST = 3.0
 EDIT_COST = 3.0
 
 MIN_LENGTH_FOR_ONE_EDIT = 4
@@ -25,7 +25,7 @@ MIN_LENGTH_FOR_TWO_EDITS = 7
 Postings = dict[int, float]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False)
 class Entry:
     """A species under its common name or one of its trade names."""
 
@@ -71,18 +71,21 @@ class SpeciesIndex:
         return self._merge_postings((form, 0) for form in (token, *forms))
 
     def find_similar(self, token: str) -> Postings:
-        """Return the entries with a word or prefix within the edit limit of `token`."""
+        """Return the entries with a word or prefix similar to `token` or its singular."""
         # Catalog numbers that differ by one digit are different species.
         if not token.isalpha():
             return {}
-        corrections = process.extract(
-            token,
-            self._corrections_by_length.get(len(token), []),
-            scorer=OSA.distance,
-            score_cutoff=_get_edit_limit(len(token)),
-            limit=None,
+        return self._merge_postings(
+            (correction, edit_count * EDIT_COST)
+            for form in (token, *list_singular_forms(token))
+            for correction, edit_count, _ in process.extract(
+                form,
+                self._corrections_by_length.get(len(form), []),
+                scorer=OSA.distance,
+                score_cutoff=_get_edit_limit(len(form)),
+                limit=None,
+            )
         )
-        return self._merge_postings((word, edits * EDIT_COST) for word, edits, _ in corrections)
 
     def _merge_postings(self, prefix_costs: Iterable[tuple[str, float]]) -> Postings:
         merged: Postings = {}

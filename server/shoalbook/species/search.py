@@ -1,7 +1,7 @@
 """Matches a query against the species index and ranks the results."""
 
 from shoalbook.species.index import Entry, Postings, SpeciesIndex
-from shoalbook.species.tokens import tokenize_text
+from shoalbook.species.tokens import is_catalog_number, tokenize_text
 
 MAX_RESULT_COUNT = 10
 EXACT_NAME_BONUS = 10
@@ -54,7 +54,7 @@ def _match_tokens(index: SpeciesIndex, tokens: list[str]) -> Postings:
 
     Tokens that identify a species go first, so that the skipped ones describe a variety:
     whole words before prefixes and typos, descriptors last, and otherwise right to left,
-    because an English name ends in its noun.
+    because an English name ends in its noun. A catalog number is never skipped.
     """
     ordered = sorted(
         dict.fromkeys(reversed(tokens)),
@@ -63,6 +63,8 @@ def _match_tokens(index: SpeciesIndex, tokens: list[str]) -> Postings:
     matches: Postings = {}
     for token in ordered:
         narrowed = _narrow_matches(matches, index.find_prefix(token))
+        if not narrowed and is_catalog_number(token):
+            return {}
         if not narrowed and token not in DESCRIPTORS:
             narrowed = _narrow_matches(matches, index.find_similar(token))
         matches = narrowed or matches

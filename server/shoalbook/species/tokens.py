@@ -5,7 +5,9 @@ import unicodedata
 
 _APOSTROPHE = r"['\u2018\u2019`]"
 _DISCARDED = re.compile(rf"[\u0300-\u036f]|{_APOSTROPHE}s\b|{_APOSTROPHE}")
-_CATALOG_NUMBER_PREFIX = re.compile(r"\b(lda|l|cw|c)[\W_]*(?=\d)0*")
+_CATALOGS = "lda|l|cw|c"
+_CATALOG_NUMBER_PREFIX = re.compile(rf"\b({_CATALOGS})[\W_]*(?=\d)0*")
+_CATALOG_NUMBER = re.compile(rf"({_CATALOGS})\d+[a-z]?")
 _TOKEN = re.compile(r"[^\W_]+")
 _PLURAL_SUFFIXES = (("ies", "y"), ("es", ""), ("s", ""))
 _MIN_SINGULAR_LENGTH = 3
@@ -18,6 +20,11 @@ def tokenize_text(text: str) -> list[str]:
     """
     folded = _DISCARDED.sub("", unicodedata.normalize("NFKD", text).casefold())
     return _TOKEN.findall(_CATALOG_NUMBER_PREFIX.sub(r"\1", folded))
+
+
+def is_catalog_number(token: str) -> bool:
+    """Return whether `token` is an L, LDA, C or CW number."""
+    return _CATALOG_NUMBER.fullmatch(token) is not None
 
 
 def list_singular_forms(token: str) -> list[str]:
