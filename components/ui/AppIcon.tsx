@@ -1,0 +1,14 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import { useThemeColors, type ColorToken } from './theme';
+
+interface AppIconProps {
+  icon: LucideIcon;
+  color?: ColorToken;
+  size?: number;
+  strokeWidth?: number;
+}
+
+export function AppIcon({ icon: Glyph, color = 'muted', size = 20, strokeWidth }: AppIconProps) {
+  return <Glyph color={useThemeColors()[color]} size={size} strokeWidth={strokeWidth} />;
+}

@@ -1,0 +1,75 @@
+import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { useConfirmationStore } from '@/lib/store/feedback';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { GUTTER } from './layout';
+import { ThemeScope } from './ThemeProvider';
+
+/** Shows the dialog of `requestConfirmation`. */
+export function ConfirmationHost() {
+  const request = useConfirmationStore((state) => state.request);
+  const { top, bottom } = useSafeAreaInsets();
+  if (!request) return null;
+
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolve } = request;
+  const cancelRequest = () => resolve(false);
+
+  const dialog = (
+    <ThemeScope>
+      <View
+        className="flex-1 items-center justify-center px-6"
+        style={{ paddingVertical: Math.max(top, bottom) + GUTTER }}
+        onAccessibilityEscape={cancelRequest}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0 bg-black/55"
+          onPress={cancelRequest}
+        />
+        <View
+          role="alertdialog"
+          aria-label={title}
+          className="w-full max-w-sm shrink gap-5 rounded-3xl border border-border bg-card p-5"
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={{ flexGrow: 0 }}
+            contentContainerStyle={{ gap: 8 }}
+          >
+            <AppText role="heading" variant="detailTitle">
+              {title}
+            </AppText>
+            <AppText color="muted">{message}</AppText>
+          </ScrollView>
+          <View className="gap-2.5">
+            <Button
+              variant={isDestructive ? 'destructive' : 'primary'}
+              label={confirmLabel}
+              onPress={() => resolve(true)}
+            />
+            <Button variant="secondary" label={cancelLabel} onPress={cancelRequest} />
+          </View>
+        </View>
+      </View>
+    </ThemeScope>
+  );
+
+  // On iOS a root-level `Modal` cannot be presented while a modal screen is.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={cancelRequest}
+    >
+      {dialog}
+    </Modal>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's back button calls `onBackPress` instead of navigating. */
+export function useHardwareBack(isEnabled: boolean, onBackPress: () => void) {
+  const handleBackPress = useEffectEvent(onBackPress);
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBackPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
