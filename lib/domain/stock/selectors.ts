@@ -1,0 +1,108 @@
+import { createNotFoundError } from '@/lib/domain/command';
+import { listAdjustmentsByGroup, listSalesByGroup } from '@/lib/domain/indexes';
+import type { Records } from '@/lib/domain/records';
+import type { Counts, StoredStockGroup } from '@/lib/domain/schemas';
+import { groupBy, memoizeSelector } from '@/lib/domain/selectors';
+import { compareNames } from '@/lib/utils/text';
+
+import { NO_FISH, sumCounts } from './counts';
+import { replayGroup } from './history';
+
+/** A group as screens and exports see it: the stored record with its derived fields. */
+export type StockGroup = StoredStockGroup &
+  Counts & { total: number; status: 'active' | 'archived'; needsRecount: boolean };
+
+export const GROUP_SOURCE_TYPES = ['stockGroup', 'stockAdjustment', 'sale', 'brood'] as const;
+
+const NO_GROUPS: readonly StockGroup[] = [];
+
+const selectParentGroupIds = memoizeSelector(
+  ['brood'],
+  (records) => new Set(records.brood.listUndeleted().flatMap((brood) => brood.parentGroupIds))
+);
+
+/** A group with sales, transfers or broods is part of other records' history. */
+export function hasSharedHistory(records: Records, groupId: string): boolean {
+  return (
+    listSalesByGroup(records, groupId).length > 0 ||
+    listAdjustmentsByGroup(records, groupId).some(({ reason }) => reason === 'transfer') ||
+    selectParentGroupIds(records).has(groupId)
+  );
+}
+
+const derivedGroups = new WeakMap<
+  StoredStockGroup,
+  { adjustments: object; sales: object; group: StockGroup }
+>();
+
+/** Keeps the result's identity until the group or one of its events changes. */
+function deriveGroup(records: Records, stored: StoredStockGroup): StockGroup {
+  const adjustments = listAdjustmentsByGroup(records, stored.id);
+  const sales = listSalesByGroup(records, stored.id);
+  const cached = derivedGroups.get(stored);
+  if (cached?.adjustments === adjustments && cached.sales === sales) return cached.group;
+
+  const { counts, needsRecount } = stored.deleted
+    ? { counts: NO_FISH, needsRecount: false }
+    : replayGroup(records, stored.id);
+  const total = sumCounts(counts);
+  const status = total > 0 ? 'active' : 'archived';
+  const group: StockGroup = { ...stored, ...counts, total, status, needsRecount };
+  derivedGroups.set(stored, { adjustments, sales, group });
+  return group;
+}
+
+/** A deleted group that gained shared history in a merge is returned as archived. */
+export function findGroup(records: Records, groupId: string): StockGroup | undefined {
+  const stored = records.stockGroup.get(groupId);
+  if (!stored || (stored.deleted && !hasSharedHistory(records, groupId))) return undefined;
+  return deriveGroup(records, stored);
+}
+
+export function requireGroup(records: Records, groupId: string): StockGroup {
+  const group = findGroup(records, groupId);
+  if (!group) throw createNotFoundError('stockGroup', groupId);
+  return group;
+}
+
+export function getGroupName({
+  commonName,
+  variant,
+}: Pick<StoredStockGroup, 'commonName' | 'variant'>): string {
+  return variant ? `${commonName} · ${variant}` : commonName;
+}
+
+const selectSortedGroupIds = memoizeSelector(['stockGroup'], (records) =>
+  records.stockGroup
+    .listAll()
+    .sort(
+      (left, right) =>
+        compareNames(left.commonName, right.commonName) ||
+        compareNames(left.variant, right.variant) ||
+        (left.createdAt + left.id < right.createdAt + right.id ? -1 : 1)
+    )
+    .map((group) => group.id)
+);
+
+/** Active and archived groups, by species and then variant. */
+export const selectGroups = memoizeSelector(GROUP_SOURCE_TYPES, (records) =>
+  selectSortedGroupIds(records)
+    .map((groupId) => findGroup(records, groupId))
+    .filter((group) => group !== undefined)
+);
+
+export const selectActiveGroups = memoizeSelector(GROUP_SOURCE_TYPES, (records) =>
+  selectGroups(records).filter((group) => group.status === 'active')
+);
+
+const selectActiveGroupsByTank = memoizeSelector(GROUP_SOURCE_TYPES, (records) =>
+  groupBy(selectActiveGroups(records), (group) => group.tankId)
+);
+
+export function listActiveGroupsInTank(records: Records, tankId: string): readonly StockGroup[] {
+  return selectActiveGroupsByTank(records).get(tankId) ?? NO_GROUPS;
+}
+
+export function countFish(groups: readonly StockGroup[]): number {
+  return groups.reduce((fishCount, group) => fishCount + group.total, 0);
+}

@@ -1,0 +1,12 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** The local calendar date, as `2027-01-10`. */
+export function toCalendarDate(date: Date): string {
+  return lightFormat(date, 'yyyy-MM-dd');
+}
+
+/** Reads a timestamp, or a calendar date as local midnight (`new Date` would take it as UTC). */
+export function parseDate(value: Date | string): Date {
+  return typeof value === 'string' ? parseISO(value) : value;
+}
