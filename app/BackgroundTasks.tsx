@@ -1,0 +1,17 @@
+import { useSnapshotScheduling } from '@/hooks/backup/useSnapshotScheduling';
+import { useCloudSyncScheduling } from '@/hooks/cloud/useCloudSyncScheduling';
+import { useListingSyncScheduling } from '@/hooks/listings/useListingSyncScheduling';
+import { usePhotoCleanup } from '@/hooks/photos/usePhotoCleanup';
+import { useNotificationScheduling } from '@/hooks/reminders/useNotificationScheduling';
+import { useLastTankTracking } from '@/hooks/useLastTankTracking';
+
+/** Runs the work that follows commits. Mounted once the records are open and navigation is ready. */
+export function BackgroundTasks() {
+  useLastTankTracking();
+  useNotificationScheduling();
+  usePhotoCleanup();
+  useCloudSyncScheduling();
+  useSnapshotScheduling();
+  useListingSyncScheduling();
+  return null;
+}

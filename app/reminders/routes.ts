@@ -1,0 +1,7 @@
+import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
+
+export type RemindersRoutes = {
+ReminderForm: { reminderId?: string; tankId?: string; roomId?: string; title?: string; dueAt?: string } | undefined;
+};
+
+export const REMINDERS_SCREENS: ScreenDefinitions<RemindersRoutes> = {};

@@ -1,0 +1,4 @@
+// PLACEHOLDER: its owner replaces this file.
+export function SnapshotOffer() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER: its owner replaces this file.
+export function ListingStatusPill(_props: { groupId: string }) {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER: its owner replaces this file.
+import type { ImageService } from '@/lib/services/images';
+
+export function createFakeImages(): ImageService {
+  return {};
+}

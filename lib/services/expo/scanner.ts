@@ -1,0 +1,6 @@
+// PLACEHOLDER: its owner replaces this file.
+import type { Scanner } from '@/lib/services/scanner';
+
+export function createScanner(): Scanner {
+  return {};
+}

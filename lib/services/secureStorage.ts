@@ -1,0 +1,6 @@
+/** The OS keychain. Its values stay on this device and are in no backup. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
