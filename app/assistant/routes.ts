@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
 export type AssistantRoutes = {
-Assistant: undefined;
+  Assistant: undefined;
 };
 
 export const ASSISTANT_SCREENS: ScreenDefinitions<AssistantRoutes> = {};

@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
 export type BackupRoutes = {
-Restore: undefined;
+  Restore: undefined;
 };
 
 export const BACKUP_SCREENS: ScreenDefinitions<BackupRoutes> = {};

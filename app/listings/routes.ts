@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
 export type ListingsRoutes = {
-OnlineListings: undefined;
+  OnlineListings: undefined;
 };
 
 export const LISTINGS_SCREENS: ScreenDefinitions<ListingsRoutes> = {};

@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { SHEET_ROUTE_OPTIONS } from '@/components/ui/SheetScreen';
+
 import { STACK_SCREENS, type RootRoutes } from './routes';
 import type { ScreenDefinition } from './screenDefinitions';
 import { TabNavigator } from './TabNavigator';
@@ -14,11 +16,7 @@ const PRESENTATION_OPTIONS: Record<ScreenDefinition['presentation'], NativeStack
   {
     detail: {},
     form: { presentation: 'fullScreenModal' },
-    sheet: {
-      presentation: 'transparentModal',
-      animation: 'none',
-      contentStyle: { backgroundColor: 'transparent' },
-    },
+    sheet: SHEET_ROUTE_OPTIONS,
   };
 
 export function RootNavigator() {

@@ -16,11 +16,44 @@ import { SPREADSHEETS_SCREENS, type SpreadsheetsRoutes } from '@/app/spreadsheet
 import { STOCK_SCREENS, type StockRoutes } from '@/app/stock/routes';
 import { TANKS_SCREENS, type TanksRoutes } from '@/app/tanks/routes';
 
-export type TabRoutes = { Rooms: undefined; Stock: undefined; Reminders: undefined; More: undefined };
+export type TabRoutes = {
+  Rooms: undefined;
+  Stock: undefined;
+  Reminders: undefined;
+  More: undefined;
+};
 
-export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & RoomsRoutes & TanksRoutes & SettingsRoutes & StockRoutes & SalesRoutes & LogsRoutes & RemindersRoutes & PhotosRoutes & ListingsRoutes & AssistantRoutes & BackupRoutes & SpreadsheetsRoutes & BreedingRoutes & LabelsRoutes;
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & RoomsRoutes &
+  TanksRoutes &
+  SettingsRoutes &
+  StockRoutes &
+  SalesRoutes &
+  LogsRoutes &
+  RemindersRoutes &
+  PhotosRoutes &
+  ListingsRoutes &
+  AssistantRoutes &
+  BackupRoutes &
+  SpreadsheetsRoutes &
+  BreedingRoutes &
+  LabelsRoutes;
 
-export const STACK_SCREENS = { ...ROOMS_SCREENS, ...TANKS_SCREENS, ...SETTINGS_SCREENS, ...STOCK_SCREENS, ...SALES_SCREENS, ...LOGS_SCREENS, ...REMINDERS_SCREENS, ...PHOTOS_SCREENS, ...LISTINGS_SCREENS, ...ASSISTANT_SCREENS, ...BACKUP_SCREENS, ...SPREADSHEETS_SCREENS, ...BREEDING_SCREENS, ...LABELS_SCREENS };
+export const STACK_SCREENS = {
+  ...ROOMS_SCREENS,
+  ...TANKS_SCREENS,
+  ...SETTINGS_SCREENS,
+  ...STOCK_SCREENS,
+  ...SALES_SCREENS,
+  ...LOGS_SCREENS,
+  ...REMINDERS_SCREENS,
+  ...PHOTOS_SCREENS,
+  ...LISTINGS_SCREENS,
+  ...ASSISTANT_SCREENS,
+  ...BACKUP_SCREENS,
+  ...SPREADSHEETS_SCREENS,
+  ...BREEDING_SCREENS,
+  ...LABELS_SCREENS,
+};
 
 export interface ScreenProps<Name extends keyof RootRoutes> {
   route: RouteProp<RootRoutes, Name>;

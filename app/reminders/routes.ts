@@ -1,7 +1,9 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
 export type RemindersRoutes = {
-ReminderForm: { reminderId?: string; tankId?: string; roomId?: string; title?: string; dueAt?: string } | undefined;
+  ReminderForm:
+    | { reminderId?: string; tankId?: string; roomId?: string; title?: string; dueAt?: string }
+    | undefined;
 };
 
 export const REMINDERS_SCREENS: ScreenDefinitions<RemindersRoutes> = {};

@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
 export type SettingsRoutes = {
-Settings: undefined;
+  Settings: undefined;
 };
 
 export const SETTINGS_SCREENS: ScreenDefinitions<SettingsRoutes> = {};

@@ -1,7 +1,7 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
 export type SpreadsheetsRoutes = {
-SpreadsheetImport: undefined;
+  SpreadsheetImport: undefined;
 };
 
 export const SPREADSHEETS_SCREENS: ScreenDefinitions<SpreadsheetsRoutes> = {};

@@ -1,4 +1,9 @@
 // PLACEHOLDER: its owner replaces this file.
-export function BroodField(_props: { tankId: string; groupId: string | null; value: string | null | undefined; onChange: (broodId: string | null | undefined) => void }) {
+export function BroodField(_props: {
+  tankId: string;
+  groupId: string | null;
+  value: string | null | undefined;
+  onChange: (broodId: string | null | undefined) => void;
+}) {
   return null;
 }

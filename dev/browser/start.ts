@@ -8,6 +8,7 @@ declare global {
   var devServices: Awaited<ReturnType<typeof createBrowserServices>>;
   /** Set by Playwright before the page loads. */
   var devApiPort: number | undefined;
+  var devStorageEntries: Record<string, string> | undefined;
 }
 
 /** Reads `?device=NAME`, and `?data=NAME`, which replaces that device's records once. */
@@ -23,6 +24,7 @@ export async function startInBrowser(apiPort: number): Promise<Services> {
     url.searchParams.delete('data');
     window.history.replaceState(null, '', url);
   }
+  if (globalThis.devStorageEntries) await services.storage.setMany(globalThis.devStorageEntries);
   globalThis.devServices = services;
   return services;
 }

@@ -42,7 +42,10 @@ export function scaleSize(size: DataSize, factor: number): DataSize {
 
 const DAY_MS = 86_400_000;
 const HISTORY_DAYS = 5 * 365;
-const SPECIES = 'Guppy,Endler,Platy,Swordtail,Molly,Angelfish,Betta,Panda cory,Bristlenose,Kribensis,Ram,Neon tetra,Cherry shrimp,Killifish,Ricefish'.split(',');
+const SPECIES =
+  'Guppy,Endler,Platy,Swordtail,Molly,Angelfish,Betta,Panda cory,Bristlenose,Kribensis,Ram,Neon tetra,Cherry shrimp,Killifish,Ricefish'.split(
+    ','
+  );
 const VARIANTS = 'Albino,Blue,Red,Gold,Koi,Tiger,Black,Longfin,Wild,Platinum,Snow'.split(',');
 const CHANNELS = ['Club auction', 'Local shop', 'Shipped', ''];
 

@@ -97,8 +97,14 @@ export function buildSampleFishRoom(now: Date): Records {
 
   const forSale = (askingPrice: number) => ({ askingPrice, listForSale: true });
   const bought = (costEach: number) => ({ costEach, source: 'Club auction' });
-  const moscowId = addGroup(tankIds.a1, 'guppy', 'Moscow Blue', [9, 16, 0], { ...forSale(6), ...bought(4) });
-  const coryId = addGroup(tankIds.a1, 'cory', '', [3, 0, 37], { ageClass: 'juvenile', askingPrice: 7.5 });
+  const moscowId = addGroup(tankIds.a1, 'guppy', 'Moscow Blue', [9, 16, 0], {
+    ...forSale(6),
+    ...bought(4),
+  });
+  const coryId = addGroup(tankIds.a1, 'cory', '', [3, 0, 37], {
+    ageClass: 'juvenile',
+    askingPrice: 7.5,
+  });
   const plecoId = addGroup(tankIds.a2, 'bristlenose', 'Super Red', [1, 1, 0], bought(22));
   const dragonId = addGroup(tankIds.b2, 'guppy', 'Red Dragon', [43, 57, 0], forSale(5));
   const angelId = addGroup(tankIds.show, 'angelfish', 'Koi', [1, 1, 0], bought(18));
@@ -107,7 +113,16 @@ export function buildSampleFishRoom(now: Date): Records {
   addGroup(tankIds.show, 'cardinal', '', [0, 0, 29]);
   addGroup(tankIds.cube2, 'shrimp', 'Bloody Mary', [0, 0, 84], { askingPrice: 4 });
 
-  const plecoBroodId = addBrood(tankIds.a2, plecoId, [[150, 'eggs', 70], [145, 'hatch', 62], [138, 'freeSwimming', 58]], true);
+  const plecoBroodId = addBrood(
+    tankIds.a2,
+    plecoId,
+    [
+      [150, 'eggs', 70],
+      [145, 'hatch', 62],
+      [138, 'freeSwimming', 58],
+    ],
+    true
+  );
   const plecoFryId = addGroup(tankIds.b1, 'bristlenose', 'Super Red', [0, 0, 58], {
     ...forSale(15),
     ageClass: 'juvenile',
@@ -120,7 +135,13 @@ export function buildSampleFishRoom(now: Date): Records {
     broodId: guppyBroodId,
     bornAt: toCalendarDate(builder.now),
   });
-  addBrood(tankIds.a2, plecoId, [[26, 'spawn', null], [26, 'eggs', 60], [21, 'hatch', 55], [14, 'freeSwimming', 52], [1, 'fryCount', 48]]);
+  addBrood(tankIds.a2, plecoId, [
+    [26, 'spawn', null],
+    [26, 'eggs', 60],
+    [21, 'hatch', 55],
+    [14, 'freeSwimming', 52],
+    [1, 'fryCount', 48],
+  ]);
   addBrood(tankIds.show, angelId, [[2, 'eggs', 200]]);
 
   addSale(140, dragonId, { male: 4, female: 4 }, 40);
@@ -133,17 +154,19 @@ export function buildSampleFishRoom(now: Date): Records {
   addSale(0, coryId, { unsexed: 6 }, 45);
   addSale(0, moscowId, { male: 1, female: 2 }, 18);
 
-  Object.values(tankIds).slice(0, -1).forEach((tankId, tankIndex) => {
-    for (let daysAgo = (2 + tankIndex * 3) % 9; daysAgo < 180; daysAgo += 7) {
-      setDaysAgo(daysAgo);
-      builder.addLogEntry(tankId, {
-        waterChangePct: pickItem([25, 30, 30, 50]),
-        ph: getInteger(69, 74) / 10,
-        nitratePpm: daysAgo > 20 && daysAgo < 28 ? 50 : getInteger(2, 7) * 5,
-        tempC: (builder.records.tank.get(tankId)?.tempMinC ?? 25) + getInteger(0, 4) / 2,
-      });
-    }
-  });
+  Object.values(tankIds)
+    .slice(0, -1)
+    .forEach((tankId, tankIndex) => {
+      for (let daysAgo = (2 + tankIndex * 3) % 9; daysAgo < 180; daysAgo += 7) {
+        setDaysAgo(daysAgo);
+        builder.addLogEntry(tankId, {
+          waterChangePct: pickItem([25, 30, 30, 50]),
+          ph: getInteger(69, 74) / 10,
+          nitratePpm: daysAgo > 20 && daysAgo < 28 ? 50 : getInteger(2, 7) * 5,
+          tempC: (builder.records.tank.get(tankId)?.tempMinC ?? 25) + getInteger(0, 4) / 2,
+        });
+      }
+    });
   setDaysAgo(1);
   builder.addLogEntry(tankIds.a10, { ammoniaPpm: 0, nitritePpm: 0.5 });
   setDaysAgo(5);
@@ -154,7 +177,10 @@ export function buildSampleFishRoom(now: Date): Records {
   const waterChange = { repeat: 'weekly', createsMaintenance: true, waterChangePct: 30 } as const;
   const everyTwoWeeks = { repeat: 'everyNDays', everyN: 14, createsMaintenance: true } as const;
   builder.addReminder('Water change', getDueAt(-1, 9), { ...waterChange, tankId: tankIds.a3 });
-  builder.addReminder('Rinse sponge filters', getDueAt(-3, 9), { ...everyTwoWeeks, tankId: tankIds.b2 });
+  builder.addReminder('Rinse sponge filters', getDueAt(-3, 9), {
+    ...everyTwoWeeks,
+    tankId: tankIds.b2,
+  });
   builder.addReminder('Start brine shrimp', getDueAt(1, 18), { repeat: 'daily' });
   builder.addReminder('Check for wrigglers', getDueAt(1, 19), { tankId: tankIds.show });
   builder.addReminder('Water change', getDueAt(5, 9), { ...waterChange, roomId: garageId });

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function MoreScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function RoomsScreen() {
+  return null;
+}
