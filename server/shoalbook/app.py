@@ -4,28 +4,37 @@ from pathlib import Path
 
 from apiflask import APIFlask
 from flask_cors import CORS
+from flask_mail import Mail
 from redis import Redis
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from shoalbook import assistant, health, species
+from shoalbook.auth import routes as auth
 from shoalbook.auth.tokens import TOKEN_LIFETIME, jwt
-from shoalbook.config import Settings, load_settings
+from shoalbook.config import DEPENDENCY_TIMEOUT_SECONDS, Settings, load_settings
+from shoalbook.databases import create_configured_database
 from shoalbook.errors import register_error_handlers
 from shoalbook.extensions import db, migrate
-from shoalbook.rate_limits import limit_open_route, limiter
+from shoalbook.jobs import init_jobs
+from shoalbook.json_provider import PydanticJsonProvider
+from shoalbook.listings import routes as listings
+from shoalbook.live import init_live_updates
+from shoalbook.photos import routes as photos
+from shoalbook.rate_limits import init_rate_limits, limit_open_route
+from shoalbook.storefront import routes as storefront
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
-MAX_JSON_BYTES = 2 * 1024 * 1024
-DEPENDENCY_TIMEOUT_SECONDS = 3
+MAX_JSON_BYTES = 4 * 1024 * 1024
 
-limit_open_route(species.blueprint)
-limit_open_route(assistant.blueprint)
+for open_feature in (species, assistant):
+    open_feature.blueprint.before_request(limit_open_route)
 
 
 def create_api() -> APIFlask:
     """Create an application that has the routes and no connections."""
     app = APIFlask("shoalbook", title="Shoalbook API", version="1", enable_openapi=False)
-    for feature in (health, species, assistant):
+    app.json = PydanticJsonProvider(app)
+    for feature in (health, auth, listings, photos, storefront, species, assistant):
         app.register_blueprint(feature.blueprint)
     register_error_handlers(app)
     return app
@@ -39,25 +48,44 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         socket_timeout=DEPENDENCY_TIMEOUT_SECONDS,
         socket_connect_timeout=DEPENDENCY_TIMEOUT_SECONDS,
     )
+    engine_options = {
+        "connect_args": {"connect_timeout": DEPENDENCY_TIMEOUT_SECONDS},
+        "hide_parameters": True,
+        "max_overflow": 0,
+        "pool_recycle": 300,
+        "pool_timeout": 10,
+    }
     app = create_api()
     app.extensions.update(settings=settings, redis=redis)
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
-        SQLALCHEMY_ENGINE_OPTIONS={
-            "connect_args": {"connect_timeout": DEPENDENCY_TIMEOUT_SECONDS},
-            "hide_parameters": True,
+        SQLALCHEMY_ENGINE_OPTIONS=engine_options,
+        SQLALCHEMY_BINDS={
+            "autocommit": {
+                "url": settings.sqlalchemy_url,
+                "isolation_level": "AUTOCOMMIT",
+                "pool_reset_on_return": None,
+                **engine_options,
+            }
         },
         JWT_SECRET_KEY=settings.jwt_secret_key.get_secret_value(),
         JWT_ACCESS_TOKEN_EXPIRES=TOKEN_LIFETIME,
-        RATELIMIT_STORAGE_URI=str(settings.redis_url),
-        RATELIMIT_STORAGE_OPTIONS={"connection_pool": redis.connection_pool},
-        RATELIMIT_KEY_PREFIX=settings.redis_key_prefix,
+        MAIL_SERVER=settings.mail_server,
+        MAIL_PORT=settings.mail_port,
+        MAIL_USE_TLS=settings.mail_use_tls,
+        MAIL_USERNAME=settings.mail_username,
+        MAIL_PASSWORD=settings.mail_password and settings.mail_password.get_secret_value(),
+        MAIL_DEFAULT_SENDER=settings.mail_default_sender,
     )
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
-    limiter.init_app(app)
+    app.cli.add_command(create_configured_database)
+    Mail(app)
+    init_rate_limits(app, settings, redis)
+    init_jobs(app, settings)
+    init_live_updates(app, settings)
     if settings.allowed_origins:
         CORS(app, origins=settings.allowed_origins, expose_headers=["Retry-After"], max_age=600)
     if settings.trusted_proxy_count:

@@ -19,6 +19,7 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
+DEPENDENCY_TIMEOUT_SECONDS = 3
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 
@@ -51,7 +52,7 @@ class Settings(BaseSettings):
     mail_default_sender: str
 
     rate_limit_open_routes: RateLimit = "300/minute"
-    rate_limit_code_per_email: RateLimit = "5/hour;10/day"
+    rate_limit_code_per_email: RateLimit = "5/15 minutes;20/day"
     rate_limit_code_per_address: RateLimit = "30/hour"
     rate_limit_verify_per_address: RateLimit = "100/hour"
     rate_limit_uploads_per_account: RateLimit = "120/minute"

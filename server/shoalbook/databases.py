@@ -1,7 +1,10 @@
 """Creates and drops a PostgreSQL database, given the URL that names it."""
 
-from psycopg import Connection, connect, sql
+import click
+from psycopg import Connection, Error, connect, sql
 from sqlalchemy import URL
+
+from shoalbook.config import get_settings
 
 
 def connect_to_maintenance_database(url: URL) -> Connection:
@@ -23,3 +26,15 @@ def drop_database(url: URL) -> None:
     name = sql.Identifier(str(url.database))
     with connect_to_maintenance_database(url) as connection:
         connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(name))
+
+
+@click.command("create-database")
+def create_configured_database() -> None:
+    """Create the database that DATABASE_URL names, unless it exists."""
+    try:
+        create_database(get_settings().sqlalchemy_url)
+    except Error as error:
+        cause = str(error).splitlines()[0]
+        raise click.ClickException(
+            f"cannot create the database in DATABASE_URL: {cause}"
+        ) from error

@@ -1,13 +1,15 @@
 """Flask extensions that `create_app` binds."""
 
 from datetime import datetime
-from typing import cast
+from typing import Any, cast
 
+from celery import Celery
 from flask import current_app
 from flask_migrate import Migrate
+from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
-from sqlalchemy import DateTime, MetaData, Text, orm
+from sqlalchemy import DateTime, Engine, Executable, MetaData, Text, orm
 from sqlalchemy.orm import DeclarativeBase
 
 NAMING_CONVENTION = {
@@ -32,3 +34,22 @@ migrate = Migrate()
 def get_redis() -> Redis:
     """Return the Redis client of the current application."""
     return cast(Redis, current_app.extensions["redis"])
+
+
+def get_celery() -> Celery:
+    return cast(Celery, current_app.extensions["celery"])
+
+
+def get_socketio() -> SocketIO:
+    return cast(SocketIO, current_app.extensions["socketio"])
+
+
+def execute_statement(statement: Executable, parameters: dict[str, Any]) -> tuple[Any, ...] | None:
+    """Run one statement in autocommit mode and return its first row.
+
+    For the most frequent statements: it saves the session's BEGIN and COMMIT round trips.
+    """
+    engine: Engine = db.engines["autocommit"]
+    with engine.connect() as connection:
+        row = connection.execute(statement, parameters).first()
+    return None if row is None else tuple(row)

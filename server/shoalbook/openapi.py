@@ -7,6 +7,7 @@ from typing import Any
 
 import click
 from apiflask import APIFlask
+from pydantic.alias_generators import to_camel
 
 from shoalbook.app import create_api
 from shoalbook.errors import ErrorResponse
@@ -15,6 +16,8 @@ OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 # APIFlask names a nested model `Parent.Child`, once for each parent.
 NESTED_SCHEMA_REFERENCE = re.compile(r"(#/components/schemas/)\w+\.")
+
+PATH_PARAMETER = re.compile(r"(?<={)\w+")
 
 ERROR_RESPONSE = {
     "description": "Error",
@@ -47,6 +50,17 @@ def build_spec(app: APIFlask) -> dict[str, Any]:
     for operations in spec["paths"].values():
         for operation in operations.values():
             operation["responses"]["default"] = ERROR_RESPONSE
+            if "requestBody" in operation:
+                operation["requestBody"]["required"] = True
+            for parameter in operation["parameters"]:
+                if parameter["in"] == "path":
+                    # Every path parameter uses Flask's uuid converter, which APIFlask ignores.
+                    parameter["name"] = to_camel(parameter["name"])
+                    parameter["schema"]["format"] = "uuid"
+    spec["paths"] = {
+        PATH_PARAMETER.sub(lambda match: to_camel(match[0]), path): operations
+        for path, operations in sorted(spec["paths"].items())
+    }
     return flatten_schema_names(spec)
 
 

@@ -76,7 +76,8 @@ def create_test_app(database_url, migrated_engine, tmp_path):
     yield create
     for app in apps:
         with app.app_context():
-            db.engine.dispose()
+            for engine in db.engines.values():
+                engine.dispose()
     with migrated_engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())

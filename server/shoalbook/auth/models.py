@@ -29,6 +29,7 @@ class AccountSession(Base):
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime]
+    live_connection_id: Mapped[str | None]
 
 
 class SignInCode(Base):

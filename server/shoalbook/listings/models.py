@@ -12,7 +12,9 @@ class Listing(Base):
     __tablename__ = "listings"
     __table_args__ = (UniqueConstraint("account_id", "group_id"),)
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    remote_listing_id: Mapped[UUID] = mapped_column(
+        "id", primary_key=True, server_default=func.gen_random_uuid()
+    )
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id", ondelete="CASCADE"))
     group_id: Mapped[UUID]
     common_name: Mapped[str]

@@ -1,0 +1,7 @@
+"""gunicorn reads this from the working directory. WEB_CONCURRENCY sets the process count."""
+
+wsgi_app = "shoalbook.app:create_app()"
+worker_class = "gthread"
+# Up to MAX_LIVE_CONNECTIONS of these threads hold a WebSocket; the others serve requests.
+threads = 32
+graceful_timeout = 10
