@@ -1,4 +1,5 @@
-import { Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -13,6 +14,11 @@ import { ThemeScope } from './ThemeProvider';
 export function ConfirmationHost() {
   const request = useConfirmationStore((state) => state.request);
   const { top, bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (request) Keyboard.dismiss();
+  }, [request]);
+
   if (!request) return null;
 
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, resolve } = request;

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
+import { Children, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { AppIcon } from './AppIcon';
@@ -75,5 +75,11 @@ export function FieldFrame({
 /** Fields side by side, each with `className="flex-1"`. They stack at large text sizes. */
 export function FieldRow({ children }: { children: ReactNode }) {
   const isLargeText = useIsLargeText();
-  return <View className={`gap-3 ${isLargeText ? '' : 'flex-row items-start'}`}>{children}</View>;
+  if (!isLargeText) return <View className="flex-row items-start gap-3">{children}</View>;
+  // Each field keeps a row as its parent, so that `flex-1` still applies to its width.
+  return (
+    <View className="gap-3">
+      {Children.map(children, (child) => child && <View className="flex-row">{child}</View>)}
+    </View>
+  );
 }

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
-import { ROW_CORNER_CLASSES, type RowPosition } from './layout';
+import { ROW_CORNER_CLASSES, useIsLargeText, type RowPosition } from './layout';
 import { useRowInteraction, type RowInteractionProps } from './rowInteraction';
 import type { ColorToken, Tone } from './theme';
 
@@ -79,16 +79,33 @@ export function ListRow({ position, leadingControl, trailingControl, ...props }:
     : '';
   const contentClass = `flex-1 ${ROW_CLASS} ${leadingControl ? 'pl-1' : ''} ${trailingControl ? 'pr-1' : ''}`;
 
+  // At large text sizes `trailing` would leave the title no width, so it moves below the subtitle.
+  const content =
+    useIsLargeText() && props.trailing ? (
+      <RowContent {...props} trailing={undefined}>
+        {props.children}
+        <View className="mt-1 items-start">
+          {typeof props.trailing === 'string' ? (
+            <AppText variant="meta">{props.trailing}</AppText>
+          ) : (
+            props.trailing
+          )}
+        </View>
+      </RowContent>
+    ) : (
+      <RowContent {...props} />
+    );
+
   return (
     <View className={`flex-row items-center bg-card ${frameClass}`}>
       {leadingControl && <View className="pl-1.5">{leadingControl}</View>}
       {pressableProps ? (
         <Pressable className={`${contentClass} active:bg-fill`} {...pressableProps}>
-          <RowContent {...props} />
+          {content}
         </Pressable>
       ) : (
         <View testID={props.testID} className={contentClass}>
-          <RowContent {...props} />
+          {content}
         </View>
       )}
       {trailingControl && <View className="pr-2">{trailingControl}</View>}

@@ -61,7 +61,7 @@ export function ScreenHeader({ title, eyebrow, leading, actions, children }: Scr
         end={{ x: 0.8, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <View aria-hidden className="absolute right-10" style={{ top: top - 32 }}>
+      <View aria-hidden className="absolute right-10" style={{ top: Math.max(top - 32, -8) }}>
         <Svg width={210} height={110}>
           <Path d={SHOAL_PATH} fill={colors.onHeader} fillOpacity={0.07} />
         </Svg>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { CommonActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { SheetFrame, type SheetHandle, type SheetProps } from './SheetFrame';
@@ -13,12 +13,17 @@ export const SHEET_ROUTE_OPTIONS = {
 
 export function SheetScreen(props: SheetProps) {
   const navigation = useNavigation();
+  const route = useRoute();
   const sheetRef = useRef<SheetHandle>(null);
   useHardwareBack(useIsFocused(), () => sheetRef.current?.requestClose());
 
   function removeRoute() {
-    // A save may have removed the route while the sheet was closing.
-    if (navigation.isFocused()) navigation.goBack();
+    // With `target`, this route is removed even if another was pushed while the sheet was closing.
+    navigation.dispatch((state) => ({
+      ...CommonActions.goBack(),
+      source: route.key,
+      target: state.key,
+    }));
   }
 
   return <SheetFrame ref={sheetRef} onClose={removeRoute} {...props} />;

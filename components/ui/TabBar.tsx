@@ -2,7 +2,7 @@ import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navig
 import { LinearGradient } from 'expo-linear-gradient';
 import Zap from 'lucide-react-native/icons/zap';
 import { Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -22,6 +22,7 @@ function TabBarBackground({ height }: { height: number }) {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
+        <Rect y={1} width={width} height={height} fill={colors.page} />
         <Path d={`${topEdge}V${height + 1}H-1Z`} fill={colors.card} stroke={colors.border} />
       </Svg>
     </View>

@@ -1,9 +1,6 @@
-import { Keyboard } from 'react-native';
-
 import { requestConfirmation } from '@/lib/store/feedback';
 
 export function confirmDiscard(): Promise<boolean> {
-  Keyboard.dismiss();
   return requestConfirmation({
     title: 'Discard changes?',
     message: 'What you entered here hasn’t been saved.',

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export const GUTTER = 16;
 export const GAP = 12;
-export const RADIUS = 16;
 export const CONTENT_MAX_WIDTH = 720;
 export const TAB_BAR_HEIGHT = 60;
 /** The height by which the Quick log button extends above the tab bar. */
