@@ -12,7 +12,7 @@ export function createFileStore(root: Directory): FileStore {
 
   return {
     getUri: (path) => new File(root, path).uri,
-    exists: async (path) => Paths.info(root, path).exists,
+    exists: async (path) => Paths.info(Paths.join(root, path)).exists,
     async listNames(directoryPath) {
       const directory = new Directory(root, directoryPath);
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
@@ -37,7 +37,7 @@ export function createFileStore(root: Directory): FileStore {
     move: async (sourcePath, destinationPath) =>
       new File(root, sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
     async remove(path) {
-      const { exists, isDirectory } = Paths.info(root, path);
+      const { exists, isDirectory } = Paths.info(Paths.join(root, path));
       if (exists) (isDirectory ? new Directory(root, path) : new File(root, path)).delete();
     },
   };
