@@ -1,0 +1,85 @@
+import {
+  createRecord,
+  deleteRecord,
+  requireRecord,
+  updateRecord,
+  type Command,
+  type CommandContext,
+} from '@/lib/domain/command';
+import { DomainError } from '@/lib/domain/errors';
+import { listPhotosByOwner } from '@/lib/domain/indexes';
+import type { Records } from '@/lib/domain/records';
+import { completeWaterChangeReminders } from '@/lib/domain/reminders/waterChanges';
+import type { LogEntry } from '@/lib/domain/schemas';
+import { requireGroup } from '@/lib/domain/stock/selectors';
+import { requireTank } from '@/lib/domain/tanks/selectors';
+import { roundTemperature } from '@/lib/utils/units';
+
+import { DEFAULT_LOG_FIELDS, type LogEntryFields } from './entryFields';
+import { listReadingValues } from './readings';
+
+/** `type` defaults to maintenance and `date` to now. */
+export type NewLogEntry = Pick<LogEntryFields, 'tankId'> &
+  Partial<LogEntryFields> & { id?: string };
+
+/** Rejects an entry that records nothing, and rounds the temperature. */
+function finalizeEntry(entry: LogEntry): LogEntry {
+  const text = entry.text.trim();
+  const hasValue =
+    entry.waterChangePct !== null ||
+    entry.breedingEvent !== null ||
+    listReadingValues(entry).length > 0;
+  if (!hasValue && text === '') {
+    throw new DomainError({ code: 'emptyEntry' }, `logEntry ${entry.id} has no value and no text`);
+  }
+  return { ...entry, text, tempC: entry.tempC === null ? null : roundTemperature(entry.tempC) };
+}
+
+function createEntry(records: Records, input: NewLogEntry, context: CommandContext): LogEntry {
+  requireTank(records, input.tankId);
+  if (input.breedingGroupId) requireGroup(records, input.breedingGroupId);
+  if (input.broodId) requireRecord(records, 'brood', input.broodId);
+  if (input.id && records.logEntry.get(input.id)) {
+    throw new DomainError({ code: 'alreadyDone' }, `logEntry ${input.id} already exists`);
+  }
+  const definedEntries = Object.entries(input).filter(([, value]) => value !== undefined);
+  const fields = {
+    ...DEFAULT_LOG_FIELDS,
+    date: context.now.toISOString(),
+    ...Object.fromEntries(definedEntries),
+    tankId: input.tankId,
+  };
+  return finalizeEntry(createRecord('logEntry', fields, context));
+}
+
+/** Adds all entries or none. A water change also completes the due reminders that it satisfies. */
+export const addLogEntries: Command<readonly NewLogEntry[]> = (records, inputs, context) => {
+  const entries = inputs.map((input) => createEntry(records, input, context));
+  return { logEntry: entries, reminder: completeWaterChangeReminders(records, entries, context) };
+};
+
+export const addLogEntry: Command<NewLogEntry> = (records, input, context) =>
+  addLogEntries(records, [input], context);
+
+export type LogEntryUpdate = { entryId: string } & Partial<LogEntryFields>;
+
+export const updateLogEntry: Command<LogEntryUpdate> = (
+  records,
+  { entryId, ...fields },
+  context
+) => {
+  const previous = requireRecord(records, 'logEntry', entryId);
+  if (fields.tankId && fields.tankId !== previous.tankId) requireTank(records, fields.tankId);
+  const entry = finalizeEntry(updateRecord('logEntry', previous, fields, context));
+  const newWaterChanges = previous.waterChangePct === null ? [entry] : [];
+  return {
+    logEntry: [entry],
+    reminder: completeWaterChangeReminders(records, newWaterChanges, context),
+  };
+};
+
+/** Tombstones the entry and its photos. */
+export const deleteLogEntry: Command<{ entryId: string }> = (records, { entryId }, context) => ({
+  logEntry: [deleteRecord('logEntry', requireRecord(records, 'logEntry', entryId), context)],
+  photo: listPhotosByOwner(records, entryId).map((photo) => deleteRecord('photo', photo, context)),
+});
