@@ -53,6 +53,14 @@ function OpenPicker({
   const [openedAt] = useState(() => new Date());
   const displayedDate = value ?? openedAt;
 
+  function changeDate(date: Date) {
+    if (mode === 'time') return onChange(combineDayAndTime(displayedDate, date));
+    // The retained time of day can exceed a limit that falls on the picked day.
+    const combinedDate = combineDayAndTime(date, displayedDate);
+    if (minimumDate && combinedDate < minimumDate) return onChange(minimumDate);
+    onChange(maximumDate && combinedDate > maximumDate ? maximumDate : combinedDate);
+  }
+
   const picker = (
     <DatePicker
       mode={mode}
@@ -60,13 +68,7 @@ function OpenPicker({
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       accessibilityLabel={label}
-      onChange={(date) =>
-        onChange(
-          mode === 'date'
-            ? combineDayAndTime(date, displayedDate)
-            : combineDayAndTime(displayedDate, date)
-        )
-      }
+      onChange={changeDate}
       onClose={onClose}
     />
   );
