@@ -109,7 +109,7 @@ export function DateField({
 
   return (
     <FieldFrame {...field}>
-      <View className="flex-row items-center gap-2">
+      <View className={`flex-row items-center gap-2 ${hasTime ? 'flex-wrap' : ''}`}>
         <PickerButton
           label={field.label}
           text={value ? formatDay(value) : placeholder}
