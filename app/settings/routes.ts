@@ -1,7 +1,11 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
+import { SettingsScreen } from './SettingsScreen';
+
 export type SettingsRoutes = {
   Settings: undefined;
 };
 
-export const SETTINGS_SCREENS: ScreenDefinitions<SettingsRoutes> = {};
+export const SETTINGS_SCREENS: ScreenDefinitions<SettingsRoutes> = {
+  Settings: { component: SettingsScreen, presentation: 'detail' },
+};

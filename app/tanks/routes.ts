@@ -1,5 +1,11 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
+import { DeletedTanksScreen } from './DeletedTanksScreen';
+import { MoveTanksSheet } from './MoveTanksSheet';
+import { TankDetailScreen } from './TankDetailScreen';
+import { TankFormScreen } from './TankFormScreen';
+import { TanksScreen } from './TanksScreen';
+
 export type TanksRoutes = {
   /** Without `roomId` it lists all tanks, and with null the unassigned ones. */
   Tanks: { roomId?: string | null } | undefined;
@@ -9,4 +15,10 @@ export type TanksRoutes = {
   DeletedTanks: undefined;
 };
 
-export const TANKS_SCREENS: ScreenDefinitions<TanksRoutes> = {};
+export const TANKS_SCREENS: ScreenDefinitions<TanksRoutes> = {
+  Tanks: { component: TanksScreen, presentation: 'detail' },
+  TankDetail: { component: TankDetailScreen, presentation: 'detail' },
+  TankForm: { component: TankFormScreen, presentation: 'form' },
+  MoveTanks: { component: MoveTanksSheet, presentation: 'sheet' },
+  DeletedTanks: { component: DeletedTanksScreen, presentation: 'detail' },
+};

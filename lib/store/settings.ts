@@ -1,3 +1,4 @@
+import type { TankOrder } from '@/lib/domain/tanks/search';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 import type { DeviceLocale } from '@/lib/services/locale';
 import type { CapacityUnit, TemperatureUnit } from '@/lib/utils/units';
@@ -9,7 +10,7 @@ export interface Settings {
   capacityUnit: CapacityUnit;
   currency: string;
   appearance: 'system' | 'light' | 'dark';
-  tankOrder: 'name' | 'fishCount' | 'capacity' | 'waterChange';
+  tankOrder: TankOrder;
   areNotificationsEnabled: boolean;
   /** The tank that was last opened or changed; it may have been deleted since. */
   lastTankId: string | null;

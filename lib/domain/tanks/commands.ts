@@ -10,9 +10,10 @@ import {
 import { DomainError } from '@/lib/domain/errors';
 import { MAX_CAPACITY_LITERS } from '@/lib/domain/limits';
 import type { FieldsOf, Tank } from '@/lib/domain/schemas';
-import { convertToLiters, roundTemperature } from '@/lib/utils/units';
+import { roundTemperature } from '@/lib/utils/units';
 
-import { countFishInTank, requireTank } from './selectors';
+import { listNumberedNames } from './numberedNames';
+import { countFishInTank, getCapacityLiters, requireTank } from './selectors';
 
 export type TankFields = FieldsOf<'tank'>;
 export type NewTank = Pick<TankFields, 'name'> & Partial<TankFields> & { id?: string };
@@ -33,7 +34,7 @@ const DEFAULT_FIELDS: Omit<TankFields, 'name'> = {
 /** Applies the rules that span two fields, and rounds the temperatures. */
 function finalizeTank(tank: Tank): Tank {
   const { capacityValue, capacityUnit } = tank;
-  if (capacityValue && convertToLiters(capacityValue, capacityUnit) > MAX_CAPACITY_LITERS) {
+  if (getCapacityLiters(tank) > MAX_CAPACITY_LITERS) {
     throw new DomainError(
       { code: 'invalidField', field: 'capacityValue' },
       `capacity ${capacityValue} ${capacityUnit} exceeds ${MAX_CAPACITY_LITERS} L`
@@ -55,7 +56,21 @@ export const createTank: Command<NewTank> = (records, fields, context) => {
   return { tank: [finalizeTank(createRecord('tank', { ...DEFAULT_FIELDS, ...fields }, context))] };
 };
 
-export const createTanks = createBulkCommand(createTank);
+const createTanks = createBulkCommand(createTank);
+
+/** Creates `tankCount` tanks with the same fields and the names of `listNumberedNames`. */
+export const createNumberedTanks: Command<Omit<NewTank, 'id'> & { tankCount: number }> = (
+  records,
+  { tankCount, ...fields },
+  context
+) => {
+  const names = listNumberedNames(records, fields.roomId ?? null, fields.name, tankCount);
+  return createTanks(
+    records,
+    names.map((name) => ({ ...fields, name })),
+    context
+  );
+};
 
 export const updateTank: Command<{ tankId: string } & Partial<TankFields>> = (
   records,

@@ -8,6 +8,7 @@ import {
   listActiveGroupsInTank,
 } from '@/lib/domain/stock/selectors';
 import { compareNames } from '@/lib/utils/text';
+import { convertToLiters } from '@/lib/utils/units';
 
 export const TANK_SOURCE_TYPES = ['room', 'tank', ...GROUP_SOURCE_TYPES] as const;
 
@@ -37,6 +38,11 @@ export function findRoomOfTank(records: Records, tank: Tank): Room | undefined {
 
 export function countFishInTank(records: Records, tankId: string): number {
   return countFish(listActiveGroupsInTank(records, tankId));
+}
+
+/** 0 when the capacity is not stated. */
+export function getCapacityLiters({ capacityValue, capacityUnit }: Tank): number {
+  return convertToLiters(capacityValue ?? 0, capacityUnit);
 }
 
 const selectSortedTanks = memoizeSelector(['tank'], (records) =>
