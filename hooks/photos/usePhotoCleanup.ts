@@ -1,2 +1,9 @@
-// PLACEHOLDER: its owner replaces this file.
-export function usePhotoCleanup(): void {}
+import { useEffect } from 'react';
+
+import { useRuntime } from '@/hooks/useRuntime';
+import { startPhotoCleanup } from '@/lib/sync/photoFilesCleanup';
+
+export function usePhotoCleanup(): void {
+  const { recordStore, services } = useRuntime();
+  useEffect(() => startPhotoCleanup(recordStore, services.documents), [recordStore, services]);
+}
