@@ -1,0 +1,4 @@
+import { createInstanceHook } from '@/hooks/useRuntime';
+import { createCloudSync } from '@/lib/sync/cloud/cloudSync';
+
+export const useCloudSync = createInstanceHook(createCloudSync);
