@@ -10,7 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from shoalbook import assistant, health, species
 from shoalbook.auth import routes as auth
-from shoalbook.auth.tokens import TOKEN_LIFETIME, jwt
+from shoalbook.auth.tokens import init_tokens
 from shoalbook.config import DEPENDENCY_TIMEOUT_SECONDS, Settings, load_settings
 from shoalbook.databases import create_configured_database
 from shoalbook.errors import register_error_handlers
@@ -52,7 +52,6 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         "connect_args": {"connect_timeout": DEPENDENCY_TIMEOUT_SECONDS},
         "hide_parameters": True,
         "max_overflow": 0,
-        "pool_recycle": 300,
         "pool_timeout": 10,
     }
     app = create_api()
@@ -60,7 +59,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
-        SQLALCHEMY_ENGINE_OPTIONS=engine_options,
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True, **engine_options},
         SQLALCHEMY_BINDS={
             "autocommit": {
                 "url": settings.sqlalchemy_url,
@@ -70,7 +69,6 @@ def create_app(settings: Settings | None = None) -> APIFlask:
             }
         },
         JWT_SECRET_KEY=settings.jwt_secret_key.get_secret_value(),
-        JWT_ACCESS_TOKEN_EXPIRES=TOKEN_LIFETIME,
         MAIL_SERVER=settings.mail_server,
         MAIL_PORT=settings.mail_port,
         MAIL_USE_TLS=settings.mail_use_tls,
@@ -80,7 +78,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     )
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    jwt.init_app(app)
+    init_tokens(app)
     app.cli.add_command(create_configured_database)
     Mail(app)
     init_rate_limits(app, settings, redis)

@@ -10,6 +10,7 @@ from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
 from sqlalchemy import DateTime, Engine, Executable, MetaData, Text, orm
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase
 
 NAMING_CONVENTION = {
@@ -45,10 +46,20 @@ def get_socketio() -> SocketIO:
 
 
 def execute_statement(statement: Executable, parameters: dict[str, Any]) -> tuple[Any, ...] | None:
-    """Run one statement in autocommit mode and return its first row.
+    """Run one idempotent statement in autocommit mode and return its first row.
 
-    For the most frequent statements: it saves the session's BEGIN and COMMIT round trips.
+    For the most frequent statements: it saves the session's ping, BEGIN and COMMIT round trips.
     """
+    try:
+        return fetch_first_row(statement, parameters)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+        # The server had closed the pooled connection, and SQLAlchemy has now emptied the pool.
+        return fetch_first_row(statement, parameters)
+
+
+def fetch_first_row(statement: Executable, parameters: dict[str, Any]) -> tuple[Any, ...] | None:
     engine: Engine = db.engines["autocommit"]
     with engine.connect() as connection:
         row = connection.execute(statement, parameters).first()

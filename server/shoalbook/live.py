@@ -1,19 +1,17 @@
 """Live updates over Socket.IO. Each account has one room; Redis relays between processes."""
 
+from datetime import UTC, datetime
 from threading import BoundedSemaphore
 from typing import Any, Literal
 from uuid import UUID
 
 from flask import Flask, request
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import SocketIO, join_room
-from jwt import PyJWTError
 from socketio.exceptions import ConnectionRefusedError
 from socketio.redis_manager import RedisManager
 
 from shoalbook.auth.models import AccountSession
-from shoalbook.auth.tokens import close_live_connection
+from shoalbook.auth.tokens import close_live_connection, decode_session_id
 from shoalbook.config import DEPENDENCY_TIMEOUT_SECONDS, Settings
 from shoalbook.errors import ApiError, render_error
 from shoalbook.extensions import db, get_socketio
@@ -31,11 +29,11 @@ def authenticate_connection(auth: object = None) -> None:
     """Join the room of the token in `auth`, replacing that session's earlier connection."""
     token = auth.get("token") if isinstance(auth, dict) else None
     try:
-        claims = decode_token(str(token))
-    except (JWTExtendedException, PyJWTError) as error:
+        session_id = decode_session_id(str(token))
+    except ApiError as error:
         raise ConnectionRefusedError("invalid_token") from error
-    session = db.session.get(AccountSession, claims["jti"], with_for_update=True)
-    if session is None:
+    session = db.session.get(AccountSession, session_id, with_for_update=True)
+    if session is None or session.expires_at <= datetime.now(UTC):
         raise ConnectionRefusedError("invalid_token")
     previous_connection_id = session.live_connection_id
     session.live_connection_id = request.sid  # type: ignore[attr-defined]

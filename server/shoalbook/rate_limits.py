@@ -36,8 +36,10 @@ def get_rate_limiter() -> FixedWindowRateLimiter:
 def get_client_address() -> str:
     """Return the caller's IPv4 address, or its IPv6 network, within which it can pick any."""
     address = request.remote_addr or ""
-    if ":" not in address:
-        return address
+    # Some proxies append the client's port: "192.0.2.1:5000", "[2001:db8::1]:5000".
+    if address.count(":") < 2:
+        return address.partition(":")[0]
+    address = address.partition("]")[0].removeprefix("[")
     network = IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
     return str(IPv6Address(address).ipv4_mapped or network)
 

@@ -3,25 +3,21 @@
 DATABASE_URL and REDIS_URL name the servers. The database in DATABASE_URL is never touched.
 """
 
-import os
-import secrets
-
-import flask_migrate
 import pytest
 from hypothesis import settings as hypothesis_settings
-from redis import Redis
-from sqlalchemy import make_url
+from sqlalchemy import create_engine, make_url
 
 from shoalbook.app import create_app
-from shoalbook.auth.models import Account
-from shoalbook.auth.tokens import issue_token
-from shoalbook.config import Settings
-from shoalbook.databases import create_database, drop_database
-from shoalbook.extensions import Base, db
-
-DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost:5432/postgres")
-REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
-RUN_NAME = f"shoalbook_test_{secrets.token_hex(6)}"
+from shoalbook.extensions import Base
+from shoalbook.photos.tasks import process_photo
+from tests.support.environment import (
+    build_settings,
+    close_connections,
+    create_account,
+    create_temporary_database,
+)
+from tests.support.mail import run_smtp_server
+from tests.support.payloads import upload_photo
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -29,56 +25,47 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = make_url(DATABASE_URL).set(database=RUN_NAME)
-    create_database(url)
-    yield url.render_as_string(hide_password=False)
-    drop_database(url)
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"*{RUN_NAME}*", count=1000):
-            redis.delete(key)
-
-
-def build_settings(database_url, media_directory, **overrides):
-    values = {
-        "database_url": database_url,
-        "redis_url": REDIS_URL,
-        "redis_key_prefix": f"{RUN_NAME}_{secrets.token_hex(4)}",
-        "jwt_secret_key": RUN_NAME + "-0123456789abcdef",
-        "media_directory": media_directory,
-        "public_url": "https://shoalbook.example.com",
-        "mail_server": "127.0.0.1",
-        "mail_use_tls": False,
-        "mail_default_sender": "Shoalbook <codes@example.com>",
-    }
-    return Settings.model_validate(values | overrides)
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
-def migrated_engine(database_url, tmp_path_factory):
-    app = create_app(build_settings(database_url, tmp_path_factory.mktemp("media")))
-    with app.app_context():
-        flask_migrate.upgrade()
-        engine = db.engine
+def engine(database_url):
+    engine = create_engine(make_url(database_url).set(drivername="postgresql+psycopg"))
     yield engine
     engine.dispose()
 
 
+@pytest.fixture(scope="session")
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
 @pytest.fixture
-def create_test_app(database_url, migrated_engine, tmp_path):
+def inbox(smtp_server):
+    smtp_server.handler.reset()
+    return smtp_server.handler
+
+
+@pytest.fixture
+def create_test_app(database_url, engine, smtp_server, tmp_path):
     """Return a factory of applications on an empty database. Keywords override settings."""
     apps = []
+    defaults = {
+        "database_url": database_url,
+        "media_directory": tmp_path / "media",
+        "mail_port": smtp_server.port,
+    }
 
     def create(**overrides):
-        url = overrides.pop("database_url", database_url)
-        apps.append(create_app(build_settings(url, tmp_path / "media", **overrides)))
+        apps.append(create_app(build_settings(**(defaults | overrides))))
         return apps[-1]
 
     yield create
     for app in apps:
-        with app.app_context():
-            for engine in db.engines.values():
-                engine.dispose()
-    with migrated_engine.begin() as connection:
+        close_connections(app)
+    with engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(table.delete())
 
@@ -89,26 +76,39 @@ def app(create_test_app):
 
 
 @pytest.fixture
+def settings(app):
+    return app.extensions["settings"]
+
+
+@pytest.fixture
 def client(app):
     return app.test_client()
 
 
 @pytest.fixture
-def create_auth_headers(app):
-    """Return a function that creates an account and returns its Authorization header."""
-
-    def create():
-        with app.app_context():
-            account = Account(email=f"{secrets.token_hex(4)}@example.com")
-            db.session.add(account)
-            db.session.flush()
-            token = issue_token(account.id)
-            db.session.commit()
-        return {"Authorization": f"Bearer {token}"}
-
-    return create
+def auth_headers(app):
+    return create_account(app)
 
 
 @pytest.fixture
-def auth_headers(create_auth_headers):
-    return create_auth_headers()
+def other_headers(app):
+    """The Authorization header of a second account."""
+    return create_account(app)
+
+
+@pytest.fixture
+def run_task(app):
+    """Return a function that runs a Celery task in this process, with its retries."""
+    return lambda task, *arguments: app.extensions["celery"].tasks[task.name].apply(arguments).get()
+
+
+@pytest.fixture
+def create_photo(client, auth_headers, run_task):
+    """Return a function that uploads and processes a photo, and returns its key."""
+
+    def create(content=None):
+        key = upload_photo(client, auth_headers, content).json["remoteKey"]
+        run_task(process_photo, key)
+        return key
+
+    return create

@@ -1,12 +1,10 @@
 from apiflask import APIBlueprint
-from flask_jwt_extended import get_jwt
 
 from shoalbook.auth import accounts
 from shoalbook.auth.codes import consume_code, create_code
 from shoalbook.auth.mail import send_code
-from shoalbook.auth.models import AccountSession
 from shoalbook.auth.schemas import Account, AccountToken, AccountUpdate, CodeRequest, VerifyRequest
-from shoalbook.auth.tokens import get_account_id, issue_token, require_token, revoke_sessions
+from shoalbook.auth.tokens import get_account_id, issue_token, require_token, revoke_current_session
 from shoalbook.config import get_settings
 from shoalbook.extensions import db
 from shoalbook.rate_limits import enforce_rate_limit, get_client_address
@@ -44,8 +42,7 @@ def verify_code(body: VerifyRequest) -> AccountToken:
 @blueprint.output({}, status_code=204)
 def delete_session() -> str:
     """Revoke the caller's token."""
-    revoke_sessions(AccountSession.id == get_jwt()["jti"])
-    db.session.commit()
+    revoke_current_session()
     return ""
 
 

@@ -4,7 +4,14 @@ from pydantic import AfterValidator, EmailStr, Field, StrictBool
 
 from shoalbook.schemas import SINGLE_LINE_PATTERN, ApiModel
 
-EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("the part before the @ must be ASCII")
+    return email.lower()
+
+
+EmailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(normalize_email)]
 
 
 class CodeRequest(ApiModel):

@@ -15,7 +15,8 @@ from shoalbook.listings.models import Listing
 from shoalbook.live import publish_event
 from shoalbook.photos.models import Photo
 
-# Builds once: every sale runs it. It matches nothing for a new group or a foreign photo key.
+# Built once, because every sale runs it.
+# It matches nothing for a new group or a foreign photo key.
 UPDATE_LISTING = (
     update(Listing)
     .where(

@@ -41,19 +41,31 @@ def validate_image(content: bytes) -> None:
         raise ApiError(422, "image_corrupt", f"image cannot be decoded: {error}") from error
 
 
+def fit_size(image: Image.Image, max_edge: int) -> tuple[int, int]:
+    """Return the size scaled down to `max_edge`, with each side at least 1 pixel."""
+    scale = min(1, max_edge / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
+
+
+def convert_to_rgba(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # `convert` clips 16-bit values to 255 instead of scaling them.
+        image = image.point(lambda value: value / 257)
+    return image.convert("RGBA")
+
+
 def create_renditions(content: bytes) -> dict[PhotoSize, bytes]:
     """Return upright JPEGs that keep no metadata except the color profile."""
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
-        scale = RENDITION_EDGES["full"] / max(source.size)
-        source.draft(None, (max(1, int(source.width * scale)), max(1, int(source.height * scale))))
+        source.draft(None, fit_size(source, RENDITION_EDGES["full"]))
         color_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
+        upright = convert_to_rgba(ImageOps.exif_transpose(source))
     # A new image has none of the source's EXIF, XMP or comments, and no transparency.
     image = Image.new("RGB", upright.size, "white")
     image.paste(upright, mask=upright)
     renditions = {}
     for size, edge in RENDITION_EDGES.items():
-        image.thumbnail((edge, edge))
+        image = image.resize(fit_size(image, edge), Image.Resampling.LANCZOS, reducing_gap=2)
         output = BytesIO()
         image.save(
             output, "JPEG", quality=JPEG_QUALITY, progressive=True, icc_profile=color_profile

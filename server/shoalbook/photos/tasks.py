@@ -31,6 +31,7 @@ def update_pending_photo(key: str, **values: object) -> Photo | None:
         .where(Photo.key == key, Photo.state == "processing")
         .values(**values)
         .returning(Photo)
+        .execution_options(populate_existing=True)
     )
     db.session.commit()
     return photo
