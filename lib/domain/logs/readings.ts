@@ -16,20 +16,19 @@ export type Reading = (typeof READINGS)[number];
 
 interface ReadingDefinition {
   label: string;
-  shortLabel: string;
   /** Empty for pH, and for temperature, whose unit is a setting. */
   unit: string;
 }
 
 export const READING_DEFINITIONS: Record<Reading, ReadingDefinition> = {
-  ph: { label: 'pH', shortLabel: 'pH', unit: '' },
-  tempC: { label: 'Temperature', shortLabel: 'Temp', unit: '' },
-  ammoniaPpm: { label: 'Ammonia', shortLabel: 'NH₃', unit: 'ppm' },
-  nitritePpm: { label: 'Nitrite', shortLabel: 'NO₂', unit: 'ppm' },
-  nitratePpm: { label: 'Nitrate', shortLabel: 'NO₃', unit: 'ppm' },
-  ghDegrees: { label: 'GH', shortLabel: 'GH', unit: 'dGH' },
-  khDegrees: { label: 'KH', shortLabel: 'KH', unit: 'dKH' },
-  tdsPpm: { label: 'TDS', shortLabel: 'TDS', unit: 'ppm' },
+  ph: { label: 'pH', unit: '' },
+  tempC: { label: 'Temperature', unit: '' },
+  ammoniaPpm: { label: 'Ammonia', unit: 'ppm' },
+  nitritePpm: { label: 'Nitrite', unit: 'ppm' },
+  nitratePpm: { label: 'Nitrate', unit: 'ppm' },
+  ghDegrees: { label: 'GH', unit: 'dGH' },
+  khDegrees: { label: 'KH', unit: 'dKH' },
+  tdsPpm: { label: 'TDS', unit: 'ppm' },
 };
 
 /** `unrated` means that the tank has no range for the reading. */

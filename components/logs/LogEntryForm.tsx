@@ -1,0 +1,116 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { FormChoiceField, FormDateField, FormTextField } from '@/components/ui/FormControls';
+import { FormScreen, FormSection } from '@/components/ui/FormScreen';
+import { createLogEntrySchema, toLogEntryFormValues } from '@/hooks/logs/logEntryForm';
+import { useLogEntryActions } from '@/hooks/logs/useLogEntryActions';
+import { useToday } from '@/hooks/logs/useToday';
+import { useFormat } from '@/hooks/useFormat';
+import type { LogEntryFields } from '@/lib/domain/logs/entryFields';
+import type { Tank } from '@/lib/domain/schemas';
+
+import { BreedingFields } from './BreedingFields';
+import { WaterChangeField, WaterTestFields } from './MaintenanceFields';
+
+const TYPE_OPTIONS = [
+  { value: 'maintenance', label: 'Maintenance' },
+  { value: 'breeding', label: 'Breeding' },
+  { value: 'note', label: 'Note' },
+];
+
+interface LogEntryFormProps {
+  tank: Tank;
+  /** The entry to edit; without it the form adds one. */
+  editedEntryId?: string;
+  initialFields: Partial<LogEntryFields>;
+}
+
+export function LogEntryForm({ tank, editedEntryId, initialFields }: LogEntryFormProps) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { entryId, saveEntry, deleteEntry } = useLogEntryActions(tank, editedEntryId);
+  const schema = useMemo(() => createLogEntrySchema(format), [format]);
+  const [defaultValues] = useState(() => toLogEntryFormValues(format, initialFields));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const type = useWatch({ control, name: 'type' });
+
+  // A brood is chosen for one group, so the choice lapses when the group changes.
+  const groupId = useWatch({ control, name: 'breedingGroupId' });
+  const initialBroodId = initialFields.broodId ?? undefined;
+  const [broodChoice, setBroodChoice] = useState<{
+    groupId: string | null;
+    broodId?: string | null;
+  }>({
+    groupId,
+    broodId: initialBroodId,
+  });
+  const broodId = broodChoice.groupId === groupId ? broodChoice.broodId : undefined;
+
+  const hasEditedValues = Object.keys(formState.dirtyFields).some(
+    (name) => name !== 'type' || editedEntryId !== undefined
+  );
+  const submitForm = handleSubmit(async (fields) => {
+    if (await saveEntry({ ...fields, broodId })) navigation.goBack();
+  });
+
+  async function deleteAndClose() {
+    if (await deleteEntry()) navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      eyebrow={tank.name}
+      title={editedEntryId ? 'Edit log entry' : 'New log entry'}
+      submitLabel="Save entry"
+      isDirty={hasEditedValues || broodId !== initialBroodId}
+      onSubmit={submitForm}
+      destructiveAction={
+        editedEntryId ? { label: 'Delete entry', icon: Trash, onPress: deleteAndClose } : undefined
+      }
+    >
+      <FormChoiceField
+        control={control}
+        name="type"
+        label="Type"
+        isLabelHidden
+        options={TYPE_OPTIONS}
+      />
+      <FormSection>
+        <FormDateField control={control} name="date" label="Date" hasTime maximumDate={today} />
+        {type === 'maintenance' && (
+          <WaterChangeField control={control} tank={tank} entryId={entryId} />
+        )}
+      </FormSection>
+      {type === 'maintenance' && (
+        <WaterTestFields control={control} tank={tank} entryId={entryId} />
+      )}
+      {type === 'breeding' && (
+        <BreedingFields
+          control={control}
+          tankId={tank.id}
+          initialGroupId={initialFields.breedingGroupId}
+          broodId={broodId}
+          onBroodChange={(chosenBroodId) => setBroodChoice({ groupId, broodId: chosenBroodId })}
+        />
+      )}
+      <FormSection>
+        <FormTextField
+          control={control}
+          name="text"
+          label="Note"
+          multiline
+          isRequired={type === 'note'}
+          placeholder={type === 'note' ? 'What did you notice?' : 'Optional'}
+        />
+      </FormSection>
+    </FormScreen>
+  );
+}
