@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, APP_PORT, APP_URL, BROWSER_OPTIONS } from './e2e/support/environment';
+import { API_PORT, API_URL, APP_PORT, APP_URL, BROWSER_OPTIONS } from './e2e/support/environment';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -27,7 +27,7 @@ export default defineConfig({
   webServer: [
     {
       command: 'npm run dev:server',
-      env: { API_PORT: String(API_PORT) },
+      env: { API_PORT: String(API_PORT), PUBLIC_URL: API_URL },
       url: `http://127.0.0.1:${API_PORT}/health`,
       reuseExistingServer: !process.env.CI,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },

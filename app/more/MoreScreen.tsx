@@ -20,7 +20,7 @@ const SECTIONS = {
       icon: HandCoins,
       tone: 'green',
       title: 'Sales history',
-      subtitle: 'Totals by period, species and channel',
+      subtitle: 'By period, species and channel',
     },
     {
       routeName: 'Breeding',

@@ -46,7 +46,7 @@ export function PreferenceSettings() {
       </FieldRow>
       <SelectField
         label="Currency"
-        hint="For prices and new sales. Past sales keep their own."
+        hint="Past sales keep their own currency."
         options={Array.from(currencies, (code) => ({
           value: code,
           label: joinDetails(code, CURRENCY_NAMES[code]),

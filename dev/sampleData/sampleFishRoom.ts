@@ -10,6 +10,7 @@ import { recordLoss } from '@/lib/domain/stock/adjustments';
 import { NO_FISH } from '@/lib/domain/stock/counts';
 import type { NewGroup } from '@/lib/domain/stock/groups';
 import { toCalendarDate } from '@/lib/utils/dates';
+import { convertFromCelsius, convertToCelsius } from '@/lib/utils/units';
 
 import { createRandom } from './random';
 
@@ -26,12 +27,13 @@ const SPECIES = {
 function addTanks(builder: FishRoomBuilder) {
   const garageId = builder.addRoom('Garage fish room');
   const shrimpRackId = builder.addRoom('Shrimp rack');
-  const addTank = (name: string, roomId: string | null, capacityValue: number, tempMinC = 25) =>
+  const addTank = (name: string, roomId: string | null, capacityValue: number, minF = 77) =>
     builder.addTank(name, {
       roomId,
       capacityValue,
-      tempMinC,
-      tempMaxC: tempMinC + 2,
+      capacityUnit: 'USgal',
+      tempMinC: convertToCelsius(minF, 'F'),
+      tempMaxC: convertToCelsius(minF + 3, 'F'),
       lightingType: 'LED',
       lightingWatts: 18,
       photoperiodH: 8,
@@ -40,16 +42,16 @@ function addTanks(builder: FishRoomBuilder) {
   return {
     garageId,
     tankIds: {
-      a1: addTank('Rack A1', garageId, 75),
-      a2: addTank('Rack A2', garageId, 75, 26),
-      a3: addTank('Rack A3', garageId, 75),
-      a10: addTank('Rack A10', garageId, 40, 27),
-      b1: addTank('Rack B1', garageId, 110),
-      b2: addTank('Rack B2', garageId, 110),
-      show: addTank('Show tank', garageId, 240, 24),
-      cube1: addTank('Cube 1', shrimpRackId, 30, 21),
-      cube2: addTank('Cube 2', shrimpRackId, 30, 21),
-      quarantine: addTank('Quarantine', null, 40),
+      a1: addTank('Rack A1', garageId, 20),
+      a2: addTank('Rack A2', garageId, 20, 78),
+      a3: addTank('Rack A3', garageId, 20),
+      a10: addTank('Rack A10', garageId, 10, 80),
+      b1: addTank('Rack B1', garageId, 29),
+      b2: addTank('Rack B2', garageId, 29),
+      show: addTank('Show tank', garageId, 65, 76),
+      cube1: addTank('Cube 1', shrimpRackId, 8, 70),
+      cube2: addTank('Cube 2', shrimpRackId, 8, 70),
+      quarantine: addTank('Quarantine', null, 10),
     },
   };
 }
@@ -157,13 +159,14 @@ export function buildSampleFishRoom(now: Date): Records {
   Object.values(tankIds)
     .slice(0, -1)
     .forEach((tankId, tankIndex) => {
+      const minF = convertFromCelsius(builder.records.tank.get(tankId)?.tempMinC ?? 25, 'F');
       for (let daysAgo = (2 + tankIndex * 3) % 9; daysAgo < 180; daysAgo += 7) {
         setDaysAgo(daysAgo);
         builder.addLogEntry(tankId, {
           waterChangePct: pickItem([25, 30, 30, 50]),
           ph: getInteger(69, 74) / 10,
           nitratePpm: daysAgo > 20 && daysAgo < 28 ? 50 : getInteger(2, 7) * 5,
-          tempC: (builder.records.tank.get(tankId)?.tempMinC ?? 25) + getInteger(0, 4) / 2,
+          tempC: convertToCelsius(minF + getInteger(0, 3), 'F'),
         });
       }
     });

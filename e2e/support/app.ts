@@ -55,7 +55,7 @@ export class AppDriver {
   }
 
   getField(label: string | RegExp): Locator {
-    return this.getByRole('textbox', label);
+    return this.getByRole('textbox', label).or(this.getByRole('searchbox', label));
   }
 
   getText(text: string | RegExp): Locator {
