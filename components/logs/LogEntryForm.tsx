@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { PhotoDraftField } from '@/components/photos/PhotoDraftField';
 import { FormChoiceField, FormDateField, FormTextField } from '@/components/ui/FormControls';
 import { FormScreen, FormSection } from '@/components/ui/FormScreen';
 import { createLogEntrySchema, toLogEntryFormValues } from '@/hooks/logs/logEntryForm';
@@ -33,8 +34,9 @@ export function LogEntryForm({ tank, editedEntryId, initialFields }: LogEntryFor
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const { entryId, saveEntry, deleteEntry } = useLogEntryActions(tank, editedEntryId);
-  const schema = useMemo(() => createLogEntrySchema(format), [format]);
+  const { entryId, photoDraft, saveEntry, deleteEntry } = useLogEntryActions(tank, editedEntryId);
+  const hasPhotos = photoDraft.photoCount > 0;
+  const schema = useMemo(() => createLogEntrySchema(format, hasPhotos), [format, hasPhotos]);
   const [defaultValues] = useState(() => toLogEntryFormValues(format, initialFields));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
@@ -70,7 +72,7 @@ export function LogEntryForm({ tank, editedEntryId, initialFields }: LogEntryFor
       eyebrow={tank.name}
       title={editedEntryId ? 'Edit log entry' : 'New log entry'}
       submitLabel="Save entry"
-      isDirty={hasEditedValues || broodId !== initialBroodId}
+      isDirty={hasEditedValues || photoDraft.isDirty || broodId !== initialBroodId}
       onSubmit={submitForm}
       destructiveAction={
         editedEntryId ? { label: 'Delete entry', icon: Trash, onPress: deleteAndClose } : undefined
@@ -110,6 +112,7 @@ export function LogEntryForm({ tank, editedEntryId, initialFields }: LogEntryFor
           isRequired={type === 'note'}
           placeholder={type === 'note' ? 'What did you notice?' : 'Optional'}
         />
+        <PhotoDraftField draft={photoDraft} />
       </FormSection>
     </FormScreen>
   );

@@ -2,8 +2,12 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { RANGES } from '@/lib/domain/limits';
-import type { LogEntryFields, LogEntryType } from '@/lib/domain/logs/entryFields';
-import { listReadingValues, READINGS, type Reading } from '@/lib/domain/logs/readings';
+import {
+  isEntryEmpty,
+  type LogEntryFields,
+  type LogEntryType,
+} from '@/lib/domain/logs/entryFields';
+import { READINGS, type Reading } from '@/lib/domain/logs/readings';
 import { BREEDING_EVENTS, type BreedingEvent } from '@/lib/domain/schemas';
 import { createNumberField } from '@/lib/utils/formFields';
 import type { Formatter } from '@/lib/utils/formatter';
@@ -20,6 +24,7 @@ export type LogEntryFormValues = Record<Reading | 'text' | 'waterChangePct' | 'c
 export type LogEntryFormOutput = Omit<LogEntryFields, 'tankId' | 'broodId'>;
 export type LogEntryControl = Control<LogEntryFormValues, unknown, LogEntryFormOutput>;
 
+const PHOTO_ONLY_TEXT = 'Photo';
 const BLANK_MAINTENANCE_VALUES = { waterChangePct: '', ...mapKeys(READINGS, () => '') };
 const BLANK_BREEDING_VALUES = { breedingGroupId: null, breedingEvent: null, count: '' };
 
@@ -38,15 +43,15 @@ function findMissingValue(entry: LogEntryFormOutput): { path: string[]; message:
     const lacksCount = entry.breedingEvent === 'fryCount' && entry.count === null;
     return lacksCount ? { path: ['count'], message: 'Enter how many fry you counted.' } : null;
   }
-  if (entry.text || entry.waterChangePct !== null || listReadingValues(entry).length > 0)
-    return null;
+  if (!isEntryEmpty(entry)) return null;
   return entry.type === 'note'
     ? { path: ['text'], message: 'Write your note.' }
     : { path: ['waterChangePct'], message: 'Enter a water change, a reading or a note.' };
 }
 
 export function createLogEntrySchema(
-  format: Formatter
+  format: Formatter,
+  hasPhotos: boolean
 ): z.ZodType<LogEntryFormOutput, LogEntryFormValues> {
   const fieldsSchema = z.object({
     ...createCommonEntryFields(format),
@@ -59,6 +64,9 @@ export function createLogEntrySchema(
   return z
     .transform(clearHiddenValues)
     .pipe(fieldsSchema)
+    .transform((entry) =>
+      hasPhotos && isEntryEmpty(entry) ? { ...entry, text: PHOTO_ONLY_TEXT } : entry
+    )
     .superRefine((entry, context) => {
       const issue = findMissingValue(entry);
       if (issue) context.addIssue({ code: 'custom', ...issue });

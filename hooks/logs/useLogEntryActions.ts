@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
+import { usePhotoDraft } from '@/hooks/photos/usePhotoDraft';
 import { useCommand } from '@/hooks/useCommand';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
-import { addLogEntry, deleteLogEntry, updateLogEntry } from '@/lib/domain/logs/commands';
+import { deleteLogEntry } from '@/lib/domain/logs/commands';
+import { saveLogEntry } from '@/lib/domain/logs/saveLogEntry';
 import type { Tank } from '@/lib/domain/schemas';
 
 import type { LogEntryFormOutput } from './logEntryForm';
@@ -15,20 +17,25 @@ export function useLogEntryActions(tank: Tank, editedEntryId?: string) {
   const { generateId } = useServices();
   const runCommand = useCommand({ isSingleUse: true });
   const [entryId] = useState(() => editedEntryId ?? generateId());
+  const photoDraft = usePhotoDraft(editedEntryId);
 
   function saveEntry(values: LogEntryFormOutput & { broodId?: string | null }) {
-    const fields = values.type === 'breeding' ? values : { ...values, broodId: null };
-    if (editedEntryId) {
-      return runCommand(updateLogEntry, { ...fields, entryId }, { message: 'Entry saved' });
-    }
-    return runCommand(
-      addLogEntry,
-      { ...fields, id: entryId, tankId: tank.id },
-      { message: (changes) => describeSavedEntries(format, changes, tank.name) }
+    const isNew = editedEntryId === undefined;
+    const broodId = values.type === 'breeding' ? values.broodId : null;
+    const fields = { ...values, broodId, tankId: tank.id };
+    return photoDraft.saveDraft((photoEdits) =>
+      runCommand(
+        saveLogEntry,
+        { entryId, isNew, fields, photoEdits },
+        {
+          message: (changes) =>
+            isNew ? describeSavedEntries(format, changes, tank.name) : 'Entry saved',
+        }
+      )
     );
   }
 
   const deleteEntry = () => runCommand(deleteLogEntry, { entryId }, { message: 'Entry deleted' });
 
-  return { entryId, saveEntry, deleteEntry };
+  return { entryId, photoDraft, saveEntry, deleteEntry };
 }

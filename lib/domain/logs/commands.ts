@@ -7,7 +7,7 @@ import {
   type CommandContext,
 } from '@/lib/domain/command';
 import { DomainError } from '@/lib/domain/errors';
-import { listPhotosByOwner } from '@/lib/domain/indexes';
+import { deletePhotosOfOwner } from '@/lib/domain/photos/commands';
 import type { Records } from '@/lib/domain/records';
 import { completeWaterChangeReminders } from '@/lib/domain/reminders/waterChanges';
 import type { LogEntry } from '@/lib/domain/schemas';
@@ -15,8 +15,7 @@ import { requireGroup } from '@/lib/domain/stock/selectors';
 import { requireTank } from '@/lib/domain/tanks/selectors';
 import { roundTemperature } from '@/lib/utils/units';
 
-import { DEFAULT_LOG_FIELDS, type LogEntryFields } from './entryFields';
-import { listReadingValues } from './readings';
+import { DEFAULT_LOG_FIELDS, isEntryEmpty, type LogEntryFields } from './entryFields';
 
 /** `type` defaults to maintenance and `date` to now. */
 export type NewLogEntry = Pick<LogEntryFields, 'tankId'> &
@@ -24,15 +23,14 @@ export type NewLogEntry = Pick<LogEntryFields, 'tankId'> &
 
 /** Rejects an entry that records nothing, and rounds the temperature. */
 function finalizeEntry(entry: LogEntry): LogEntry {
-  const text = entry.text.trim();
-  const hasValue =
-    entry.waterChangePct !== null ||
-    entry.breedingEvent !== null ||
-    listReadingValues(entry).length > 0;
-  if (!hasValue && text === '') {
+  if (isEntryEmpty(entry)) {
     throw new DomainError({ code: 'emptyEntry' }, `logEntry ${entry.id} has no value and no text`);
   }
-  return { ...entry, text, tempC: entry.tempC === null ? null : roundTemperature(entry.tempC) };
+  return {
+    ...entry,
+    text: entry.text.trim(),
+    tempC: entry.tempC === null ? null : roundTemperature(entry.tempC),
+  };
 }
 
 function createEntry(records: Records, input: NewLogEntry, context: CommandContext): LogEntry {
@@ -81,5 +79,5 @@ export const updateLogEntry: Command<LogEntryUpdate> = (
 /** Tombstones the entry and its photos. */
 export const deleteLogEntry: Command<{ entryId: string }> = (records, { entryId }, context) => ({
   logEntry: [deleteRecord('logEntry', requireRecord(records, 'logEntry', entryId), context)],
-  photo: listPhotosByOwner(records, entryId).map((photo) => deleteRecord('photo', photo, context)),
+  ...deletePhotosOfOwner(records, { ownerId: entryId }, context),
 });

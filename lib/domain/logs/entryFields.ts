@@ -1,5 +1,7 @@
 import type { BreedingEvent, FieldsOf } from '@/lib/domain/schemas';
 
+import { listReadingValues } from './readings';
+
 export type LogEntryFields = FieldsOf<'logEntry'>;
 export type LogEntryType = LogEntryFields['type'];
 
@@ -28,3 +30,12 @@ export const BREEDING_EVENT_LABELS: Record<BreedingEvent, string> = {
   freeSwimming: 'Free-swimming',
   fryCount: 'Fry count',
 };
+
+export function isEntryEmpty(entry: Omit<LogEntryFields, 'tankId' | 'broodId'>): boolean {
+  return (
+    entry.text.trim() === '' &&
+    entry.waterChangePct === null &&
+    entry.breedingEvent === null &&
+    listReadingValues(entry).length === 0
+  );
+}
