@@ -60,6 +60,8 @@ export function createMemoryFileStore(
       if (!bytes) throw new Error(`no file at ${path}`);
       return bytes;
     },
+    openReader: async (path) =>
+      createReadableFile(path.slice(path.lastIndexOf('/') + 1), await store.readBytes(path)),
     async writeBytes(path, bytes) {
       if (store.isFull) throw new Error(`no space left on device for ${path}`);
       files.set(path, bytes);
@@ -69,7 +71,10 @@ export function createMemoryFileStore(
       const chunks: Uint8Array[] = [];
       await store.writeBytes(path, new Uint8Array());
       return {
-        write: async (chunk) => void chunks.push(chunk.slice()),
+        async write(chunk) {
+          if (store.isFull) throw new Error(`no space left on device for ${path}`);
+          chunks.push(chunk.slice());
+        },
         close: () => store.writeBytes(path, new Uint8Array(Buffer.concat(chunks))),
       };
     },

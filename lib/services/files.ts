@@ -7,6 +7,7 @@ export interface FileWriter {
 export interface ReadableFile {
   name: string;
   size: number;
+  /** Returns fewer than `length` bytes at the end of the file. */
   readRange(offset: number, length: number): Promise<Uint8Array>;
 }
 
@@ -18,17 +19,18 @@ export interface FileStore {
   /** The names of the entries of a directory; empty when it does not exist. */
   listNames(directoryPath: string): Promise<string[]>;
   readBytes(path: string): Promise<Uint8Array>;
+  openReader(path: string): Promise<ReadableFile>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   openWriter(path: string): Promise<FileWriter>;
   /** Copies the file at an absolute URI, replacing any file at `path`. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;
-  /** Renames a file, replacing any file at `destinationPath`. */
+  /** Renames a file. A file at `destinationPath` is removed first, in a separate step. */
   move(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory, if it exists. */
   remove(path: string): Promise<void>;
 }
 
 export interface FilePicker {
-  /** Null when the keeper cancels. */
+  /** Null when the keeper cancels. The file is readable until the next call. */
   pickFile(): Promise<ReadableFile | null>;
 }

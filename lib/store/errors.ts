@@ -8,7 +8,7 @@ export class StorageOpenError extends Error {
   override name = 'StorageOpenError';
 
   constructor(
-    readonly reason: 'unreadable' | 'newerVersion',
+    readonly reason: 'unreadable' | 'newerVersion' | 'migrationFailed',
     message: string,
     options?: ErrorOptions
   ) {

@@ -1,17 +1,30 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Command } from '@/lib/domain/command';
-import { applyChanges, countChanges, EMPTY_RECORDS, type Records } from '@/lib/domain/records';
+import {
+  applyChanges,
+  countChanges,
+  EMPTY_RECORDS,
+  mapRecordTypes,
+  type RecordChanges,
+  type Records,
+} from '@/lib/domain/records';
 import { RECORD_TYPES, type RecordType } from '@/lib/domain/schemas';
 import type { CommitResult } from '@/lib/domain/undo';
+import type { FileStore } from '@/lib/services/files';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
+import { createSnapshotStore } from '@/lib/transfer/backup/snapshots';
 import { createTaskQueue } from '@/lib/utils/scheduling';
 
 import { StorageOpenError, StorageWriteError } from './errors';
-import { readTable, serializeShards } from './shards';
-
-export const SCHEMA_VERSION = 1;
-export const SCHEMA_VERSION_KEY = 'schemaVersion';
+import {
+  getSchemaVersion,
+  migrateTables,
+  MIGRATIONS,
+  type Migration,
+  type UntypedTables,
+} from './migrations';
+import { readTable, SCHEMA_VERSION_KEY, serializeShards } from './shards';
 
 export interface RecordState {
   status: 'opening' | 'ready' | StorageOpenError['reason'];
@@ -22,12 +35,14 @@ export interface RecordState {
 
 export interface RecordStore {
   state: StoreApi<RecordState>;
-  /** Resolves when everything has loaded or `status` names the failure. */
+  /** Resolves when everything has loaded or `status` names the failure. A second call retries. */
   open(): Promise<void>;
   /** Runs `command` in its turn and stores the result in one write; memory changes after that. */
   commit<Input>(command: Command<Input>, input: Input): Promise<CommitResult>;
   /** The complete records, once the log entries and all earlier commits are in. */
   readAllRecords(): Promise<Records>;
+  /** Overwrites a database that failed to open, and opens it. Save a raw copy of it first. */
+  replaceUnopened(records: Records): Promise<void>;
   subscribeToCommits(listener: (result: CommitResult) => void): () => void;
 }
 
@@ -35,10 +50,15 @@ export interface RecordStoreOptions {
   storage: KeyValueStorage;
   generateId: () => string;
   getNow?: () => Date;
+  /** Receives the snapshot that precedes a migration. Without it, no migration runs. */
+  documents?: FileStore;
+  migrations?: readonly Migration[];
 }
 
 export function createRecordStore(options: RecordStoreOptions): RecordStore {
   const { storage, generateId, getNow = () => new Date() } = options;
+  const { documents, migrations = MIGRATIONS } = options;
+  const schemaVersion = getSchemaVersion(migrations);
   const state = createStore<RecordState>(() => ({
     status: 'opening',
     records: EMPTY_RECORDS,
@@ -54,23 +74,57 @@ export function createRecordStore(options: RecordStoreOptions): RecordStore {
     return { ...state.getState().records, ...Object.fromEntries(entries) };
   }
 
-  async function checkSchemaVersion(): Promise<void> {
-    const version = Number((await storage.getItem(SCHEMA_VERSION_KEY)) ?? SCHEMA_VERSION);
-    if (version === SCHEMA_VERSION) return;
+  async function readStoredVersion(): Promise<number> {
+    const version = Number((await storage.getItem(SCHEMA_VERSION_KEY)) ?? schemaVersion);
+    if (Number.isInteger(version) && version >= 1 && version <= schemaVersion) return version;
     throw new StorageOpenError(
-      version > SCHEMA_VERSION ? 'newerVersion' : 'unreadable',
-      `stored schemaVersion ${version} is not the supported ${SCHEMA_VERSION}`
+      version > schemaVersion ? 'newerVersion' : 'unreadable',
+      `stored schemaVersion ${version} is outside 1 to ${schemaVersion}`
     );
+  }
+
+  /** Writes the shards that differ from `previousRecords`, or all shards without it. */
+  async function write(records: Records, previousRecords?: Records): Promise<void> {
+    const entries = await serializeShards(records, previousRecords);
+    try {
+      await storage.setMany({ ...entries, [SCHEMA_VERSION_KEY]: String(schemaVersion) });
+    } catch (cause) {
+      const keyCount = Object.keys(entries).length;
+      throw new StorageWriteError(`setMany failed for ${keyCount} shards`, { cause });
+    }
+  }
+
+  async function migrate(storedVersion: number): Promise<void> {
+    const storedRecords = await readTables(RECORD_TYPES);
+    try {
+      if (!documents) throw new Error('options.documents is required for the snapshot');
+      const snapshotStore = createSnapshotStore(documents, getNow);
+      await snapshotStore.writeSnapshot(storedRecords, 'migration', storedVersion);
+      const tables = mapRecordTypes<UntypedTables>((type) => storedRecords[type].listAll());
+      const migratedTables = migrateTables(tables, storedVersion, migrations);
+      await write(applyChanges(EMPTY_RECORDS, migratedTables as RecordChanges));
+    } catch (cause) {
+      const message = `migration from schemaVersion ${storedVersion} to ${schemaVersion} failed`;
+      throw new StorageOpenError('migrationFailed', message, { cause });
+    }
   }
 
   async function load(): Promise<void> {
     try {
-      await checkSchemaVersion();
-      const launchTypes = RECORD_TYPES.filter((type) => type !== 'logEntry');
-      state.setState({ records: await readTables(launchTypes), status: 'ready' });
-      state.setState({ records: await readTables(['logEntry']), areLogsLoaded: true });
+      const storedVersion = await readStoredVersion();
+      if (storedVersion < schemaVersion) await migrate(storedVersion);
+      // A retry shows the app only once the log entries have proved readable too.
+      if (state.getState().status === 'opening') {
+        const launchTypes = RECORD_TYPES.filter((type) => type !== 'logEntry');
+        state.setState({ records: await readTables(launchTypes), status: 'ready' });
+        state.setState({ records: await readTables(['logEntry']), areLogsLoaded: true });
+      } else {
+        const records = await readTables(RECORD_TYPES);
+        state.setState({ records, status: 'ready', areLogsLoaded: true });
+      }
     } catch (error) {
-      state.setState({ status: error instanceof StorageOpenError ? error.reason : 'unreadable' });
+      const status = error instanceof StorageOpenError ? error.reason : 'unreadable';
+      state.setState({ status, records: EMPTY_RECORDS, areLogsLoaded: false });
     }
   }
 
@@ -78,16 +132,6 @@ export function createRecordStore(options: RecordStoreOptions): RecordStore {
     const { status, records, areLogsLoaded } = state.getState();
     if (status === 'ready' && areLogsLoaded) return records;
     throw new StorageOpenError('unreadable', `record store status is ${status}, not ready`);
-  }
-
-  async function write(records: Records, previousRecords: Records): Promise<void> {
-    const entries = await serializeShards(records, previousRecords);
-    try {
-      await storage.setMany({ ...entries, [SCHEMA_VERSION_KEY]: String(SCHEMA_VERSION) });
-    } catch (cause) {
-      const keyCount = Object.keys(entries).length;
-      throw new StorageWriteError(`setMany failed for ${keyCount} shards`, { cause });
-    }
   }
 
   return {
@@ -105,6 +149,15 @@ export function createRecordStore(options: RecordStoreOptions): RecordStore {
         state.setState({ records });
         commitListeners.forEach((listener) => listener(result));
         return result;
+      }),
+    replaceUnopened: (records) =>
+      enqueue(async () => {
+        const { status } = state.getState();
+        if (status === 'ready' || status === 'opening') {
+          throw new Error(`replaceUnopened requires a failed open, but status is ${status}`);
+        }
+        await write(records);
+        state.setState({ records, status: 'ready', areLogsLoaded: true });
       }),
     subscribeToCommits(listener) {
       commitListeners.add(listener);

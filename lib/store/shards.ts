@@ -6,6 +6,8 @@ import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import { StorageOpenError } from './errors';
 
+export const SCHEMA_VERSION_KEY = 'schemaVersion';
+
 export function getShardKey(type: RecordType, shardIndex: number): string {
   return `records/${type}/${shardIndex}`;
 }
@@ -14,7 +16,7 @@ export function listShardKeys(type: RecordType): string[] {
   return Array.from({ length: getShardCount(type) }, (_, index) => getShardKey(type, index));
 }
 
-function parseShard(key: string, value: string | null | undefined): BaseRecord[] {
+export function parseShard(key: string, value: string | null | undefined): BaseRecord[] {
   if (value === null || value === undefined) return [];
   const items: unknown = JSON.parse(value);
   if (Array.isArray(items) && items.every((item) => typeof item?.id === 'string')) return items;

@@ -1,0 +1,59 @@
+import { strToU8 } from 'fflate';
+
+import type { RecordTable } from '@/lib/domain/recordTable';
+import type { BaseRecord } from '@/lib/domain/schemas';
+import { createTimeSlicer } from '@/lib/utils/scheduling';
+
+import { BackupError } from './errors';
+import { assertWithinLimit, MAX_JSON_BYTES } from './limits';
+import { ignoreProgress, type ByteSource, type ProgressListener } from './streams';
+
+const CHUNK_LENGTH = 32 * 1024;
+
+export function createTextSource(text: string): ByteSource {
+  return (sink) => sink(strToU8(text));
+}
+
+/** Streams a table as a JSON array with one record per line, yielding between chunks. */
+export function createJsonArraySource<Item extends BaseRecord>(
+  table: RecordTable<Item>,
+  toJsonValue: (record: Item) => object = (record) => record
+): ByteSource {
+  return async (sink) => {
+    const yieldIfDue = createTimeSlicer();
+    let text = '[';
+    let separator = '\n';
+    for (const shard of table.shards) {
+      for (const record of shard.values()) {
+        text += separator + JSON.stringify(toJsonValue(record));
+        separator = ',\n';
+        if (text.length < CHUNK_LENGTH) continue;
+        await sink(strToU8(text));
+        text = '';
+        await yieldIfDue();
+      }
+    }
+    await sink(strToU8(`${text}\n]`));
+  };
+}
+
+/** Parses UTF-8 JSON, with or without a byte order mark. */
+export async function readJson(
+  { name, size, source }: { name: string; size: number; source: ByteSource },
+  onProgress: ProgressListener = ignoreProgress
+): Promise<unknown> {
+  assertWithinLimit(`${name} size`, size, MAX_JSON_BYTES);
+  const decoder = new TextDecoder();
+  const parts: string[] = [];
+  let byteCount = 0;
+  await source(async (chunk) => {
+    parts.push(decoder.decode(chunk, { stream: true }));
+    byteCount += chunk.length;
+    onProgress(byteCount / size);
+  });
+  try {
+    return JSON.parse(parts.splice(0).join(''));
+  } catch {
+    throw new BackupError('damaged', `${name} is not valid JSON`);
+  }
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import { mapRecordTypes, type Records } from '@/lib/domain/records';
+import { RECORD_TYPES, type RecordType } from '@/lib/domain/schemas';
+import type { ReadableFile } from '@/lib/services/files';
+
+import {
+  COLLECTION_NAMES,
+  parseCollections,
+  parseHeader,
+  type Backup,
+  type ReadOptions,
+} from './backup';
+import { BackupError } from './errors';
+import { createJsonArraySource, createTextSource, readJson } from './json';
+import { ignoreProgress, scaleProgress, type ByteSource } from './streams';
+import { openZip, type ZipEntry } from './zipReader';
+import { createZipSource } from './zipWriter';
+
+const SNAPSHOT_FORMAT = 'shoalbook-snapshot';
+const MANIFEST_NAME = 'manifest.json';
+
+export type RecordCounts = Partial<Record<RecordType, number>>;
+
+const countsSchema = z.object({ recordCounts: z.record(z.string(), z.int()) });
+
+/** The number of records of each type that are not tombstones. */
+export function countUndeleted(records: Records): RecordCounts {
+  return mapRecordTypes<RecordCounts>((type) => {
+    let count = 0;
+    for (const shard of records[type].shards) {
+      shard.forEach((record) => (count += record.deleted ? 0 : 1));
+    }
+    return count;
+  });
+}
+
+export function createSnapshotSource(
+  records: Records,
+  manifest: { version: number; createdAt: string; recordCounts: RecordCounts }
+): ByteSource {
+  const manifestText = JSON.stringify({ format: SNAPSHOT_FORMAT, ...manifest });
+  return createZipSource([
+    { name: MANIFEST_NAME, source: createTextSource(manifestText) },
+    ...RECORD_TYPES.map(<Type extends RecordType>(type: Type) => ({
+      name: `${COLLECTION_NAMES[type]}.json`,
+      source: createJsonArraySource(records[type]),
+    })),
+  ]);
+}
+
+function readManifest(entries: ZipEntry[]): Promise<unknown> {
+  const entry = entries.find(({ name }) => name === MANIFEST_NAME);
+  if (!entry) throw new BackupError('damaged', `snapshot has no ${MANIFEST_NAME}`);
+  return readJson(entry);
+}
+
+export async function readSnapshotCounts(file: ReadableFile): Promise<RecordCounts> {
+  return countsSchema.parse(await readManifest(await openZip(file))).recordCounts;
+}
+
+export async function readSnapshotFile(file: ReadableFile, options: ReadOptions): Promise<Backup> {
+  const { onProgress = ignoreProgress, migrations } = options;
+  const entries = await openZip(file);
+  const header = parseHeader(await readManifest(entries), SNAPSHOT_FORMAT, migrations);
+
+  const totalSize = entries.reduce((size, entry) => size + entry.size, 0);
+  const collections: Record<string, unknown> = {};
+  let start = 0;
+  for (const entry of entries) {
+    const end = start + entry.size / totalSize / 2;
+    const name = entry.name.replace(/\.json$/, '');
+    collections[name] = await readJson(entry, scaleProgress(onProgress, start, end));
+    start = end;
+  }
+  const records = await parseCollections(collections, header.version, {
+    ...options,
+    onProgress: scaleProgress(onProgress, 0.5, 1),
+  });
+  return { createdAt: header.createdAt, records, photoSources: new Map() };
+}

@@ -1,0 +1,56 @@
+import type { FileStore, ReadableFile } from '@/lib/services/files';
+import { createTimeSlicer } from '@/lib/utils/scheduling';
+
+import { guardWrite } from './errors';
+
+const CHUNK_BYTES = 32 * 1024;
+
+export type ByteSink = (chunk: Uint8Array) => Promise<void>;
+
+/** Passes its bytes to `sink` in order, and resolves after the last chunk. */
+export type ByteSource = (sink: ByteSink) => Promise<void>;
+
+/** Receives a fraction from 0 to 1. An error that it throws cancels the task. */
+export type ProgressListener = (progress: number) => void;
+
+export const ignoreProgress: ProgressListener = () => undefined;
+
+/** Maps a step's progress onto the range from `start` to `end` of the whole task. */
+export function scaleProgress(
+  listener: ProgressListener,
+  start: number,
+  end: number
+): ProgressListener {
+  return (progress) => listener(start + (end - start) * progress);
+}
+
+export function createFileSource(file: ReadableFile, start = 0, length = file.size): ByteSource {
+  return async (sink) => {
+    const yieldIfDue = createTimeSlicer();
+    for (let offset = 0; offset < length; offset += CHUNK_BYTES) {
+      await sink(await file.readRange(start + offset, Math.min(CHUNK_BYTES, length - offset)));
+      await yieldIfDue();
+    }
+  };
+}
+
+/** Writes to `temporaryPath` and then renames it, so that `path` is either whole or absent. */
+export async function writeFileAtomically(
+  files: FileStore,
+  { path, temporaryPath }: { path: string; temporaryPath: string },
+  source: ByteSource
+): Promise<void> {
+  try {
+    const writer = await guardWrite(path, () => files.openWriter(temporaryPath));
+    try {
+      await source((chunk) => guardWrite(path, () => writer.write(chunk)));
+    } finally {
+      await guardWrite(path, () => writer.close());
+    }
+    await guardWrite(path, () => files.move(temporaryPath, path));
+  } catch (error) {
+    // The next write replaces a temporary file that cannot be removed now.
+    await files.remove(temporaryPath).catch(() => undefined);
+    throw error;
+  }
+}
