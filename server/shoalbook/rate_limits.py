@@ -1,22 +1,62 @@
-"""Rate limits. Counters are in Redis, so all processes share them."""
+"""Fixed-window rate limits. Counters are in Redis, so all processes share them."""
 
 import math
 import time
 from functools import cache
 from ipaddress import IPv6Address, IPv6Network
+from threading import Lock
 
 from flask import Flask, current_app, request
-from limits import RateLimitItem, parse_many
+from limits import parse_many
 from limits.storage import RedisStorage
-from limits.strategies import FixedWindowRateLimiter
 from redis import Redis
 
 from shoalbook.config import Settings, get_settings
 from shoalbook.errors import ApiError
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+BATCH_SIZE = 10
+MIN_REMAINING_COUNT_FOR_BATCH = 100
+MAX_BATCH_COUNT = 10_000
 
 parse_limits = cache(parse_many)
+
+
+class RateLimiter:
+    def __init__(self, storage: RedisStorage) -> None:
+        self.storage = storage
+        self.unreported_counts: dict[tuple[str, str], int] = {}
+        self.lock = Lock()
+
+    def count_requests(self, limits: str, scope: str, key: str, request_count: int = 1) -> int:
+        """Return how many requests remain under `limits`, or raise a 429 `ApiError`."""
+        remaining_counts = []
+        for limit in parse_limits(limits):
+            counter_key = limit.key_for(scope, key)
+            total = self.storage.incr(counter_key, limit.get_expiry(), amount=request_count)
+            if total > limit.amount:
+                delay = max(1, math.ceil(self.storage.get_expiry(counter_key) - time.time()))
+                message = f"{scope} limit of {limit} exceeded"
+                raise ApiError(429, "rate_limited", message, {"Retry-After": str(delay)})
+            remaining_counts.append(limit.amount - total)
+        return min(remaining_counts)
+
+    def count_request_in_batch(self, limits: str, scope: str, key: str) -> None:
+        """Count one request. While `key` is far from its limit, only one in a batch calls Redis.
+
+        The limit can be exceeded by less than `BATCH_SIZE` for each other process.
+        """
+        with self.lock:
+            unreported_count = self.unreported_counts.pop((scope, key), None)
+            request_count = (unreported_count or 0) + 1
+            if unreported_count is not None and request_count < BATCH_SIZE:
+                self.unreported_counts[scope, key] = request_count
+                return
+        if self.count_requests(limits, scope, key, request_count) >= MIN_REMAINING_COUNT_FOR_BATCH:
+            with self.lock:
+                if len(self.unreported_counts) >= MAX_BATCH_COUNT:
+                    self.unreported_counts.clear()
+                self.unreported_counts.setdefault((scope, key), 0)
 
 
 def init_rate_limits(app: Flask, settings: Settings, redis: Redis) -> None:
@@ -25,11 +65,11 @@ def init_rate_limits(app: Flask, settings: Settings, redis: Redis) -> None:
         connection_pool=redis.connection_pool,
         key_prefix=f"{settings.redis_key_prefix}:limits",
     )
-    app.extensions["rate_limiter"] = FixedWindowRateLimiter(storage)
+    app.extensions["rate_limiter"] = RateLimiter(storage)
 
 
-def get_rate_limiter() -> FixedWindowRateLimiter:
-    limiter: FixedWindowRateLimiter = current_app.extensions["rate_limiter"]
+def get_rate_limiter() -> RateLimiter:
+    limiter: RateLimiter = current_app.extensions["rate_limiter"]
     return limiter
 
 
@@ -44,21 +84,14 @@ def get_client_address() -> str:
     return str(IPv6Address(address).ipv4_mapped or network)
 
 
-def create_rate_limit_error(limit: RateLimitItem, scope: str, key: str) -> ApiError:
-    reset_time = get_rate_limiter().get_window_stats(limit, scope, key).reset_time
-    headers = {"Retry-After": str(max(1, math.ceil(reset_time - time.time())))}
-    return ApiError(429, "rate_limited", f"{scope} limit of {limit} exceeded", headers)
-
-
 def enforce_rate_limit(limits: str, scope: str, key: str) -> None:
     """Count one request against each of `limits`, such as "5/hour;20/day", or respond with 429."""
-    for limit in parse_limits(limits):
-        if not get_rate_limiter().hit(limit, scope, key):
-            raise create_rate_limit_error(limit, scope, key)
+    get_rate_limiter().count_requests(limits, scope, key)
 
 
 def limit_open_route() -> None:
-    """Limit a blueprint that needs no token, per client address."""
+    """Limit a blueprint that needs no token. A Redis call costs more than a species search."""
     if request.method != "OPTIONS":
-        scope = str(request.blueprint)
-        enforce_rate_limit(get_settings().rate_limit_open_routes, scope, get_client_address())
+        get_rate_limiter().count_request_in_batch(
+            get_settings().rate_limit_open_routes, str(request.blueprint), get_client_address()
+        )

@@ -1,5 +1,6 @@
 import pytest
 
+from shoalbook.rate_limits import BATCH_SIZE
 from tests.support.environment import create_account
 from tests.support.payloads import get_error, upload_photo
 
@@ -91,3 +92,12 @@ def test_forwarded_address_counts_only_behind_a_trusted_proxy(
     addresses = ["198.51.100.1:50000", "[2001:db8::1]:50000"]
 
     assert [get_species_status(app.test_client(), forwarded_for=a) for a in addresses] == expected
+
+
+def test_second_process_exceeds_the_limit_by_less_than_a_batch(client, create_test_app, settings):
+    second_client = create_test_app(redis_key_prefix=settings.redis_key_prefix).test_client()
+    clients = [second_client] * 5 + [client] * 320 + [second_client] * 20
+
+    allowed_count = [get_species_status(caller) for caller in clients].count(200)
+
+    assert 300 <= allowed_count < 300 + BATCH_SIZE
