@@ -1,4 +1,8 @@
-// PLACEHOLDER: its owner replaces this file.
+import { useNow } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import { listOverdueReminders } from '@/lib/domain/reminders/selectors';
+
 export function useOverdueCount(): number {
-  return 0;
+  const now = useNow();
+  return useRecords((records) => listOverdueReminders(records, now).length);
 }

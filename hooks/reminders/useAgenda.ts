@@ -1,0 +1,30 @@
+import { startOfDay } from 'date-fns/startOfDay';
+import { useMemo } from 'react';
+
+import { useNow } from '@/hooks/useNow';
+import { useRecords } from '@/hooks/useRecords';
+import { listFutureDays, listOpenOccurrences } from '@/lib/domain/reminders/agenda';
+import { selectOpenReminders } from '@/lib/domain/reminders/selectors';
+
+const FUTURE_DAY_COUNT = 13;
+
+/** `days` starts with today, whose items are what is overdue or due by midnight. */
+export function useAgenda() {
+  const now = useNow();
+  const reminders = useRecords(selectOpenReminders);
+  const todayTime = startOfDay(now).getTime();
+  const today = useMemo(() => new Date(todayTime), [todayTime]);
+
+  const openItems = useMemo(() => listOpenOccurrences(reminders, now), [reminders, now]);
+  const futureDays = useMemo(
+    () => listFutureDays(reminders, today, FUTURE_DAY_COUNT),
+    [reminders, today]
+  );
+  const todayItems = openItems.filter((item) => item.status !== 'upcoming');
+  return {
+    today,
+    openItems,
+    futureDays,
+    days: [{ date: today, items: todayItems }, ...futureDays],
+  };
+}
