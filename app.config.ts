@@ -42,12 +42,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // Without it, Android may deliver a reminder long after its time.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Libraries declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },

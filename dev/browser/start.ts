@@ -1,3 +1,4 @@
+import { resetFakeCloud } from '@/dev/fakes/cloudReset';
 import { isDataSetName, loadDataSet } from '@/dev/sampleData/dataSets';
 import type { Services } from '@/lib/services/services';
 
@@ -21,6 +22,7 @@ export async function startInBrowser(apiPort: number): Promise<Services> {
   const dataSetName = url.searchParams.get('data');
   if (isDataSetName(dataSetName)) {
     await loadDataSet(services, dataSetName);
+    await resetFakeCloud(services);
     url.searchParams.delete('data');
     window.history.replaceState(null, '', url);
   }
