@@ -16,7 +16,7 @@ import { requireGroup } from '@/lib/domain/stock/selectors';
 import { toCalendarDate } from '@/lib/utils/dates';
 import { roundMoney } from '@/lib/utils/money';
 
-const UNDO_WINDOW_HOURS = 24;
+export const UNDO_WINDOW_HOURS = 24;
 
 type SaleDetails = Partial<Pick<Sale, 'soldAt' | 'buyerNote' | 'channel'>>;
 

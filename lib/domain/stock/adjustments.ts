@@ -19,9 +19,12 @@ import type {
 import { toCalendarDate } from '@/lib/utils/dates';
 
 import {
+  addCounts,
   assertAvailable,
   assertSomeFish,
   assertValidCounts,
+  findSourceGender,
+  mapCounts,
   negateCounts,
   NO_FISH,
   pickCounts,
@@ -75,6 +78,7 @@ export const addToGroup: Command<CountChange & { reason?: 'added' | 'born' }> = 
 ) => {
   const group = requireGroup(records, groupId);
   assertSomeFish(fields.counts);
+  assertValidCounts(addCounts(group, fields.counts));
   // A deleted group shows 0 whatever its events sum to, so the added fish are its whole count.
   const adjustmentFields = { ...fields, reason: group.deleted ? ('recount' as const) : reason };
   return {
@@ -134,6 +138,15 @@ function listLinkedAdjustments(records: Records, adjustmentId: string): readonly
     : [adjustment];
 }
 
+/** The counts as `updateAdjustment` takes them: 0 for the source bucket of a gender change. */
+export function getUnsignedCounts(adjustment: StockAdjustment): Counts {
+  return mapCounts((gender) =>
+    adjustment.reason === 'genderChange'
+      ? Math.max(0, adjustment[gender])
+      : Math.abs(adjustment[gender])
+  );
+}
+
 /** Gives unsigned `counts` the sign that `adjustment` stores them with. */
 function getSignedCounts(adjustment: StockAdjustment, counts: Counts): Counts {
   if (adjustment.reason === 'recount') {
@@ -144,7 +157,7 @@ function getSignedCounts(adjustment: StockAdjustment, counts: Counts): Counts {
   if (adjustment.reason !== 'genderChange') {
     return sumCounts(adjustment) < 0 ? negateCounts(counts) : pickCounts(counts);
   }
-  const source = adjustment.male < 0 ? 'male' : adjustment.female < 0 ? 'female' : 'unsexed';
+  const source = findSourceGender(adjustment) ?? 'unsexed';
   const addedCounts = { ...pickCounts(counts), [source]: 0 };
   assertSomeFish(addedCounts);
   return { ...addedCounts, [source]: -sumCounts(addedCounts) };

@@ -31,6 +31,20 @@ export function areCountsEqual(left: Counts, right: Counts): boolean {
   return GENDERS.every((gender) => left[gender] === right[gender]);
 }
 
+export function findLargestGender(counts: Counts): Gender {
+  return GENDERS.reduce((largest, gender) => (counts[gender] > counts[largest] ? gender : largest));
+}
+
+/** One fish of the largest bucket: the default quantity of a sale or a loss. */
+export function pickOneFish(available: Counts): Counts {
+  return { ...NO_FISH, [findLargestGender(available)]: 1 };
+}
+
+/** The bucket that a gender change with these signed counts took fish from. */
+export function findSourceGender(difference: Counts): Gender | undefined {
+  return GENDERS.find((gender) => difference[gender] < 0);
+}
+
 export function assertValidCounts(counts: Counts): void {
   const field = countsSchema.safeParse(counts).error?.issues[0]?.path.join('.');
   if (field === undefined) return;

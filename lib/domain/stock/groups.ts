@@ -64,7 +64,9 @@ export const updateGroups = createBulkCommand(updateGroup);
 /** A group with sales, transfers or broods is archived by a recount to 0, so its history stays. */
 export const deleteGroup: Command<{ groupId: string }> = (records, { groupId }, context) => {
   const group = requireGroup(records, groupId);
-  return hasSharedHistory(records, groupId)
-    ? recountGroup(records, { groupId, counts: NO_FISH }, context)
-    : { stockGroup: [deleteRecord('stockGroup', group, context)] };
+  if (!hasSharedHistory(records, groupId)) {
+    return { stockGroup: [deleteRecord('stockGroup', group, context)] };
+  }
+  if (group.status === 'archived') return {};
+  return recountGroup(records, { groupId, counts: NO_FISH }, context);
 };

@@ -1,7 +1,15 @@
 import { GENDERS, type Counts, type Sale, type StockAdjustment } from '@/lib/domain/schemas';
 import { compareStrings } from '@/lib/utils/text';
 
-import { addCounts, mapCounts, NO_FISH, pickCounts, subtractCounts, sumCounts } from './counts';
+import {
+  addCounts,
+  findSourceGender,
+  mapCounts,
+  NO_FISH,
+  pickCounts,
+  subtractCounts,
+  sumCounts,
+} from './counts';
 
 export type CountEvent =
   | { kind: 'adjustment'; timestamp: string; record: StockAdjustment }
@@ -54,7 +62,7 @@ function applyDifference(counts: Counts, difference: Counts): Counts {
 
 /** Moves at most what the source bucket holds, so the total never changes. */
 function applyGenderChange(counts: Counts, difference: Counts): Counts {
-  const source = GENDERS.find((gender) => difference[gender] < 0);
+  const source = findSourceGender(difference);
   const result = { ...counts };
   if (!source) return result;
   for (const gender of GENDERS) {

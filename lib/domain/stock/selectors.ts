@@ -21,6 +21,12 @@ const selectParentGroupIds = memoizeSelector(
   (records) => new Set(records.brood.listUndeleted().flatMap((brood) => brood.parentGroupIds))
 );
 
+/** The parents of the open broods. */
+export const selectBreedingGroupIds = memoizeSelector(['brood'], (records) => {
+  const openBroods = records.brood.listUndeleted().filter((brood) => !brood.closed);
+  return new Set(openBroods.flatMap((brood) => brood.parentGroupIds));
+});
+
 /** A group with sales, transfers or broods is part of other records' history. */
 export function hasSharedHistory(records: Records, groupId: string): boolean {
   return (
@@ -95,6 +101,10 @@ export const selectActiveGroups = memoizeSelector(GROUP_SOURCE_TYPES, (records) 
   selectGroups(records).filter((group) => group.status === 'active')
 );
 
+const selectArchivedGroups = memoizeSelector(GROUP_SOURCE_TYPES, (records) =>
+  selectGroups(records).filter((group) => group.status === 'archived')
+);
+
 const selectActiveGroupsByTank = memoizeSelector(GROUP_SOURCE_TYPES, (records) =>
   groupBy(selectActiveGroups(records), (group) => group.tankId)
 );
@@ -105,4 +115,10 @@ export function listActiveGroupsInTank(records: Records, tankId: string): readon
 
 export function countFish(groups: readonly StockGroup[]): number {
   return groups.reduce((fishCount, group) => fishCount + group.total, 0);
+}
+
+/** Without `tankId`, the archived groups of all tanks. */
+export function listArchivedGroups(records: Records, tankId?: string): readonly StockGroup[] {
+  const groups = selectArchivedGroups(records);
+  return tankId ? groups.filter((group) => group.tankId === tankId) : groups;
 }

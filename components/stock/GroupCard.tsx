@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { CheckMark } from '@/components/ui/Checkbox';
+import { CountLabel } from '@/components/ui/CountLabel';
+import type { RowInteractionProps } from '@/components/ui/rowInteraction';
+import { AGE_CLASS_LABELS, describeAge, describeCounts } from '@/hooks/stock/wording';
+import { useFormat } from '@/hooks/useFormat';
+import { getGroupName, type StockGroup } from '@/lib/domain/stock/selectors';
+import { joinDetails } from '@/lib/utils/text';
+
+import { GroupPills } from './GroupPills';
+
+export interface GroupCardProps extends RowInteractionProps {
+  group: StockGroup;
+  /** Replaces the visible name, as under a species heading. */
+  title?: string;
+  /** Replaces the scientific name, in a list that spans tanks. */
+  tankName?: string;
+}
+
+export function GroupCard({ group, title, tankName, ...interaction }: GroupCardProps) {
+  const format = useFormat();
+  const scientificName = tankName ? null : group.scientificName;
+  const details = joinDetails(
+    tankName,
+    AGE_CLASS_LABELS[group.ageClass],
+    group.bornAt && describeAge(group.bornAt, new Date(), format)
+  );
+  const labelParts = [
+    getGroupName(group),
+    details,
+    describeCounts(group, format),
+    group.status === 'archived' ? 'archived' : group.listForSale && 'for sale',
+    group.needsRecount && 'needs a recount',
+  ];
+  return (
+    <Card
+      className="flex-row items-center gap-3"
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      {...interaction}
+    >
+      {interaction.isSelected !== undefined && <CheckMark isChecked={interaction.isSelected} />}
+      <View className="flex-1">
+        <AppText variant="cardTitle" numberOfLines={3}>
+          {title ?? getGroupName(group)}
+        </AppText>
+        <AppText variant="meta">
+          {!!scientificName && (
+            <AppText variant="meta" className="italic">
+              {scientificName}
+              {' · '}
+            </AppText>
+          )}
+          {details}
+        </AppText>
+        <GroupPills group={group} />
+      </View>
+      <CountLabel count={group.total} />
+    </Card>
+  );
+}
