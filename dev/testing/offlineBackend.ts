@@ -6,5 +6,5 @@ async function rejectAsOffline(): Promise<never> {
 
 /** A client whose every request fails, as with no connection. */
 export function createOfflineBackend(): BackendClient {
-  return { searchSpecies: rejectAsOffline };
+  return { proposeOperations: rejectAsOffline, searchSpecies: rejectAsOffline };
 }
