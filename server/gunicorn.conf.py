@@ -5,3 +5,5 @@ worker_class = "gthread"
 # Up to MAX_LIVE_CONNECTIONS of these threads hold a WebSocket; the others serve requests.
 threads = 32
 graceful_timeout = 10
+# The default control socket path is shared by every gunicorn of a user.
+control_socket_disable = True

@@ -49,7 +49,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
         socket_connect_timeout=DEPENDENCY_TIMEOUT_SECONDS,
     )
     engine_options = {
-        "connect_args": {"connect_timeout": DEPENDENCY_TIMEOUT_SECONDS},
+        "connect_args": {"connect_timeout": DEPENDENCY_TIMEOUT_SECONDS, "tcp_user_timeout": 10_000},
         "hide_parameters": True,
         "max_overflow": 0,
         "pool_timeout": 10,
