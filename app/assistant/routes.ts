@@ -1,7 +1,9 @@
 import type { ScreenDefinitions } from '@/app/navigation/screenDefinitions';
 
+import { AssistantScreen } from './AssistantScreen';
+
 export type AssistantRoutes = {
   Assistant: undefined;
 };
 
-export const ASSISTANT_SCREENS: ScreenDefinitions<AssistantRoutes> = {};
+export const ASSISTANT_SCREENS: ScreenDefinitions<AssistantRoutes> = { Assistant: { component: AssistantScreen, presentation: 'detail' } };
