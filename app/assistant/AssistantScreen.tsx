@@ -24,7 +24,9 @@ export function AssistantScreen() {
   function sendPrompt(prompt: string) {
     Keyboard.dismiss();
     // After a question or a failure the sentence stays in the field, to be corrected or sent again.
-    request.mutate(prompt, { onSuccess: ({ command }) => command.status === 'proposed' && setText('') });
+    request.mutate(prompt, {
+      onSuccess: ({ command }) => command.status === 'proposed' && setText(''),
+    });
   }
 
   function finishProposal(status: 'applied' | 'rejected') {
@@ -32,7 +34,14 @@ export function AssistantScreen() {
     request.reset();
   }
 
-  const composer = <PromptComposer text={text} isSending={request.isPending} onChangeText={setText} onSend={sendPrompt} />;
+  const composer = (
+    <PromptComposer
+      text={text}
+      isSending={request.isPending}
+      onChangeText={setText}
+      onSend={sendPrompt}
+    />
+  );
 
   return (
     <Screen>
@@ -40,15 +49,28 @@ export function AssistantScreen() {
         leading="back"
         eyebrow="You confirm every change"
         title="Assistant"
-        actions={<HeaderButton icon={History} label="History" onPress={() => setIsHistoryOpen(true)} />}
+        actions={
+          <HeaderButton icon={History} label="History" onPress={() => setIsHistoryOpen(true)} />
+        }
       />
       {proposedCommand ? (
-        <ProposalView key={proposedCommand.id} command={proposedCommand} composer={composer} onFinish={finishProposal} />
+        <ProposalView
+          key={proposedCommand.id}
+          command={proposedCommand}
+          composer={composer}
+          onFinish={finishProposal}
+        />
       ) : (
         <>
           <ScreenScrollView>
-            {request.isIdle ? <AssistantIntro onChoose={setText} /> : <PromptBubble prompt={request.variables} />}
-            {request.isPending && <MessageView kind="loading" title="Reading your sentence" isPlain />}
+            {request.isIdle ? (
+              <AssistantIntro onChoose={setText} />
+            ) : (
+              <PromptBubble prompt={request.variables} />
+            )}
+            {request.isPending && (
+              <MessageView kind="loading" title="Reading your sentence" isPlain />
+            )}
             {request.isSuccess && (
               <Banner
                 icon={MessageCircleQuestionMark}
@@ -69,7 +91,11 @@ export function AssistantScreen() {
           <FooterBar isSticky>{composer}</FooterBar>
         </>
       )}
-      <AssistantHistorySheet isVisible={isHistoryOpen} onChoose={setText} onClose={() => setIsHistoryOpen(false)} />
+      <AssistantHistorySheet
+        isVisible={isHistoryOpen}
+        onChoose={setText}
+        onClose={() => setIsHistoryOpen(false)}
+      />
     </Screen>
   );
 }

@@ -6,4 +6,6 @@ export type AssistantRoutes = {
   Assistant: undefined;
 };
 
-export const ASSISTANT_SCREENS: ScreenDefinitions<AssistantRoutes> = { Assistant: { component: AssistantScreen, presentation: 'detail' } };
+export const ASSISTANT_SCREENS: ScreenDefinitions<AssistantRoutes> = {
+  Assistant: { component: AssistantScreen, presentation: 'detail' },
+};

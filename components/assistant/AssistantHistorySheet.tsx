@@ -26,7 +26,11 @@ interface AssistantHistorySheetProps {
   onClose: () => void;
 }
 
-export function AssistantHistorySheet({ isVisible, onChoose, onClose }: AssistantHistorySheetProps) {
+export function AssistantHistorySheet({
+  isVisible,
+  onChoose,
+  onClose,
+}: AssistantHistorySheetProps) {
   const { formatDay, formatTime, formatCount } = useFormat();
   const history = useAssistantHistory();
   const { commands } = useStore(history.state);
@@ -43,14 +47,28 @@ export function AssistantHistorySheet({ isVisible, onChoose, onClose }: Assistan
       title="History"
       subtitle={hasCommands ? 'Tap a sentence to use it again' : undefined}
       isList
-      footer={hasCommands && <Button variant="secondary" label="Clear history" onPress={() => history.clearCommands().catch(showError)} />}
+      footer={
+        hasCommands && (
+          <Button
+            variant="secondary"
+            label="Clear history"
+            onPress={() => history.clearCommands().catch(showError)}
+          />
+        )
+      }
       onClose={onClose}
     >
       <SheetList
         data={commands}
         keyExtractor={(command) => command.id}
         ListEmptyComponent={
-          <MessageView isPlain icon={History} tone="gray" title="Nothing said yet" message="Your sentences are listed here, on this device only." />
+          <MessageView
+            isPlain
+            icon={History}
+            tone="gray"
+            title="Nothing said yet"
+            message="Your sentences are listed here, on this device only."
+          />
         }
         renderItem={({ item: { prompt, createdAt, proposedOps, status }, index }) => (
           <ListRow

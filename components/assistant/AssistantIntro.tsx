@@ -23,7 +23,13 @@ export function AssistantIntro({ onChoose }: { onChoose: (sentence: string) => v
       <SectionHeader title="Try saying" />
       <RowGroup>
         {sentences.map((sentence) => (
-          <ListRow key={sentence} icon={Sparkles} tone="violet" title={sentence} onPress={() => onChoose(sentence)} />
+          <ListRow
+            key={sentence}
+            icon={Sparkles}
+            tone="violet"
+            title={sentence}
+            onPress={() => onChoose(sentence)}
+          />
         ))}
       </RowGroup>
     </>

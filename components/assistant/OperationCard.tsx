@@ -39,7 +39,13 @@ function describeLine({ label, before, after }: DiffLine): string {
   return before === undefined ? `${label} ${after}` : `${label} from ${before} to ${after}`;
 }
 
-export function OperationCard({ preview, onToggle }: { preview: ValidPreview; onToggle: () => void }) {
+export function OperationCard({
+  preview,
+  onToggle,
+}: {
+  preview: ValidPreview;
+  onToggle: () => void;
+}) {
   const { operation, isIncluded } = preview;
   const { title, icon, tone } = getOperationAppearance(operation);
   const { titleDetail, subtitle, lines } = buildOperationDiff(useFormat(), preview);
@@ -49,11 +55,19 @@ export function OperationCard({ preview, onToggle }: { preview: ValidPreview; on
     <Card
       className="gap-1.5"
       isSelected={isIncluded}
-      accessibilityLabel={[fullTitle, subtitle, ...lines.map(describeLine)].filter(Boolean).join(', ')}
+      accessibilityLabel={[fullTitle, subtitle, ...lines.map(describeLine)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onToggle}
     >
       <View className="mb-1 flex-row items-center gap-3">
-        <RowContent icon={icon} tone={tone} title={fullTitle} subtitle={subtitle} trailing={<CheckMark isChecked={isIncluded} />} />
+        <RowContent
+          icon={icon}
+          tone={tone}
+          title={fullTitle}
+          subtitle={subtitle}
+          trailing={<CheckMark isChecked={isIncluded} />}
+        />
       </View>
       {operation.op === 'deletePhoto' && (
         <View className="h-32 overflow-hidden rounded-xl">

@@ -26,7 +26,9 @@ export function PromptComposer({ text, isSending, onChangeText, onSend }: Prompt
   return (
     <View className="gap-1.5">
       {isTooLong && (
-        <FieldError message={`Use at most ${formatNumber(MAX_PROMPT_LENGTH)} characters. Send it in parts.`} />
+        <FieldError
+          message={`Use at most ${formatNumber(MAX_PROMPT_LENGTH)} characters. Send it in parts.`}
+        />
       )}
       <View className="flex-row items-center gap-1 rounded-2xl border border-border bg-fill py-1 pl-3.5 pr-1">
         <AppTextInput
@@ -40,7 +42,13 @@ export function PromptComposer({ text, isSending, onChangeText, onSend }: Prompt
           onChangeText={onChangeText}
           onSubmitEditing={sendPrompt}
         />
-        <IconButton icon={Send} label="Send" variant={canSend ? 'primary' : 'plain'} isDisabled={!canSend} onPress={sendPrompt} />
+        <IconButton
+          icon={Send}
+          label="Send"
+          variant={canSend ? 'primary' : 'plain'}
+          isDisabled={!canSend}
+          onPress={sendPrompt}
+        />
       </View>
     </View>
   );

@@ -49,12 +49,19 @@ export function ProposalView({ command, composer, onFinish }: ProposalViewProps)
           <View className="gap-3">
             <PromptBubble prompt={command.prompt} />
             {proposal.dropped.map(({ operation, index, error }) => (
-              <Banner key={index} icon={CircleSlash} title={`Left out: ${getOperationAppearance(operation).title}`} message={describeError(error)} />
+              <Banner
+                key={index}
+                icon={CircleSlash}
+                title={`Left out: ${getOperationAppearance(operation).title}`}
+                message={describeError(error)}
+              />
             ))}
             <SectionHeader title={formatCount(proposal.valid.length, 'proposed change')} />
           </View>
         }
-        renderItem={({ item }) => <OperationCard preview={item} onToggle={() => proposal.toggleOperation(item.index)} />}
+        renderItem={({ item }) => (
+          <OperationCard preview={item} onToggle={() => proposal.toggleOperation(item.index)} />
+        )}
       />
       <FooterBar isSticky>
         <ButtonRow>

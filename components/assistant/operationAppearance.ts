@@ -36,7 +36,11 @@ const APPEARANCES: Record<Operation['op'] | 'addNote', OperationAppearance> = {
 };
 
 /** For an operation of a server that is newer than the app. */
-const UNKNOWN_APPEARANCE: OperationAppearance = { title: 'Unknown change', icon: Sparkles, tone: 'gray' };
+const UNKNOWN_APPEARANCE: OperationAppearance = {
+  title: 'Unknown change',
+  icon: Sparkles,
+  tone: 'gray',
+};
 
 export function getOperationAppearance(operation: Operation): OperationAppearance {
   const isNote = operation.op === 'addLog' && operation.type === 'note';

@@ -1,15 +1,19 @@
 import { formatDueAt } from '@/hooks/reminders/reminderText';
 import { UNASSIGNED_NAME } from '@/hooks/rooms/useRoomOptions';
+import { GENDER_LABELS } from '@/hooks/stock/wording';
 import type { OperationOf } from '@/lib/domain/assistant/operations';
 import type { ValidPreview } from '@/lib/domain/assistant/preview';
 import { BREEDING_EVENT_LABELS } from '@/lib/domain/logs/entryFields';
 import { listReadingValues, READING_DEFINITIONS } from '@/lib/domain/logs/readings';
-import { formatPercentage, formatReadingNumber, getReadingUnit } from '@/lib/domain/logs/readingText';
+import {
+  formatPercentage,
+  formatReadingNumber,
+  getReadingUnit,
+} from '@/lib/domain/logs/readingText';
 import { findOwnerName } from '@/lib/domain/photos/selectors';
 import type { Records } from '@/lib/domain/records';
 import { describeRepeat } from '@/lib/domain/reminders/labels';
 import { GENDERS, type Tank } from '@/lib/domain/schemas';
-import { GENDER_LABELS } from '@/lib/domain/stock/labels';
 import { getGroupName, requireGroup } from '@/lib/domain/stock/selectors';
 import { countFishInTank, findRoomOfTank, requireTank } from '@/lib/domain/tanks/selectors';
 import type { Formatter } from '@/lib/utils/formatter';
@@ -41,7 +45,11 @@ function describeGroup(records: Records, groupId: string): string {
   return `${getGroupName(group)} in ${records.tank.get(group.tankId)?.name}`;
 }
 
-function diffGroupCounts(format: Formatter, { before, after }: ValidPreview, groupId: string): DiffLine[] {
+function diffGroupCounts(
+  format: Formatter,
+  { before, after }: ValidPreview,
+  groupId: string
+): DiffLine[] {
   return GENDERS.map((gender) => ({
     label: GENDER_LABELS[gender],
     before: format.formatNumber(requireGroup(before, groupId)[gender]),
@@ -55,7 +63,9 @@ function listTankValues(format: Formatter, records: Records, tank: Tank): Record
   return {
     Name: tank.name,
     Room: findRoomOfTank(records, tank)?.name ?? UNASSIGNED_NAME,
-    Capacity: formatOptional(tank.capacityValue, (value) => format.formatCapacity(value, tank.capacityUnit, tank.capacityUnit)),
+    Capacity: formatOptional(tank.capacityValue, (value) =>
+      format.formatCapacity(value, tank.capacityUnit, tank.capacityUnit)
+    ),
     Lighting: tank.lightingType || NOT_SET,
     Power: formatOptional(tank.lightingWatts, (watts) => `${format.formatNumber(watts)} W`),
     Photoperiod: formatOptional(tank.photoperiodH, (hours) => format.formatCount(hours, 'hour')),
@@ -64,7 +74,11 @@ function listTankValues(format: Formatter, records: Records, tank: Tank): Record
   };
 }
 
-function diffTank(format: Formatter, preview: ValidPreview, { tankId, notes }: OperationOf<'updateTank'>): OperationDiff {
+function diffTank(
+  format: Formatter,
+  preview: ValidPreview,
+  { tankId, notes }: OperationOf<'updateTank'>
+): OperationDiff {
   const tank = requireTank(preview.before, tankId);
   const oldValues = listTankValues(format, preview.before, tank);
   const newValues = listTankValues(format, preview.after, requireTank(preview.after, tankId));
@@ -75,20 +89,33 @@ function diffTank(format: Formatter, preview: ValidPreview, { tankId, notes }: O
   return { subtitle: joinDetails(tank.name, lines.length === 0 && 'Already as you said'), lines };
 }
 
-function diffMove(format: Formatter, { before, after }: ValidPreview, operation: OperationOf<'moveStock'>): OperationDiff {
+function diffMove(
+  format: Formatter,
+  { before, after }: ValidPreview,
+  operation: OperationOf<'moveStock'>
+): OperationDiff {
   const movedLines = GENDERS.filter((gender) => operation[gender] > 0).map((gender) => ({
     label: GENDER_LABELS[gender],
     after: format.formatNumber(operation[gender]),
   }));
-  const tankLines = [requireGroup(before, operation.groupId).tankId, operation.toTankId].map((tankId) => ({
-    label: `Fish in ${before.tank.get(tankId)?.name}`,
-    before: format.formatNumber(countFishInTank(before, tankId)),
-    after: format.formatNumber(countFishInTank(after, tankId)),
-  }));
-  return { subtitle: describeGroup(before, operation.groupId), lines: [...movedLines, ...tankLines] };
+  const tankLines = [requireGroup(before, operation.groupId).tankId, operation.toTankId].map(
+    (tankId) => ({
+      label: `Fish in ${before.tank.get(tankId)?.name}`,
+      before: format.formatNumber(countFishInTank(before, tankId)),
+      after: format.formatNumber(countFishInTank(after, tankId)),
+    })
+  );
+  return {
+    subtitle: describeGroup(before, operation.groupId),
+    lines: [...movedLines, ...tankLines],
+  };
 }
 
-function diffSale(format: Formatter, preview: ValidPreview, operation: OperationOf<'markSold'>): OperationDiff {
+function diffSale(
+  format: Formatter,
+  preview: ValidPreview,
+  operation: OperationOf<'markSold'>
+): OperationDiff {
   const price = preview.changes.sale?.[0]?.price ?? 0;
   const priceSource = price > 0 ? 'Your asking price' : 'None given. Edit it in Sales history.';
   return {
@@ -115,7 +142,8 @@ function diffLogEntry(format: Formatter, { before, changes }: ValidPreview): Ope
   return {
     subtitle: joinDetails(before.tank.get(entry.tankId)?.name, format.formatDay(entry.date)),
     lines: listNewValues({
-      'Water change': entry.waterChangePct !== null && formatPercentage(format, entry.waterChangePct),
+      'Water change':
+        entry.waterChangePct !== null && formatPercentage(format, entry.waterChangePct),
       ...Object.fromEntries(readings),
       Parents: entry.breedingGroupId && getGroupName(requireGroup(before, entry.breedingGroupId)),
       Event: entry.breedingEvent && BREEDING_EVENT_LABELS[entry.breedingEvent],
@@ -130,7 +158,10 @@ function diffReminder(format: Formatter, { before, changes }: ValidPreview): Ope
   const reminder = changes.reminder?.[0];
   if (!reminder) return { lines: [] };
   return {
-    subtitle: joinDetails(reminder.title, reminder.tankId && before.tank.get(reminder.tankId)?.name),
+    subtitle: joinDetails(
+      reminder.title,
+      reminder.tankId && before.tank.get(reminder.tankId)?.name
+    ),
     lines: listNewValues({
       Due: formatDueAt(format, reminder.dueAt),
       Repeats: describeRepeat(reminder),
@@ -170,7 +201,10 @@ export function buildOperationDiff(format: Formatter, preview: ValidPreview): Op
       const photo = before.photo.get(operation.photoId);
       return {
         subtitle: photo && findOwnerName(before, photo),
-        lines: listNewValues({ Caption: photo?.caption, Taken: photo && format.formatDay(photo.takenAt) }),
+        lines: listNewValues({
+          Caption: photo?.caption,
+          Taken: photo && format.formatDay(photo.takenAt),
+        }),
       };
     }
   }

@@ -30,7 +30,10 @@ export function useAssistantRequest() {
         createdAt: now.toISOString(),
       };
       try {
-        const { proposedOps, question } = await services.backend.proposeOperations({ prompt, context });
+        const { proposedOps, question } = await services.backend.proposeOperations({
+          prompt,
+          context,
+        });
         if (proposedOps.length > 0) command = { ...command, proposedOps, status: 'proposed' };
         return { command, question };
       } finally {

@@ -30,7 +30,9 @@ export function useProposal(
     const proposal = { operations: command.proposedOps, excludedIndexes, currency };
     return previewOperations(records, proposal, { now: new Date(), generateId });
   }, [records, command, excludedIndexes, currency, generateId]);
-  const operations = valid.filter((preview) => preview.isIncluded).map(({ operation }) => operation);
+  const operations = valid
+    .filter((preview) => preview.isIncluded)
+    .map(({ operation }) => operation);
 
   function toggleOperation(index: number) {
     setExcludedIndexes((current) => {

@@ -17,10 +17,14 @@ export function listExampleSentences(records: Records): string[] {
   const sentences = [`30% water change in ${tank.name}`];
   if (soldGroup) {
     const gender = GENDERS.find((candidate) => soldGroup[candidate] > 0);
-    sentences.push(`Sold 1 ${gender} ${getSpokenName(soldGroup)} from ${getTankName(soldGroup)} for 8`);
+    sentences.push(
+      `Sold 1 ${gender} ${getSpokenName(soldGroup)} from ${getTankName(soldGroup)} for 8`
+    );
   }
   if (unsexedGroup) {
-    sentences.push(`3 of the ${getSpokenName(unsexedGroup)} in ${getTankName(unsexedGroup)} are male`);
+    sentences.push(
+      `3 of the ${getSpokenName(unsexedGroup)} in ${getTankName(unsexedGroup)} are male`
+    );
   }
   return [
     ...sentences,

@@ -39,7 +39,11 @@ function runTankUpdate(
 ): RecordChanges {
   const statedFields = Object.entries(fields).filter(([, value]) => value !== null);
   const allNotes = [requireTank(records, tankId).notes, notes].filter(Boolean).join('\n');
-  return updateTank(records, { ...Object.fromEntries(statedFields), tankId, notes: allNotes }, context);
+  return updateTank(
+    records,
+    { ...Object.fromEntries(statedFields), tankId, notes: allNotes },
+    context
+  );
 }
 
 /** Runs one operation through the command that its form uses; the commands validate its values. */
@@ -56,7 +60,11 @@ export const runOperation: Command<OperationInput> = (records, input, context) =
     }
     case 'changeGender': {
       const { groupId, fromGender, toGender, count } = operation;
-      return changeGender(records, { groupId, fromGender, toCounts: { [toGender]: count } }, context);
+      return changeGender(
+        records,
+        { groupId, fromGender, toCounts: { [toGender]: count } },
+        context
+      );
     }
     case 'markSold': {
       const { groupId, buyerNote, soldAt } = operation;

@@ -25,7 +25,11 @@ export interface DroppedPreview {
  */
 export function previewOperations(
   records: Records,
-  proposal: { operations: readonly Operation[]; excludedIndexes: ReadonlySet<number>; currency: string },
+  proposal: {
+    operations: readonly Operation[];
+    excludedIndexes: ReadonlySet<number>;
+    currency: string;
+  },
   context: CommandContext
 ): { valid: ValidPreview[]; dropped: DroppedPreview[] } {
   const { operations, excludedIndexes, currency } = proposal;
