@@ -1,0 +1,1 @@
+"""Builds the operations of a clause. There is one builder for each intent."""

@@ -1,0 +1,1 @@
+"""Groups spans into clauses, one for each action."""
