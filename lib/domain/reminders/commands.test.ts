@@ -108,6 +108,18 @@ describe('completeReminder', () => {
     expect([listPercentages(tankId), listPercentages(otherTankId)]).toEqual([[50], [30, 10]]);
   });
 
+  it('also completes the due water-change reminder of a tank in the room', () => {
+    const { builder, occurrence, tankId, listPercentages } = setUp({ scope: 'room' });
+    builder.addReminder('Own change', YESTERDAY, {
+      tankId,
+      createsMaintenance: true,
+      waterChangePct: 50,
+    });
+    builder.runCommand(completeReminder, occurrence);
+    expect(listOverdueReminders(builder.records, NOW)).toEqual([]);
+    expect(listPercentages()).toEqual([30]);
+  });
+
   it('loses no entry when it is committed before the log has loaded', async () => {
     const { builder, occurrence, tankId } = setUp();
     for (let index = 0; index < 2000; index++) builder.addLogEntry(tankId, { ph: 7 });

@@ -2,6 +2,7 @@ import { min } from 'date-fns/min';
 import { v5 as createUuidV5 } from 'uuid';
 
 import {
+  combineChanges,
   createNotFoundError,
   createRecord,
   deleteRecord,
@@ -20,7 +21,7 @@ import { requireTank } from '@/lib/domain/tanks/selectors';
 
 import { advanceReminder } from './schedule';
 import { findReminder, isWaterChangeReminder, listReminderTanks } from './selectors';
-import { createOccurrenceMatcher } from './waterChanges';
+import { completeWaterChangeReminders, createOccurrenceMatcher } from './waterChanges';
 
 export type ReminderFields = Omit<FieldsOf<'reminder'>, 'snoozedUntil' | 'done'>;
 export type NewReminder = Pick<ReminderFields, 'title' | 'dueAt'> &
@@ -137,19 +138,23 @@ function createOccurrenceEntries(
   });
 }
 
-/** Logs the maintenance, if any, in each of the reminder's tanks, and ends the occurrence. */
+/**
+ * Logs the maintenance, if any, in each of the reminder's tanks, and ends the occurrence. Other due
+ * reminders that the logged water changes satisfy end too, so that no change is logged twice.
+ */
 export const completeReminder: Command<ReminderOccurrence> = (
   records,
   { reminderId, dueAt },
   context
 ) => {
   const reminder = requireOpenReminder(records, reminderId, dueAt);
-  return {
-    reminder: [advanceReminder(reminder, context)],
-    logEntry: reminder.createsMaintenance
-      ? createOccurrenceEntries(records, reminder, context)
-      : [],
-  };
+  const entries = reminder.createsMaintenance
+    ? createOccurrenceEntries(records, reminder, context)
+    : [];
+  return combineChanges(
+    { logEntry: entries, reminder: completeWaterChangeReminders(records, entries, context) },
+    { reminder: [advanceReminder(reminder, context)] }
+  );
 };
 
 /** Ends the occurrence and logs nothing. */
