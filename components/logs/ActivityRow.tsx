@@ -3,16 +3,23 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
+import { View } from 'react-native';
 
+import { PhotoImage } from '@/components/photos/PhotoImage';
 import type { RowPosition } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill, PillRow } from '@/components/ui/Pill';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { useCommand } from '@/hooks/useCommand';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
 import type { Activity } from '@/lib/domain/logs/activity';
 import { deleteLogEntry } from '@/lib/domain/logs/commands';
+import { listPhotos } from '@/lib/domain/photos/selectors';
 
 import type { ActivityContent } from './activityContent';
+
+const MAX_THUMBNAILS = 3;
 
 interface ActivityRowProps extends ActivityContent {
   kind: Activity['kind'];
@@ -39,6 +46,8 @@ export const ActivityRow = memo(function ActivityRow({
 }: ActivityRowProps) {
   const navigation = useNavigation();
   const runCommand = useCommand();
+  const format = useFormat();
+  const photos = useRecords((records) => listPhotos(records, recordId));
 
   function openRecord() {
     if (kind === 'entry') navigation.navigate('LogEntryForm', { tankId, entryId: recordId });
@@ -50,6 +59,7 @@ export const ActivityRow = memo(function ActivityRow({
     rowProps.title,
     rowProps.subtitle,
     ...warnings.map((warning) => `${warning} is out of range`),
+    photos.length > 0 && format.formatCount(photos.length, 'photo'),
     dayLabel,
   ];
   const row = (
@@ -65,6 +75,15 @@ export const ActivityRow = memo(function ActivityRow({
             <Pill key={warning} tone="amber" icon={TriangleAlert} label={warning} />
           ))}
         </PillRow>
+      )}
+      {photos.length > 0 && (
+        <View className="mt-1.5 flex-row gap-1.5">
+          {photos.slice(0, MAX_THUMBNAILS).map(({ id }) => (
+            <View key={id} className="size-14 overflow-hidden rounded-xl bg-gray-soft">
+              <PhotoImage photoId={id} />
+            </View>
+          ))}
+        </View>
       )}
     </ListRow>
   );

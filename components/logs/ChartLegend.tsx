@@ -5,26 +5,26 @@ import { Pressable, View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { useFormat } from '@/hooks/useFormat';
-import { getTargetRange, isToxin, type Reading } from '@/lib/domain/logs/readings';
+import { isToxin, type Reading } from '@/lib/domain/logs/readings';
+import { formatTarget } from '@/lib/domain/logs/readingText';
 import type { Tank } from '@/lib/domain/schemas';
 
 /** Explains the marks and the band, and links to the tank's target ranges. */
 export function ChartLegend({ tank, reading }: { tank: Tank; reading: Reading }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const range = getTargetRange(tank, reading);
-  const formatRange = reading === 'tempC' ? format.formatTemperatureRange : format.formatRange;
+  const targetText = formatTarget(format, tank, reading);
   const isEditable = !isToxin(reading);
 
   const target = (
     <>
-      {range && <View className="size-3 rounded border border-green bg-green-soft" />}
+      {!!targetText && <View className="size-3 rounded border border-green bg-green-soft" />}
       <AppText
         variant="caption"
         color={isEditable ? 'primary' : 'muted'}
         className={isEditable ? 'font-semibold' : ''}
       >
-        {range ? `Target ${formatRange(range.min, range.max)}` : 'Set a target'}
+        {targetText ?? 'Set a target'}
       </AppText>
     </>
   );

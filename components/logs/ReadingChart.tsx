@@ -1,3 +1,4 @@
+import { milliseconds } from 'date-fns/milliseconds';
 import { useMemo, useState } from 'react';
 import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
@@ -28,6 +29,7 @@ const AXIS_LABEL_HEIGHT = 16;
 const AXIS_MAX_FONT_SCALE = 1.1;
 /** With more points than this, only those out of range get a marker. */
 const MAX_MARKED_POINTS = 32;
+const MAX_DAY_AXIS_DURATION_MS = milliseconds({ months: 6 });
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ReadingChartProps {
@@ -76,6 +78,13 @@ export function ReadingChart({
   const cursor = drawing?.points[selectedIndex];
   const isSelectionBad = isOutOfRange(getReadingStatus(tank, reading, selectedPoint.value));
 
+  function formatAxisDate(time: number) {
+    const date = new Date(time);
+    if (time === series.endTime) return format.formatDay(date);
+    const isLongPeriod = series.endTime - series.startTime > MAX_DAY_AXIS_DURATION_MS;
+    return format.formatDate(date, { month: 'short', [isLongPeriod ? 'year' : 'day']: 'numeric' });
+  }
+
   function selectTouchedPoint({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
     if (drawing) onSelect(findNearestPoint(drawing.points, locationX, locationY).entryId);
   }
@@ -120,7 +129,7 @@ export function ReadingChart({
               <Path
                 d={drawing.waterChangePath}
                 stroke={colors.cyan}
-                strokeWidth={2}
+                strokeWidth={1.5}
                 strokeLinecap="round"
               />
               {cursor && (
@@ -175,7 +184,7 @@ export function ReadingChart({
       <View aria-hidden className="flex-row justify-between" style={{ marginRight: AXIS_WIDTH }}>
         {[series.startTime, (series.startTime + series.endTime) / 2, series.endTime].map((time) => (
           <AppText key={time} variant="caption" maxFontSizeMultiplier={AXIS_MAX_FONT_SCALE}>
-            {format.formatDay(new Date(time))}
+            {formatAxisDate(time)}
           </AppText>
         ))}
       </View>

@@ -18,7 +18,7 @@ import {
   listTankEntries,
   type DatedReading,
 } from '@/lib/domain/logs/selectors';
-import { buildReadingSeries, type ChartPeriod } from '@/lib/domain/logs/series';
+import { buildReadingSeries, getDefaultPeriod, type ChartPeriod } from '@/lib/domain/logs/series';
 import type { Tank } from '@/lib/domain/schemas';
 
 import { CHART_HEIGHT } from './chartGeometry';
@@ -51,13 +51,14 @@ export const ReadingChartCard = memo(function ReadingChartCard({ tank }: { tank:
   const entries = useRecords((records) => listTankEntries(records, tank.id));
   const summary = useRecords((records) => getCareSummary(records, tank.id));
   const [chosenReading, setChosenReading] = useState(() => findBadReading(tank, summary)?.reading);
-  const [period, setPeriod] = useState<ChartPeriod>('quarter');
+  const [chosenPeriod, setPeriod] = useState<ChartPeriod>();
   const [selectedEntryId, setSelectedEntryId] = useState<string>();
 
   const latestReadings = Object.values(summary.latestReadings);
   const latest =
     latestReadings.find(({ reading }) => reading === chosenReading) ?? latestReadings[0];
   const reading = latest?.reading;
+  const period = chosenPeriod ?? getDefaultPeriod(latest?.date, today);
   const series = useMemo(
     () => reading && buildReadingSeries(entries, reading, period, today),
     [entries, reading, period, today]

@@ -25,10 +25,10 @@ import {
   type Reading,
   type TankTargets,
 } from '@/lib/domain/logs/readings';
-import { formatReadingNumber, getReadingUnit } from '@/lib/domain/logs/readingText';
+import { formatReadingNumber, formatTarget, getReadingUnit } from '@/lib/domain/logs/readingText';
 import type { DatedReading } from '@/lib/domain/logs/selectors';
 
-import { ReadingStatusPill } from './ReadingStatusPill';
+import { STATUS_APPEARANCES } from './ReadingStatusPill';
 
 const READING_ICONS: Record<Reading, { icon: LucideIcon; tone: Tone }> = {
   ph: { icon: FlaskConical, tone: 'violet' },
@@ -54,18 +54,21 @@ export function ReadingTile({ control, reading, tank, previous }: ReadingTilePro
   const fieldSchema = useMemo(() => createReadingField(format, reading), [format, reading]);
   const value = fieldSchema.safeParse(useWatch({ control, name: reading })).data;
   const status = typeof value === 'number' ? getReadingStatus(tank, reading, value) : 'unrated';
+  const appearance = status === 'unrated' ? undefined : STATUS_APPEARANCES[status];
   const { label } = READING_DEFINITIONS[reading];
 
   return (
     <Card padding="compact" className="flex-1 gap-2 self-stretch">
       <View className="flex-row items-center gap-2">
-        <IconCircle {...READING_ICONS[reading]} size={34} />
+        <IconCircle {...(appearance ?? READING_ICONS[reading])} size={34} />
         <View className="flex-1">
           <AppText variant="label">{label}</AppText>
-          <AppText variant="caption">
-            {previous
-              ? `Last ${formatReadingNumber(format, previous)} · ${format.formatDay(previous.date)}`
-              : 'Not tested yet'}
+          <AppText
+            variant="caption"
+            color={appearance?.tone}
+            className={appearance ? 'font-semibold' : ''}
+          >
+            {appearance?.label ?? formatTarget(format, tank, reading) ?? 'No target'}
           </AppText>
         </View>
       </View>
@@ -75,12 +78,12 @@ export function ReadingTile({ control, reading, tank, previous }: ReadingTilePro
         label={label}
         isLabelHidden
         suffix={getReadingUnit(format, reading) || undefined}
+        hint={
+          previous
+            ? `Last ${formatReadingNumber(format, previous)} · ${format.formatDay(previous.date)}`
+            : 'Not tested yet'
+        }
       />
-      {status !== 'unrated' && (
-        <View className="items-start">
-          <ReadingStatusPill status={status} />
-        </View>
-      )}
     </Card>
   );
 }

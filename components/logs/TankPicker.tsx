@@ -2,8 +2,13 @@ import { useMemo, type ReactNode } from 'react';
 
 import { RecordThumbnail } from '@/components/photos/RecordThumbnail';
 import { SelectField } from '@/components/ui/SelectField';
+import { useToday } from '@/hooks/logs/useToday';
+import { useFormat } from '@/hooks/useFormat';
 import { useAllRecords } from '@/hooks/useRecords';
+import { formatDaysAgo } from '@/lib/domain/logs/readingText';
+import { getLastWaterChangeDate } from '@/lib/domain/logs/selectors';
 import { countFishInTank, findRoomOfTank, selectTanks } from '@/lib/domain/tanks/selectors';
+import { joinDetails } from '@/lib/utils/text';
 
 interface TankPickerProps {
   tankId: string;
@@ -13,21 +18,29 @@ interface TankPickerProps {
 
 export function TankPicker({ tankId, onChange, accessory }: TankPickerProps) {
   const records = useAllRecords();
+  const format = useFormat();
+  const today = useToday();
   const options = useMemo(
     () =>
-      selectTanks(records).map((tank) => ({
-        value: tank.id,
-        label: tank.name,
-        detail: findRoomOfTank(records, tank)?.name,
-        leading: (
-          <RecordThumbnail
-            ownerId={tank.id}
-            isEmpty={countFishInTank(records, tank.id) === 0}
-            className="size-8 rounded-lg"
-          />
-        ),
-      })),
-    [records]
+      selectTanks(records).map((tank) => {
+        const changeDate = getLastWaterChangeDate(records, tank.id);
+        return {
+          value: tank.id,
+          label: tank.name,
+          detail: joinDetails(
+            findRoomOfTank(records, tank)?.name,
+            changeDate && `Changed ${formatDaysAgo(format, changeDate, today)}`
+          ),
+          leading: (
+            <RecordThumbnail
+              ownerId={tank.id}
+              isEmpty={countFishInTank(records, tank.id) === 0}
+              className="size-8 rounded-lg"
+            />
+          ),
+        };
+      }),
+    [format, records, today]
   );
   return (
     <SelectField

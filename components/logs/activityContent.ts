@@ -1,22 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Egg from 'lucide-react-native/icons/egg';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import HeartCrack from 'lucide-react-native/icons/heart-crack';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Wrench from 'lucide-react-native/icons/wrench';
 
+import { EVENT_APPEARANCES } from '@/components/stock/appearance';
 import type { Tone } from '@/components/ui/theme';
-import { listPhotosByOwner } from '@/lib/domain/indexes';
+import { describeSale } from '@/hooks/sales/wording';
+import { describeAdjustment, describeCounts, getTankName } from '@/hooks/stock/wording';
 import type { Activity } from '@/lib/domain/logs/activity';
 import { BREEDING_EVENT_LABELS } from '@/lib/domain/logs/entryFields';
 import { getReadingStatus, isOutOfRange, listReadingValues } from '@/lib/domain/logs/readings';
 import { formatPercentage, formatReading } from '@/lib/domain/logs/readingText';
 import type { Records } from '@/lib/domain/records';
-import type { LogEntry, Tank } from '@/lib/domain/schemas';
-import { sumCounts } from '@/lib/domain/stock/counts';
+import type { LogEntry, StockAdjustment, Tank } from '@/lib/domain/schemas';
 import { getGroupName } from '@/lib/domain/stock/selectors';
 import type { Formatter } from '@/lib/utils/formatter';
 import { joinDetails } from '@/lib/utils/text';
@@ -55,13 +53,11 @@ function describeEntry(
   { records, tank, format }: ContentContext
 ): ActivityContent {
   const text = getExcerpt(entry.text);
-  const photoCount = listPhotosByOwner(records, entry.id).length;
-  const photos = photoCount > 0 && format.formatCount(photoCount, 'photo');
 
   if (entry.type === 'breeding') {
     const event = entry.breedingEvent ? BREEDING_EVENT_LABELS[entry.breedingEvent] : 'Breeding';
     const title = joinDetails(event, entry.count !== null && format.formatNumber(entry.count));
-    const subtitle = joinDetails(findGroupName(records, entry.breedingGroupId), text, photos);
+    const subtitle = joinDetails(findGroupName(records, entry.breedingGroupId), text);
     return { icon: Egg, tone: 'violet', title, subtitle };
   }
 
@@ -76,7 +72,7 @@ function describeEntry(
   }
   // An entry made by a reminder has the reminder's title as its text, which may add nothing.
   const isRedundant = /^(\d+% )?water change( \d+%)?$/i.test(text);
-  const details = { subtitle: joinDetails(...readings, !isRedundant && text, photos), warnings };
+  const details = { subtitle: joinDetails(...readings, !isRedundant && text), warnings };
 
   if (entry.waterChangePct !== null) {
     const title = `${formatPercentage(format, entry.waterChangePct)} water change`;
@@ -86,34 +82,39 @@ function describeEntry(
     return { icon: FlaskConical, tone: 'green', title: 'Water test', ...details };
   }
   return entry.type === 'note'
-    ? { icon: NotebookPen, tone: 'gray', title: text, subtitle: joinDetails('Note', photos) }
-    : { icon: Wrench, tone: 'cyan', title: text, subtitle: joinDetails('Maintenance', photos) };
+    ? { icon: NotebookPen, tone: 'gray', title: text, subtitle: 'Note' }
+    : { icon: Wrench, tone: 'cyan', title: text, subtitle: 'Maintenance' };
+}
+
+/** A whole-group move is one record for both tanks, so its direction comes from `kind`. */
+function describeGroupMove(
+  kind: Activity['kind'],
+  move: StockAdjustment,
+  { records, format }: ContentContext
+) {
+  const direction =
+    kind === 'moveIn'
+      ? `from ${getTankName(records, move.tankId)}`
+      : `to ${getTankName(records, move.otherTankId)}`;
+  return `Moved ${describeCounts(move, format)} ${direction}`;
 }
 
 export function describeActivity(activity: Activity, context: ContentContext): ActivityContent {
-  if (activity.kind === 'entry') return describeEntry(activity.record, context);
-  const { records, tank, format } = context;
-  const groupName = findGroupName(records, activity.record.stockGroupId);
-  const fishCount = format.formatNumber(Math.abs(sumCounts(activity.record)));
+  const { kind, record } = activity;
+  if (kind === 'entry') return describeEntry(record, context);
+  const { records, format } = context;
+  const groupName = findGroupName(records, record.stockGroupId);
 
-  if (activity.kind === 'sale') {
-    const { price, currency, channel } = activity.record;
-    const title = `Sold ${fishCount} for ${format.formatShortMoney(price, currency)}`;
-    return { icon: HandCoins, tone: 'green', title, subtitle: joinDetails(groupName, channel) };
+  if (kind === 'sale') {
+    const subtitle = joinDetails(groupName, record.channel);
+    return { ...EVENT_APPEARANCES.sale, title: describeSale(record, format), subtitle };
   }
-
-  const { tankId, otherTankId, note } = activity.record;
-  const subtitle = joinDetails(groupName, getExcerpt(note));
-  if (activity.kind === 'loss') {
-    return { icon: HeartCrack, tone: 'red', title: `Lost ${fishCount} fish`, subtitle };
-  }
-  const otherId = tankId === tank.id ? otherTankId : tankId;
-  const otherName = (otherId && records.tank.get(otherId)?.name) ?? 'another tank';
-  const direction = activity.kind === 'moveIn' ? 'in from' : 'out to';
   return {
-    icon: ArrowRightLeft,
-    tone: 'blue',
-    title: `Moved ${fishCount} ${direction} ${otherName}`,
-    subtitle,
+    ...EVENT_APPEARANCES[record.reason],
+    title:
+      record.reason === 'move'
+        ? describeGroupMove(kind, record, context)
+        : describeAdjustment(records, record, format),
+    subtitle: joinDetails(groupName, getExcerpt(record.note)),
   };
 }

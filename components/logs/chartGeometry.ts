@@ -11,6 +11,7 @@ const PLOT_INSET = 8;
 const WATER_CHANGE_TOP = 134;
 const WATER_CHANGE_HEIGHT = 8;
 const BUCKET_WIDTH = 4;
+const MIN_MARK_SPACING = 4;
 const TICK_COUNT = 3;
 const MIN_BAND_HEIGHT = 6;
 /** A tap mostly selects by time; its height decides between points that are close in time. */
@@ -56,7 +57,12 @@ export function computeChartGeometry({ series, targetRange, width, convertValue 
   }
 
   const visiblePoints = downsampleSeries(series, Math.ceil(width / BUCKET_WIDTH)).map(plotPoint);
-  const waterChangeXs = new Set(series.waterChangeTimes.map((time) => Math.round(scaleX(time))));
+  // Marks that would overlap are merged, so that a long period does not show a solid bar.
+  const waterChangeXs = new Map(
+    series.waterChangeTimes
+      .map((time) => scaleX(time))
+      .map((x) => [Math.round(x / MIN_MARK_SPACING), x])
+  ).values();
   return {
     points: series.points.map(plotPoint),
     visiblePoints,

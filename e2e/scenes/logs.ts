@@ -102,6 +102,8 @@ export const scenes: Record<string, Scene> = {
     await app.launch(buildLongNameRecords());
     await app.tap(/^Grow-out/);
     await app.openTab('Log');
+    await capture('log-single-test');
+    await app.tap(app.getByRole('radio', '30 days'));
     await capture('log-no-tests-in-period');
     await app.getButton(/^Water test/).scrollIntoViewIfNeeded();
     await capture('log-long-names');

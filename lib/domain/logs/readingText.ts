@@ -3,7 +3,13 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { Formatter } from '@/lib/utils/formatter';
 import { convertFromCelsius, TEMPERATURE_SYMBOLS } from '@/lib/utils/units';
 
-import { READING_DEFINITIONS, type Reading, type ReadingValue } from './readings';
+import {
+  getTargetRange,
+  READING_DEFINITIONS,
+  type Reading,
+  type ReadingValue,
+  type TankTargets,
+} from './readings';
 
 /** Converts a stored value to the keeper's unit; only temperature differs. */
 export function toDisplayValue(format: Formatter, reading: Reading, value: number): number {
@@ -28,6 +34,17 @@ export function formatReading(format: Formatter, readingValue: ReadingValue): st
   if (reading === 'tempC') return format.formatTemperature(value);
   const { label, unit } = READING_DEFINITIONS[reading];
   return `${label} ${formatReadingNumber(format, readingValue)} ${unit}`.trim();
+}
+
+/** "Target 6.8–7.6", or null when the tank has no range for the reading. */
+export function formatTarget(
+  format: Formatter,
+  tank: TankTargets,
+  reading: Reading
+): string | null {
+  const range = getTargetRange(tank, reading);
+  const formatRange = reading === 'tempC' ? format.formatTemperatureRange : format.formatRange;
+  return range && `Target ${formatRange(range.min, range.max)}`;
 }
 
 export function formatPercentage(format: Formatter, percentage: number): string {

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
@@ -22,6 +23,12 @@ export interface ReadingSeries {
   /** Oldest first. */
   points: SeriesPoint[];
   waterChangeTimes: number[];
+}
+
+/** 90 days, or all time when the latest value is older than that. */
+export function getDefaultPeriod(latestDate: string | undefined, now: Date): ChartPeriod {
+  const dayCount = differenceInCalendarDays(now, latestDate ?? now);
+  return dayCount > PERIOD_DAY_COUNTS.quarter ? 'all' : 'quarter';
 }
 
 /** One reading over a period that ends at `now`. `entries` must be sorted newest first. */
