@@ -2,6 +2,7 @@ import { StorageWriteError } from '@/lib/store/errors';
 
 export type BackupErrorReason =
   | 'notBackup'
+  | 'severalBackups'
   | 'damaged'
   | 'invalidRecord'
   | 'unsafePath'

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import type { TaskStatus } from '@/hooks/backup/useCancellableTask';
+
+interface TaskProgressCardProps {
+  status: TaskStatus;
+  onCancel: () => void;
+}
+
+export function TaskProgressCard({ status: { title, progress }, onCancel }: TaskProgressCardProps) {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <AppText aria-live="polite" variant="cardTitle">
+            {title}
+          </AppText>
+          <AppText variant="meta">Keep Shoalbook open until it’s done.</AppText>
+        </View>
+        <AppText variant="count">{Math.round(progress * 100)}%</AppText>
+      </View>
+      <ProgressBar progress={progress} label={title} />
+      <Button variant="secondary" size="compact" label="Cancel" onPress={onCancel} />
+    </Card>
+  );
+}

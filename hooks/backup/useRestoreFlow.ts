@@ -1,0 +1,103 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+import { isEmpty } from '@/lib/domain/records';
+import type { RestoreMode } from '@/lib/domain/restore';
+import { showToast } from '@/lib/store/feedback';
+import type { Backup, ReadOptions } from '@/lib/transfer/backup/backup';
+import { readBackup } from '@/lib/transfer/backup/readBackup';
+import {
+  listStoredPhotoPaths,
+  planRestore,
+  type RestorePlan,
+} from '@/lib/transfer/backup/restorePlan';
+import type { RestoreTarget } from '@/lib/transfer/backup/restoreTarget';
+
+import { describeRestoreError, type ErrorText } from './backupMessages';
+import { useCancellableTask } from './useCancellableTask';
+import { useSnapshotStore } from './useSnapshotStore';
+
+export interface RestorePreview {
+  backup: Backup;
+  /** Null for a snapshot. */
+  fileName: string | null;
+  /** The plan of each mode that the keeper can choose. */
+  plans: ReadonlyMap<RestoreMode, RestorePlan>;
+  mode: RestoreMode;
+}
+
+export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
+
+/** Choosing a backup, previewing it and restoring it. Nothing is written before `confirmRestore`. */
+export function useRestoreFlow(target: RestoreTarget) {
+  const { documents, filePicker, generateId } = useServices();
+  const snapshotStore = useSnapshotStore();
+  const { status, runTask, cancelTask } = useCancellableTask();
+  const [preview, setPreview] = useState<RestorePreview | null>(null);
+  const [error, setError] = useState<ErrorText | null>(null);
+
+  async function reportFailure<Result>(run: () => Promise<Result>): Promise<Result | null> {
+    setError(null);
+    try {
+      return await run();
+    } catch (cause) {
+      setError(describeRestoreError(cause));
+      return null;
+    }
+  }
+
+  function loadPreview(fileName: string | null, read: (options: ReadOptions) => Promise<Backup>) {
+    return runTask('Checking the backup', async (onProgress) => {
+      const records = await target.readRecords();
+      const backup = await read({ knownRecords: records, onProgress });
+      const current = { records, storedPhotoPaths: await listStoredPhotoPaths(documents) };
+      const context = { now: new Date(), generateId };
+      // Both modes do the same to an empty database.
+      const modes: RestoreMode[] =
+        isEmpty(records) || target.isRecovery ? ['merge'] : ['merge', 'revert'];
+      const plans = new Map(
+        modes.map((mode) => [mode, planRestore(current, backup, mode, context)])
+      );
+      onProgress(1);
+      setPreview({ backup, fileName, plans, mode: 'merge' });
+    });
+  }
+
+  /** Resolves with whether the backup was restored. */
+  async function confirmRestore(backup: Backup, mode: RestoreMode): Promise<boolean> {
+    const isRestored = await reportFailure(() =>
+      runTask('Restoring', async (onProgress) => {
+        await target.restoreBackup(backup, mode, onProgress);
+        return true;
+      })
+    );
+    if (!isRestored) return false;
+    notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
+    showToast({ message: 'Your records are restored', tone: 'success' });
+    return true;
+  }
+
+  return {
+    isRecovery: target.isRecovery,
+    status,
+    preview,
+    error,
+    cancelTask,
+    confirmRestore,
+    chooseFile: () =>
+      reportFailure(async () => {
+        const file = await filePicker.pickFile();
+        if (file) await loadPreview(file.name, (options) => readBackup(file, options));
+      }),
+    chooseSnapshot: (fileName: string) =>
+      reportFailure(() =>
+        loadPreview(null, (options) => snapshotStore.readSnapshot(fileName, options))
+      ),
+    chooseMode: (mode: RestoreMode) => setPreview((current) => current && { ...current, mode }),
+    discardPreview() {
+      setPreview(null);
+      setError(null);
+    },
+  };
+}
