@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import type { RecordTable } from '@/lib/domain/recordTable';
-import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '@/lib/domain/schemas';
+import { hasSameContent } from '@/lib/domain/restore';
+import {
+  RECORD_SCHEMAS,
+  type BaseRecord,
+  type RecordOf,
+  type RecordType,
+} from '@/lib/domain/schemas';
 import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 /*
@@ -126,9 +132,9 @@ export function createRecordFileParser<Type extends RecordType>(
   }
 
   function parseRecord(json: string): RecordOf<Type> {
-    const value = parseJson(json) as { id?: unknown } | null;
+    const value = parseJson(json) as BaseRecord;
     const known = typeof value?.id === 'string' ? knownRecords?.get(value.id) : undefined;
-    if (known && JSON.stringify(known) === json) return known;
+    if (known && known.updatedAt === value.updatedAt && hasSameContent(known, value)) return known;
     const result = RECORD_SCHEMAS[type].safeParse(value);
     if (result.success) return result.data as RecordOf<Type>;
     const [issue] = result.error.issues;

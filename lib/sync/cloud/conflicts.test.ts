@@ -4,7 +4,9 @@ import {
   listSortedRecords,
   syncDevices,
 } from '@/dev/testing/CloudDevice';
+import { deleteLogEntry } from '@/lib/domain/logs/commands';
 import { completeReminder, createReminder } from '@/lib/domain/reminders/commands';
+import { revertToBackup } from '@/lib/domain/restore';
 import { markSold, undoSale } from '@/lib/domain/sales/commands';
 import { changeGender, recountGroup } from '@/lib/domain/stock/adjustments';
 import { NO_FISH } from '@/lib/domain/stock/counts';
@@ -110,11 +112,27 @@ test('completing one reminder on both devices logs one entry', async () => {
   const { phone, tablet, tankId } = await createSyncedDevices();
   const occurrence = { reminderId: phone.generateId(), dueAt: new Date(phone.time).toISOString() };
   const { reminderId: id, dueAt } = occurrence;
-  await phone.commit(createReminder, { id, tankId, dueAt, title: 'Feed', createsMaintenance: true });
+  await phone.commit(createReminder, {
+    id,
+    tankId,
+    dueAt,
+    title: 'Feed',
+    createsMaintenance: true,
+  });
   await syncDevices(phone, tablet);
   await phone.commit(completeReminder, occurrence);
   tablet.time += HOUR_MS;
   await tablet.commit(completeReminder, occurrence);
   await syncAndCompare(phone, tablet);
   expect(phone.records.logEntry.listAll().filter(({ text }) => text === 'Feed')).toHaveLength(1);
+});
+
+test('going back to a backup restores, on both devices, logs whose deletion has synced', async () => {
+  const { phone, tablet, entryId } = await createSyncedDevices();
+  const backup = phone.records;
+  await phone.commit(deleteLogEntry, { entryId });
+  await syncDevices(phone, tablet);
+  await phone.commit(revertToBackup, backup);
+  await syncAndCompare(phone, tablet);
+  expect(tablet.records.logEntry.listUndeleted()).toMatchObject([{ id: entryId }]);
 });
