@@ -5,9 +5,9 @@ from collections.abc import Iterable
 from functools import cache
 from zoneinfo import ZoneInfo
 
-from shoalbook.assistant.recognition.numbers import split_words
+from shoalbook.assistant.recognition.numbers import FIRST_WORDS, split_words
 from shoalbook.assistant.schemas import AssistantContext, AssistantGroup
-from shoalbook.assistant.vocabulary import IMPLIED_WORDS, NAME_KEYS
+from shoalbook.assistant.vocabulary import IMPLIED_WORDS, NAME_KEYS, REPLACEMENTS
 
 Keys = tuple[str, ...]
 
@@ -16,6 +16,7 @@ TANK_NOUN_KEYS = frozenset({"tank", "aquarium", "tk", "tnk"})
 OPTIONAL_TANK_KEYS = TANK_NOUN_KEYS | {"the", "number", "no", "gallon", "liter"}
 OPTIONAL_ROOM_KEYS = frozenset({"the", "room"})
 VOLUME_LETTERS = {"g": "gallon", "gals": "gallon", "l": "liter"}
+TOKENIZED_WORDS = frozenset({*REPLACEMENTS, *FIRST_WORDS, *VOLUME_LETTERS})
 FISH_COMPOUNDS = frozenset({"goldfish", "catfish", "crayfish", "clownfish"})
 
 
@@ -45,6 +46,12 @@ def get_name_keys(words: list[str]) -> list[str]:
         else get_name_key(word)
         for index, (word, following) in enumerate(zip(words, [*words[1:], ""], strict=False))
     ]
+
+
+def convert_plain_word(word: str) -> str:
+    """Return the word's key, or an empty string if the word needs the tokenizer."""
+    is_plain = word.isascii() and word.isalpha() and len(word) > 1
+    return get_name_key(word) if is_plain and word not in TOKENIZED_WORDS else ""
 
 
 def is_number(key: str) -> bool:
@@ -91,6 +98,7 @@ class Catalog:
         self.word_sequences: set[Keys] = set()
         # The caches belong to this request, so no name outlives it.
         self.get_keys = cache(self.split_name)
+        self.convert_plain_word = cache(convert_plain_word)
 
         room_keys = {room.id: self.get_keys(room.name) for room in context.rooms}
         tank_keys = {tank.id: self.get_keys(tank.name) for tank in context.tanks}
@@ -104,11 +112,16 @@ class Catalog:
                 group_ids_by_key[implied_key] |= group_ids_by_key[key]
 
     def split_name(self, name: str) -> Keys:
-        words = [word for word in split_words(name) if word[0].isalnum() or word == "&"]
-        words = ["and" if word == "&" else word for word in words]
+        # Most names are plain words, which are converted once each however often they occur.
+        converted = [self.convert_plain_word(word) for word in name.lower().split()]
+        if all(converted):
+            words, keys = name.lower().split(), converted
+        else:
+            words = [word for word in split_words(name.replace("&", " and ")) if word[:1].isalnum()]
+            keys = get_name_keys(words)
         self.name_words.update(words)
         self.word_sequences.add(tuple(words))
-        return tuple(get_name_keys(words))
+        return tuple(keys)
 
     def get_group_keys(self, group: AssistantGroup) -> Keys:
         return self.get_keys(group.variant) + self.get_keys(group.common_name)

@@ -87,12 +87,26 @@ def take_room_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
     return tank_ids
 
 
+def drop_incidental_tanks(tanks: list[Span]) -> list[Span]:
+    """Drop a word that only happens to be in a name: "a Fluval LED" beside a Fluval Spec."""
+    incidental = [
+        span
+        for span in tanks
+        if span.label == "partial"
+        and span.text.isalpha()
+        and not span.get_preposition()
+        and span.find_previous(Kind.ARTICLE, Kind.COMMA, Kind.CONJUNCTION).kind is not Kind.TANK
+        and span.following.kind not in (Kind.COMMA, Kind.CONJUNCTION, Kind.TANK)
+    ]
+    return [span for span in tanks if span not in incidental] or tanks
+
+
 def take_named_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
     """Consume the tanks that the clause names singly, as a list, by room or as "all tanks"."""
     exception = next(iter(clause.take(Kind.QUANTIFIER, "except")), None)
     included: list[str] = []
     excluded: list[str] = []
-    for span in clause.take(Kind.TANK):
+    for span in drop_incidental_tanks(clause.take(Kind.TANK)):
         if exception and span.start > exception.start:
             excluded += get_tank_ids(
                 span, Clause(clause.intent, [span]), state, allows_several=True
@@ -204,6 +218,15 @@ def filter_by_age(group_ids: list[str], clause: Clause, state: SentenceState) ->
     return group_ids
 
 
+def has_stated_genders(group_id: str, clause: Clause, state: SentenceState) -> bool:
+    """Return whether the group could supply the clause: a pair never comes from unsexed young."""
+    counts = state.get_counts(group_id)
+    if clause.intent is Intent.GENDER:
+        return bool(counts["unsexed"]) or len(clause.find(Kind.SEX)) > 1
+    is_sexed = clause.has(Kind.SET) or clause.has(Kind.SEX, "male", "female")
+    return not is_sexed or bool(counts["male"] or counts["female"])
+
+
 def resolve_group(
     span: Span | None,
     clause: Clause,
@@ -230,6 +253,10 @@ def resolve_group(
         [group_id for group_id in group_ids if state.get_tank_id(group_id) != excluded_tank_id],
         [group_id for group_id in group_ids if group_id == state.last_group_id],
     ]
+    if len({catalog.get_group_name(group_id) for group_id in group_ids}) == 1:
+        preferences.append(
+            [group_id for group_id in group_ids if has_stated_genders(group_id, clause, state)]
+        )
     refers_back = (
         clause.has(Kind.PRONOUN, "tank")
         or (clause.is_elliptical and state.last_intent is clause.intent)
@@ -246,10 +273,7 @@ def resolve_group(
     for preferred in preferences:
         group_ids = [group_id for group_id in group_ids if group_id in preferred] or group_ids
     if len(group_ids) > 1:
-        choices = [
-            f"{catalog.get_group_name(group_id)} in {state.get_tank_name(state.get_tank_id(group_id))}"
-            for group_id in group_ids[:5]
-        ]
+        choices = [state.describe_group(group_id) for group_id in group_ids[:5]]
         raise ClarificationError("ambiguous_group", choices=format_choices(choices))
     return group_ids[0]
 

@@ -80,6 +80,16 @@ def take_due_times(clause: Clause, repeat_days: int, now: datetime) -> list[date
         or span.previous.previous.text == "starting"
     ]
     if not days:
+        is_exact = any(span.time.clock and not span.time.is_clock_ambiguous for span in times)
+        if has_clock and not (is_exact or repeat_days or take_part_of_day(clause)):
+            # "At 9", said at 7 p.m., is this evening.
+            clocks = [
+                evening
+                if clock.hour < 12
+                and clock < now.time() < (evening := clock.replace(hour=clock.hour + 12))
+                else clock
+                for clock in clocks
+            ]
         offset = repeat_days if repeat_days > 1 and not has_clock else 0
         return [
             get_first_occurrence(now.date() + timedelta(days=offset), clock, 1, now)

@@ -56,6 +56,10 @@ class SentenceState:
         tank = self.catalog.tanks.get(tank_id)
         return tank.name if tank else "another tank"
 
+    def describe_group(self, group_id: str) -> str:
+        tank_name = self.get_tank_name(self.get_tank_id(group_id))
+        return f"{self.catalog.get_group_name(group_id)} in {tank_name}"
+
     def get_source_text(self, spans: list[Span]) -> str:
         return self.prompt[spans[0].start : spans[-1].end] if spans else ""
 

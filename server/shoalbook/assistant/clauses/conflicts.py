@@ -3,6 +3,7 @@
 from shoalbook.assistant.clauses.clause import STOCK_INTENTS, Clause, Intent, Segment
 from shoalbook.assistant.clauses.intents import counts_parents, find_destinations
 from shoalbook.assistant.spans import (
+    FISH_NOUNS,
     TEMPERATURE_UNITS,
     Kind,
     Span,
@@ -104,7 +105,8 @@ def get_slots(intent: Intent, spans: list[Span]) -> set[str]:
     slots |= {"tank"} if len(select_spans(spans, Kind.TANK)) > len(destinations) else set()
     if intent is Intent.SALE:
         is_priced = has_span(spans, Kind.NUMBER, "money") or any(
-            span.get_preposition() in ("for", "at") for span in numbers
+            span.get_preposition() in ("for", "at") and span.following.kind not in FISH_NOUNS
+            for span in numbers
         )
         is_total = has_span(spans, Kind.RATE, "total")
         slots |= {"total" if is_total else "price"} if is_priced else set()

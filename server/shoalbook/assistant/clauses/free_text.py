@@ -297,7 +297,7 @@ def is_observation(keyword: Span) -> bool:
     has_action = detect_intent(sentence) or has_any_kind(
         sentence, Kind.UNSUPPORTED, Kind.NUMBER, Kind.BUY, Kind.MOVE
     )
-    return is_introduced and not has_action and has_any_kind(sentence, Kind.WORD)
+    return is_introduced and not has_action and has_any_kind(sentence, Kind.WORD, Kind.EQUIPMENT)
 
 
 def replace_with_text(

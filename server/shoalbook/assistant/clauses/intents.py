@@ -36,6 +36,8 @@ def find_destinations(spans: list[Span]) -> list[Span]:
     located = [tank for tank in tanks if tank.get_preposition() in ("in", "on", "with")]
     if explicit or not located:
         return explicit
+    if any(tank.get_preposition() == "from" for tank in tanks):
+        return located[-1:]
     verbs = [
         span for span in spans if span.kind is Kind.MOVE or span.text in ("now", "added", "add")
     ]
@@ -102,7 +104,14 @@ def is_tank_update(spans: list[Span]) -> bool:
         or has_any_kind(spans, Kind.REPLACE)
         or has_span(spans, Kind.PLAN, "need")
     )
-    if has_temperature(spans) and (is_range or is_setting):
+    is_bare_range = (
+        is_range
+        and has_span(spans, Kind.TANK)
+        and len(numbers) == 2
+        and not has_fish(spans)
+        and not has_any_kind(spans, Kind.READING, Kind.EVENT)
+    )
+    if is_bare_range or (has_temperature(spans) and (is_range or is_setting)):
         return True
     if (
         has_span(spans, Kind.SETTING, "set")

@@ -98,7 +98,13 @@ def is_value(span: Span) -> bool:
             Kind.TIME,
         )
         return is_word and not is_name_position
-    if span.label:
+    is_located = span.previous.text == "the" and span.get_preposition() in (
+        "in",
+        "on",
+        "from",
+        "to",
+    )
+    if span.label or (is_located and following.kind not in FISH_NOUNS):
         return False
     is_reading = (
         following.kind is Kind.READING
@@ -156,7 +162,13 @@ def match_bare_code(span: Span, previous_spans: list[Span], catalog: Catalog) ->
     preposition = span.get_preposition()
     tanks = [item for item in previous_spans if item.kind is Kind.TANK]
     is_setting = has_any_kind(
-        previous_spans[-6:], Kind.SETTING, Kind.READING, Kind.REPLACE, Kind.RENAME
+        previous_spans[-6:],
+        Kind.SETTING,
+        Kind.READING,
+        Kind.REPLACE,
+        Kind.RENAME,
+        Kind.EVENT,
+        Kind.COUNTING,
     )
     is_located = preposition in ("in", "on") or (preposition in ("to", "from") and not is_setting)
     if (
@@ -206,12 +218,34 @@ def match_bare_code(span: Span, previous_spans: list[Span], catalog: Catalog) ->
     )
     if (
         previous.matches(Kind.ARTICLE, "the")
-        or previous.text == "tanks"
+        or previous.text in ("tanks", "both")
         or is_sized
         or (is_positioned and (match.is_exact or is_named_by_size or is_located))
     ):
         return join_spans(span, span, Kind.TANK, match.ids)
     return None
+
+
+def match_listed_word(span: Span, previous_spans: list[Span], catalog: Catalog) -> Span | None:
+    """Read a word listed after a tank as a tank too: "rack 1 top and bottom"."""
+    before = [item for item in previous_spans[-4:] if item.kind is not Kind.ARTICLE][-2:]
+    is_listed = (
+        len(before) == 2
+        and before[0].kind is Kind.TANK
+        and before[1].text in ("and", ",", "&", "+", "/")
+    )
+    if not is_listed or not (
+        span.kind is Kind.WORD or (span.kind is Kind.TANK and len(span.ids) > 1)
+    ):
+        return None
+    keys = tuple(get_name_keys(span.text.split()))
+    for tank_id in before[0].ids[:1]:
+        match = rank_tanks(catalog, catalog.tank_index.keys_by_id[tank_id][: -len(keys)] + keys)
+        if match and match.is_exact:
+            return join_spans(span, span, Kind.TANK, match.ids)
+    is_noun = span.kind is Kind.WORD and before[1].text != "," and not is_past_tense(span)
+    is_final = span.following.kind in DELIMITERS or span.following.label == "percent"
+    return join_spans(span, span, Kind.TANK) if is_noun and is_final else None
 
 
 def expand_range(first: Span, last: Span, catalog: Catalog) -> tuple[str, ...]:
@@ -277,7 +311,7 @@ def refine_tanks(spans: list[Span], catalog: Catalog) -> list[Span]:
         if tank is None and (unknown := match_unknown_tank(span, previous, catalog)):
             refined[-1] = unknown
             continue
-        span = tank or span
+        span = tank or match_listed_word(span, refined, catalog) or span
         if (
             span.kind is Kind.TANK_NOUN
             and previous.kind in (Kind.GROUP, Kind.ROOM)
@@ -312,7 +346,7 @@ def refine_tanks(spans: list[Span], catalog: Catalog) -> list[Span]:
         )
         if (
             is_unlisted_noun
-            and previous.kind is not Kind.TANK
+            and previous.kind not in (Kind.TANK, Kind.WORD, Kind.REPLACE)
             and span.text not in ("sump", "rack", "shelf", "jar", "jars")
         ):
             span = join_spans(span, span, Kind.TANK)

@@ -7,6 +7,7 @@ from shoalbook.assistant.catalog import (
     Catalog,
     Keys,
     NameIndex,
+    get_name_key,
     get_name_keys,
     is_code,
     is_number,
@@ -115,6 +116,9 @@ class NameRecognizer:
 
     def get_word(self, index: int) -> str:
         return self.words[index] if 0 <= index < len(self.words) else ""
+
+    def get_key(self, index: int) -> str:
+        return get_name_key(self.get_word(index))
 
     def get_phrase_length(self, index: int) -> int:
         phrase = match_longest(PHRASES, self.words, index)
@@ -256,8 +260,14 @@ class NameRecognizer:
                 return len(keys) == 1 or match.is_exact
             if match.is_exact and len(keys) > 1:
                 return not is_number(previous_word) or is_located
+            is_final = end == len(self.words) or get_word_kind(self.get_word(end)) is not Kind.WORD
+            is_as_named = self.words[start] in self.catalog.name_words
             return (
-                match.is_exact and is_located and get_word_kind(self.get_word(end)) is not Kind.WORD
+                match.is_exact
+                and is_located
+                and is_final
+                and is_as_named
+                and not self.is_fish_word(self.get_key(end))
             )
         if len(keys) == 1 and (keys[0] in COMMON_MODIFIERS or keys[0] in TIME_WORDS):
             is_whole_name = any(len(index.keys_by_id[tank_id]) == 1 for tank_id in match.ids)
@@ -327,7 +337,7 @@ class NameRecognizer:
                 get_word_kind(key) is Kind.WORD and key not in ("sp", "x") for key in keys
             ) or all(len(key) > 2 for key in keys)
         word = self.words[start]
-        if len(word) < 3 or get_word_kind(word) is not Kind.WORD:
+        if len(word) < 2 or get_word_kind(word) is not Kind.WORD:
             return False
         if keys[0] in COMMON_MODIFIERS or keys[0] in TIME_WORDS:
             is_counted = is_number(self.get_word(start - 1)) and keys[0] not in TIME_WORDS

@@ -161,22 +161,34 @@ class SpellingCorrector:
         key = get_name_key(word)
         if self.catalog.has_name_key(key):
             return [word]
+        if (
+            len(word) == 3
+            and word[2] == "s"
+            and word[:2] in self.catalog.name_words
+            and word not in VOCABULARY_WORDS
+        ):
+            return [word[:2]]
         source = self.prompt[token.start : token.end]
         is_known = word in VOCABULARY_WORDS or word in KNOWN_WORDS
-        expansions = self.expansions.get(word) or self.expansions.get(word.removesuffix("s"), set())
         is_acronym = not is_known and (not is_english(word) or source.isupper()) and len(word) > 1
-        if len(expansions) == 1 and (is_acronym or len(word) > 5):
-            return list(next(iter(expansions)))
-        if is_known or len(word) < 3 or key in SPECIES_WORDS or key in VARIETY_WORDS:
-            return [word]
+        if is_acronym or self.starts_with_name_word(word):
+            expansions = self.expansions.get(word) or self.expansions.get(
+                word.removesuffix("s"), set()
+            )
+            if len(expansions) == 1:
+                return list(next(iter(expansions)))
         frequency = ENGLISH_FREQUENCIES.get(word, 0)
-        if frequency > RARE_WORD_FREQUENCY:
+        is_fish_word = key in SPECIES_WORDS or key in VARIETY_WORDS
+        if is_known or len(word) < 3 or (frequency > RARE_WORD_FREQUENCY and not is_fish_word):
             return [word]
-        completions = [name for name in self.name_words if name.startswith(word.removesuffix("s"))]
-        if len(word) >= MIN_ABBREVIATION_LENGTH and len(set(map(get_name_key, completions))) == 1:
-            return completions[:1]
+        if completion := self.complete_abbreviation(word):
+            return [completion]
         is_proper_noun = source.istitle() and token.start > 0
-        return self.find_closest(word, is_name_only=frequency > 0 or is_proper_noun)
+        return (
+            [word]
+            if is_fish_word
+            else self.find_closest(word, is_name_only=frequency > 0 or is_proper_noun)
+        )
 
     def find_closest(self, word: str, is_name_only: bool) -> list[str]:
         max_distance = 1 if len(word) < 7 or is_name_only else 2
@@ -222,3 +234,15 @@ class SpellingCorrector:
             if all(part in VOCABULARY_WORDS or part in self.catalog.name_words for part in parts):
                 return parts
         return [word]
+
+    def starts_with_name_word(self, word: str) -> bool:
+        return len(word) > 5 and any(
+            word[:length] in self.catalog.name_words for length in range(2, len(word))
+        )
+
+    def complete_abbreviation(self, word: str) -> str | None:
+        """Return the only name word that starts like "hosp" or "julies"."""
+        stem = word.removesuffix("es" if word.endswith("ies") else "s")
+        completions = [name for name in self.name_words if name.startswith(stem)]
+        is_unique = len(set(map(get_name_key, completions))) == 1
+        return completions[0] if is_unique and len(stem) >= MIN_ABBREVIATION_LENGTH else None
