@@ -57,6 +57,7 @@ function BulkSaleSheet({ groups }: { groups: readonly StockGroup[] }) {
           <BagCard
             key={id}
             control={control}
+            setFocus={setFocus}
             bagIndex={index}
             group={group}
             tankName={getTankName(records, group.tankId)}

@@ -43,7 +43,7 @@ function BagCountField({ initialCount, onCountChange, ...props }: BagCountFieldP
   );
 }
 
-interface BagCardProps extends Pick<NewSaleForm, 'control'> {
+interface BagCardProps extends Pick<NewSaleForm, 'control' | 'setFocus'> {
   bagIndex: number;
   group: StockGroup;
   tankName: string;
@@ -56,6 +56,7 @@ interface BagCardProps extends Pick<NewSaleForm, 'control'> {
 
 export function BagCard({
   control,
+  setFocus,
   bagIndex,
   group,
   tankName,
@@ -90,6 +91,9 @@ export function BagCard({
             ref={index === 0 ? ref : undefined}
             label={GENDER_LABELS[gender]}
             aria-label={`${GENDER_LABELS[gender]}, ${bagName}`}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus(`bags.${bagIndex}.price`)}
             initialCount={counts[gender]}
             onCountChange={(count) => onChange({ ...counts, [gender]: count })}
           />

@@ -7,6 +7,8 @@ import { getSpeciesKey, searchRecordedSpecies, type SpeciesNames } from '@/lib/d
 
 const DEBOUNCE_MS = 200;
 const MIN_QUERY_LENGTH = 2;
+/** The server rejects longer queries. */
+const MAX_QUERY_LENGTH = 100;
 const MAX_RECORDED_SPECIES = 3;
 const MAX_SUGGESTIONS = 5;
 
@@ -28,7 +30,7 @@ function useDebouncedText(text: string): string {
 export function useSpeciesSuggestions(text: string): SpeciesSuggestions {
   const { backend } = useServices();
   const records = useAllRecords();
-  const trimmedText = text.trim();
+  const trimmedText = text.trim().slice(0, MAX_QUERY_LENGTH);
   const query = useDebouncedText(trimmedText);
   const lookup = useQuery({
     queryKey: ['species', query],
