@@ -17,6 +17,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { UNDO_WINDOW_HOURS } from '@/lib/domain/sales/commands';
 import { sumCounts } from '@/lib/domain/stock/counts';
 
+/** A longer suffix would leave the price no width on a small phone. */
+const MAX_SUFFIX_LENGTH = 9;
+
 function MarkSoldSheet({ group, heading }: GroupSheetProps) {
   const format = useFormat();
   const { control, formState, getSubmitLabel, submitSale } = useNewSaleForm(
@@ -25,9 +28,13 @@ function MarkSoldSheet({ group, heading }: GroupSheetProps) {
   const bag = useWatch({ control, name: 'bags.0' });
   const fishCount = sumCounts(bag.counts);
   const remainder = describeRemainder(group.total - fishCount, format);
-  const calculation = bag.price === null && group.askingPrice !== null && fishCount > 1 && (
+  const calculation =
+    bag.price === null && group.askingPrice !== null && fishCount > 1
+      ? `${format.formatNumber(fishCount)} × ${format.formatShortMoney(group.askingPrice)}`
+      : '';
+  const calculationSuffix = calculation !== '' && calculation.length <= MAX_SUFFIX_LENGTH && (
     <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-      {`${format.formatNumber(fishCount)} × ${format.formatShortMoney(group.askingPrice)}`}
+      {calculation}
     </AppText>
   );
 
@@ -50,7 +57,7 @@ function MarkSoldSheet({ group, heading }: GroupSheetProps) {
           bagIndex={0}
           group={group}
           label="Total price"
-          suffix={calculation}
+          suffix={calculationSuffix}
           className="flex-[1.15]"
         />
         <FormDateField

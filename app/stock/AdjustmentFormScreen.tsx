@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -69,7 +69,7 @@ function AdjustmentSheet({ adjustment }: { adjustment: StockAdjustment }) {
         )
       }
     >
-      <Button variant="destructive" icon={Trash2} label="Delete entry" onPress={deleteEntry} />
+      <Button variant="destructive" icon={Trash} label="Delete entry" onPress={deleteEntry} />
     </CountSheet>
   );
 }

@@ -66,10 +66,11 @@ export function GroupDetailScreen({ route, navigation }: ScreenProps<'GroupDetai
                 onPress={() => navigation.navigate('Recount', { groupId })}
               />
             )}
-            <GroupCard group={group} title={group.variant || group.commonName} />
+            <GroupCard group={group} isSummary />
             <GroupActions group={group} />
             <GroupFacts group={group} />
             <ListingStatusCard groupId={groupId} />
+            <SectionHeader title="Photos" />
             <PhotoStrip ownerType="stock" ownerId={groupId} />
             <GroupBreedingSection groupId={groupId} />
             {steps.length > 0 && <SectionHeader title="History" />}

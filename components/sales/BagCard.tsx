@@ -1,5 +1,5 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -82,7 +82,7 @@ export function BagCard({
           <AppText variant="meta">{joinDetails(tankName, describeCounts(group, format))}</AppText>
         </View>
         <IconButton icon={CopyPlus} label={`Add another bag like ${bagName}`} onPress={onAddBag} />
-        {onRemove && <IconButton icon={Trash2} label={`Remove ${bagName}`} onPress={onRemove} />}
+        {onRemove && <IconButton icon={Trash} label={`Remove ${bagName}`} onPress={onRemove} />}
       </View>
       <View className="flex-row flex-wrap items-start gap-2">
         {genders.map((gender, index) => (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Split from 'lucide-react-native/icons/split';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { ActionGrid, ActionTile } from '@/components/ui/ActionTile';
 import { Card } from '@/components/ui/Card';
@@ -17,6 +17,7 @@ export function GroupActions({ group }: { group: StockGroup }) {
   const groupId = group.id;
   const isActive = group.status === 'active';
   const canDelete = useRecords((records) => isActive || !hasSharedHistory(records, groupId));
+  const archivedActionCount = canDelete ? 3 : 2;
 
   async function deleteAndLeave() {
     if (await deleteGroup(group)) goBack();
@@ -24,7 +25,7 @@ export function GroupActions({ group }: { group: StockGroup }) {
 
   return (
     <Card>
-      <ActionGrid>
+      <ActionGrid columnCount={isActive ? undefined : archivedActionCount}>
         {isActive && (
           <>
             <ActionTile
@@ -71,7 +72,7 @@ export function GroupActions({ group }: { group: StockGroup }) {
           onPress={() => navigate('Recount', { groupId })}
         />
         {canDelete && (
-          <ActionTile label="Delete" icon={Trash2} tone="gray" onPress={deleteAndLeave} />
+          <ActionTile label="Delete" icon={Trash} tone="gray" onPress={deleteAndLeave} />
         )}
       </ActionGrid>
     </Card>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { RecordThumbnail } from '@/components/photos/RecordThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CheckMark } from '@/components/ui/Checkbox';
@@ -18,9 +19,17 @@ export interface GroupCardProps extends RowInteractionProps {
   title?: string;
   /** Replaces the scientific name, in a list that spans tanks. */
   tankName?: string;
+  /** Shows the group's picture instead of its count pills, below a header that has the counts. */
+  isSummary?: boolean;
 }
 
-export function GroupCard({ group, title, tankName, ...interaction }: GroupCardProps) {
+export function GroupCard({
+  group,
+  title,
+  tankName,
+  isSummary = false,
+  ...interaction
+}: GroupCardProps) {
   const format = useFormat();
   const scientificName = tankName ? null : group.scientificName;
   const details = joinDetails(
@@ -42,6 +51,13 @@ export function GroupCard({ group, title, tankName, ...interaction }: GroupCardP
       {...interaction}
     >
       {interaction.isSelected !== undefined && <CheckMark isChecked={interaction.isSelected} />}
+      {isSummary && (
+        <RecordThumbnail
+          ownerId={group.id}
+          isEmpty={group.total === 0}
+          className="size-16 rounded-xl"
+        />
+      )}
       <View className="flex-1">
         <AppText variant="cardTitle" numberOfLines={3}>
           {title ?? getGroupName(group)}
@@ -55,7 +71,7 @@ export function GroupCard({ group, title, tankName, ...interaction }: GroupCardP
           )}
           {details}
         </AppText>
-        <GroupPills group={group} />
+        <GroupPills group={group} hasCounts={!isSummary} />
       </View>
       <CountLabel count={group.total} />
     </Card>

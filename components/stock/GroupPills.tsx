@@ -19,11 +19,11 @@ function PricePill({ group: { askingPrice, listForSale } }: { group: StockGroup 
 }
 
 /** A group's counts and statuses. */
-export function GroupPills({ group }: { group: StockGroup }) {
+export function GroupPills({ group, hasCounts }: { group: StockGroup; hasCounts: boolean }) {
   const isBreeding = useRecords((records) => selectBreedingGroupIds(records).has(group.id));
   return (
     <PillRow className="mt-1.5">
-      <CountPills counts={group} />
+      {hasCounts && <CountPills counts={group} />}
       {group.status === 'archived' ? (
         <Pill icon={Archive} label="Archived" />
       ) : (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 
 import { SwipeRow, type SwipeAction } from '@/components/ui/SwipeRow';
@@ -39,7 +39,7 @@ export const GroupRow = memo(function GroupRow({ onToggle, ...props }: GroupRowP
       ...EVENT_APPEARANCES.move,
       onPress: () => navigation.navigate('MoveStock', { groupIds: [groupId] }),
     },
-    { label: 'Delete', icon: Trash2, tone: 'red', onPress: () => deleteGroup(group) },
+    { label: 'Delete', icon: Trash, tone: 'red', onPress: () => deleteGroup(group) },
   ];
   return (
     <SwipeRow actions={actions} isEnabled={isSelected === undefined && group.status === 'active'}>

@@ -1,4 +1,3 @@
-import Fish from 'lucide-react-native/icons/fish';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -89,7 +88,7 @@ export function SpeciesFields({
             <ListRow
               key={`${species.commonName} ${species.speciesRef}`}
               title={species.commonName}
-              trailing={isRecorded ? 'Yours' : <AppIcon icon={Fish} />}
+              trailing={isRecorded && 'Yours'}
               accessibilityLabel={[species.commonName, species.scientificName]
                 .filter(Boolean)
                 .join(', ')}

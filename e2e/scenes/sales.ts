@@ -1,6 +1,5 @@
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import type { Scene } from '@/e2e/support/scenes';
-import { openGroup } from '@/e2e/support/stock';
 import { markSold } from '@/lib/domain/sales/commands';
 import { NO_FISH } from '@/lib/domain/stock/counts';
 
@@ -23,7 +22,8 @@ export const scenes: Record<string, Scene> = {
 
   async 'mark sold'(app, capture) {
     await app.launch('sample');
-    await openGroup(app, 'Guppy · Moscow Blue, Rack A1');
+    await app.openTank('Rack A1', 'Garage fish room');
+    await app.swipeLeft(/^Guppy · Moscow Blue,/);
     await app.tap('Mark sold');
     await app.tap('Increase Male');
     await app.tap('Increase Female');

@@ -15,7 +15,7 @@ export function useDeleteGroup(): (group: StockGroup) => Promise<boolean> {
         {
           message: ({ stockAdjustment }) =>
             stockAdjustment?.length
-              ? `${getGroupName(group)} archived, so that its history stays`
+              ? `${getGroupName(group)} archived with its history`
               : `${getGroupName(group)} deleted`,
         }
       );
