@@ -35,6 +35,7 @@ export const scenes: Record<string, Scene> = {
     builder.addTank('Hospital');
     await app.launch(builder.records);
     await app.tap('Quick log');
+    await capture('quick-log-new-tank');
     await app.tap('Loss');
     await capture('quick-log-no-fish');
     await app.tap('Close');
