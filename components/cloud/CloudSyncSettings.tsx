@@ -26,12 +26,12 @@ export function CloudSyncSettings() {
 
   return (
     <>
-      <SectionHeader title="iCloud" />
+      <SectionHeader title="Sync" />
       <RowGroup>
         {isSupported && (
           <SwitchRow
             label="Sync with iCloud"
-            description="Records and photos, on all your devices"
+            description="Your records and photos"
             icon={Cloud}
             tone="cyan"
             value={isEnabled}
@@ -40,7 +40,7 @@ export function CloudSyncSettings() {
         )}
         <View>
           <ListRow title={title} subtitle={message} icon={icon} tone={tone}>
-            {lastSyncedAt && (
+            {isSupported && lastSyncedAt && (
               <AppText variant="meta">
                 Last synced: {formatDay(lastSyncedAt)}, {formatTime(lastSyncedAt)}
               </AppText>

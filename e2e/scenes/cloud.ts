@@ -12,6 +12,7 @@ function buildRecords() {
 async function syncUntil(app: AppDriver, statusTitle: string) {
   await app.tap('Sync now');
   await expect(app.getText(statusTitle)).toBeVisible();
+  await app.getByRole('heading', 'Sync').evaluate((heading) => heading.scrollIntoView());
 }
 
 /** Another device's file that has not finished downloading. */
