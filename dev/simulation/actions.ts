@@ -1,3 +1,4 @@
+import { runOperations } from '@/lib/domain/assistant/operations';
 import * as logs from '@/lib/domain/logs/commands';
 import { saveLogEntry } from '@/lib/domain/logs/saveLogEntry';
 import * as photos from '@/lib/domain/photos/commands';
@@ -147,7 +148,12 @@ const CARE_ACTIONS: Record<string, Action> = {
   deletePhoto: ({ commit, pickId }) => commit(photos.deletePhoto, { photoId: pickId('photo') }),
 };
 
-const HISTORY_ACTIONS: Record<string, Action> = {
+const CROSS_FEATURE_ACTIONS: Record<string, Action> = {
+  runOperations: ({ commit, pickId, pickText }) =>
+    commit(runOperations, [
+      { operation: { op: 'createRoom', name: pickText() }, currency: 'USD' },
+      { operation: { op: 'deletePhoto', photoId: pickId('photo') }, currency: 'USD' },
+    ]),
   async undoCommit({ commit, lastCommit }) {
     if (!lastCommit) throw new NoTargetError('the device has no commit to undo');
     return commit(undoCommit, lastCommit);
@@ -160,5 +166,5 @@ export const ACTIONS: Record<string, Action> = {
   ...ROOM_AND_TANK_ACTIONS,
   ...STOCK_ACTIONS,
   ...CARE_ACTIONS,
-  ...HISTORY_ACTIONS,
+  ...CROSS_FEATURE_ACTIONS,
 };
