@@ -1,5 +1,6 @@
 import { useSnapshotScheduling } from '@/hooks/backup/useSnapshotScheduling';
 import { useCloudSyncScheduling } from '@/hooks/cloud/useCloudSyncScheduling';
+import { useTankLinks } from '@/hooks/labels/useTankLinks';
 import { useListingSyncScheduling } from '@/hooks/listings/useListingSyncScheduling';
 import { usePhotoCleanup } from '@/hooks/photos/usePhotoCleanup';
 import { useNotificationScheduling } from '@/hooks/reminders/useNotificationScheduling';
@@ -8,6 +9,7 @@ import { useLastTankTracking } from '@/hooks/useLastTankTracking';
 /** Runs the work that follows commits. Mounted once the records are open and navigation is ready. */
 export function BackgroundTasks() {
   useLastTankTracking();
+  useTankLinks();
   useNotificationScheduling();
   usePhotoCleanup();
   useCloudSyncScheduling();

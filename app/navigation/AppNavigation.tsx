@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { BackgroundTasks } from '@/app/BackgroundTasks';
 import { useNavigationTheme } from '@/components/ui/theme';
 
-import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { RootNavigator } from './RootNavigator';
 
@@ -14,7 +13,6 @@ export function AppNavigation() {
     <NavigationContainer
       ref={navigationRef}
       theme={useNavigationTheme()}
-      linking={linking}
       onReady={() => setIsReady(true)}
     >
       <RootNavigator />

@@ -2,7 +2,9 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { TextInput } from 'react-native';
 
+import { createFakeLinks } from '@/dev/fakes/links';
 import { createFakeNotifications } from '@/dev/fakes/notifications';
+import { createFakeScanner } from '@/dev/fakes/scanner';
 import { createFakeSecureStorage } from '@/dev/fakes/secureStorage';
 import { createBackendClient } from '@/lib/api/backendClient';
 import { readDeviceLocale } from '@/lib/services/expo/locale';
@@ -14,7 +16,6 @@ import { createBrowserCloudFiles } from './cloudFiles';
 import { browserFilePicker, openBrowserFileStore } from './files';
 import { createBrowserImages } from './images';
 import { createBrowserPrinting } from './printing';
-import { createBrowserScanner } from './scanner';
 
 /** A browser reports no currency or units, so the preview derives them from the region. */
 const REGION_CURRENCIES: Record<string, string> = { US: 'USD', GB: 'GBP', DE: 'EUR', JP: 'JPY' };
@@ -38,13 +39,14 @@ export async function createBrowserServices(apiUrl: string, deviceName: string) 
     filePicker: browserFilePicker,
     cloudFiles: createBrowserCloudFiles(documents, deviceName),
     images: createBrowserImages(),
-    scanner: createBrowserScanner(),
+    scanner: createFakeScanner(),
     notifications: createFakeNotifications(),
     sharing: {
       shareFile: async (file) => downloadFile(file),
       shareLink: async (url) => void window.open(url),
     },
     printing: createBrowserPrinting(),
+    links: createFakeLinks(),
     network: networkMonitor,
     backend: createBackendClient({ apiUrl, secureStorage }),
     locale: { ...locale, currency: REGION_CURRENCIES[region] ?? locale.currency },

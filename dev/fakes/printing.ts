@@ -1,6 +1,8 @@
-// PLACEHOLDER: its owner replaces this file.
-import type { Printing } from '@/lib/services/printing';
+import type { PrintableDocument, Printing } from '@/lib/services/printing';
 
-export function createFakePrinting(): Printing {
-  return {};
+/** Collects what would have been printed or shared. */
+export function createFakePrinting(): Printing & { documents: PrintableDocument[] } {
+  const documents: PrintableDocument[] = [];
+  const addDocument = async (printable: PrintableDocument) => void documents.push(printable);
+  return { documents, printDocument: addDocument, sharePdf: addDocument };
 }

@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 
 import { createFakeCloudFiles } from '@/dev/fakes/cloudFiles';
 import { createFakeImages } from '@/dev/fakes/images';
+import { createFakeLinks } from '@/dev/fakes/links';
 import { createMemoryFileStore } from '@/dev/fakes/memoryFiles';
 import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
 import { createFakeNotifications } from '@/dev/fakes/notifications';
@@ -30,6 +31,7 @@ export function createTestServices(backend: Partial<BackendClient> = {}) {
     notifications: createFakeNotifications(),
     sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
     printing: createFakePrinting(),
+    links: createFakeLinks(),
     network: { isOnline: async () => true, subscribe: () => () => {} },
     backend: { ...createOfflineBackend(), ...backend },
     locale: US_LOCALE,

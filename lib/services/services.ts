@@ -5,6 +5,7 @@ import type { FilePicker, FileStore } from './files';
 import type { ImageService } from './images';
 import type { DatePickerComponent, SheetTextInputComponent } from './inputComponents';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { LinkSource } from './links';
 import type { DeviceLocale } from './locale';
 import type { NetworkMonitor } from './network';
 import type { NotificationService } from './notifications';
@@ -28,6 +29,7 @@ export interface Services {
   notifications: NotificationService;
   sharing: Sharing;
   printing: Printing;
+  links: LinkSource;
   network: NetworkMonitor;
   backend: BackendClient;
   locale: DeviceLocale;

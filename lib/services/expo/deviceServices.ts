@@ -9,6 +9,7 @@ import type { Services } from '@/lib/services/services';
 
 import { createFileStore, filePicker } from './files';
 import { createImageService } from './images';
+import { linkSource } from './links';
 import { readDeviceLocale } from './locale';
 import { NativeDatePicker } from './NativeDatePicker';
 import { networkMonitor } from './network';
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Omit<Services, 'storage' |
     notifications: createNotificationService(),
     sharing,
     printing: createPrinting(),
+    links: linkSource,
     network: networkMonitor,
     backend: createBackendClient({ apiUrl, secureStorage }),
     locale: readDeviceLocale(),

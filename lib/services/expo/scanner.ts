@@ -1,6 +1,0 @@
-// PLACEHOLDER: its owner replaces this file.
-import type { Scanner } from '@/lib/services/scanner';
-
-export function createScanner(): Scanner {
-  return {};
-}
