@@ -5,33 +5,43 @@ import { useFormat } from '@/hooks/useFormat';
 import { AppText } from './AppText';
 import { BAR_MAX_FONT_SCALE } from './layout';
 
-/** Values that total more characters than this are set smaller, to fit a 360 pt screen. */
-const MAX_FULL_SIZE_LENGTH = 14;
+/** Chosen by the total character count of the values, so that they fit a 360 pt screen. */
+function selectSize(characterCount: number) {
+  if (characterCount <= 12) return { tileClass: 'px-3', valueClass: '' };
+  if (characterCount <= 20) return { tileClass: 'px-3', valueClass: 'text-[18px]' };
+  return { tileClass: 'px-2', valueClass: 'text-[15px] leading-[20px]' };
+}
 
 export interface HeaderStat {
   label: string;
   value: string | number;
 }
 
+/** A tile shrinks only if its widest text can wrap at a space, so that no number is split. */
+function canShrink(valueText: string, label: string): boolean {
+  return (label.length > 2 * valueText.length ? label : valueText).includes(' ');
+}
+
 export function HeaderStats({ stats }: { stats: readonly HeaderStat[] }) {
   const { formatNumber } = useFormat();
   const texts = stats.map(({ value }) => (typeof value === 'number' ? formatNumber(value) : value));
-  const isCompact = texts.join('').length > MAX_FULL_SIZE_LENGTH;
+  const size = selectSize(texts.join('').length);
+  const hasEqualWidths = stats.length <= 3 && texts.every((text) => text.length <= 5);
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       {stats.map(({ label }, index) => (
-        // A long value widens its tile, and tiles that do not fit wrap: no figure is truncated.
         <View
           key={label}
           accessible
-          className={`max-w-full grow rounded-2xl bg-white/[0.12] px-3 py-2 ${isCompact || stats.length > 3 ? '' : 'min-w-[28%]'}`}
+          className={`grow rounded-2xl bg-white/[0.12] py-2 ${size.tileClass} ${hasEqualWidths ? 'basis-0' : ''}`}
+          style={{ flexShrink: canShrink(texts[index] ?? '', label) ? 1 : 0 }}
         >
           <AppText
             variant="count"
             color="onHeader"
             maxFontSizeMultiplier={1.15}
-            className={isCompact ? 'text-[18px]' : ''}
+            className={size.valueClass}
           >
             {texts[index]}
           </AppText>

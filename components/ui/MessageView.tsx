@@ -70,7 +70,7 @@ export function MessageView({
 }: MessageViewProps) {
   return (
     <View
-      className={`items-center gap-4 px-5 py-6 ${isPlain ? '' : 'rounded-2xl border border-border bg-card'}`}
+      className={`items-center gap-4 ${isPlain ? 'py-4' : 'rounded-2xl border border-border bg-card px-5 py-6'}`}
     >
       <MessageGraphic kind={kind} icon={icon} tone={tone} />
       <View aria-live="polite" className="w-full max-w-sm gap-2">

@@ -121,6 +121,9 @@ export function SheetFrame({
         enablePanDownToClose={!isDirty}
         enableContentPanningGesture={isContentDraggable}
         enableBlurKeyboardOnGesture
+        // Over-drag adds padding below the window, into which focusing a control can scroll.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         topInset={topInset}
         animatedIndex={animatedIndex}
         animationConfigs={OPEN_ANIMATION}
