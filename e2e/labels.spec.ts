@@ -14,6 +14,7 @@ async function openLabelSheet(app: AppDriver, paper: string) {
   const popup = app.page.waitForEvent('popup');
   await app.tap('Print 24 labels');
   const sheet = await popup;
+  await sheet.locator('article').last().waitFor();
   await sheet.setViewportSize({ width: 1000, height: 1400 });
   return sheet;
 }
