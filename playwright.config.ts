@@ -23,6 +23,8 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'large-text', testMatch: 'largeTextScreenshots.ts' },
+    { name: 'bench', testDir: 'dev/benchmarks', testMatch: 'app.ts' },
   ],
   webServer: [
     {

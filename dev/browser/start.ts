@@ -2,6 +2,7 @@ import { resetFakeCloud } from '@/dev/fakes/cloudReset';
 import { isDataSetName, loadDataSet } from '@/dev/sampleData/dataSets';
 import type { Services } from '@/lib/services/services';
 
+import { applyFontScale } from './fontScale';
 import { createBrowserServices } from './services';
 
 declare global {
@@ -9,6 +10,7 @@ declare global {
   var devServices: Awaited<ReturnType<typeof createBrowserServices>>;
   /** Set by Playwright before the page loads. */
   var devApiPort: number | undefined;
+  var devFontScale: number | undefined;
   var devStorageEntries: Record<string, string> | undefined;
 }
 
@@ -27,6 +29,7 @@ export async function startInBrowser(apiPort: number): Promise<Services> {
     window.history.replaceState(null, '', url);
   }
   if (globalThis.devStorageEntries) await services.storage.setMany(globalThis.devStorageEntries);
+  if (globalThis.devFontScale) applyFontScale(globalThis.devFontScale);
   globalThis.devServices = services;
   return services;
 }

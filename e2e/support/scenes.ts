@@ -22,3 +22,16 @@ export function listScenes(): [title: string, scene: Scene][] {
     ]);
   });
 }
+
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
+export const SCENE_TIMEOUT_MS = 300_000;
+const TRANSITION_DURATION_MS = 600;
+
+export function waitForTransitions({ page }: AppDriver): Promise<void> {
+  return page.waitForTimeout(TRANSITION_DURATION_MS);
+}
+
+export async function saveScreenshot(app: AppDriver, directory: string, name: string) {
+  await waitForTransitions(app);
+  await app.page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+}
