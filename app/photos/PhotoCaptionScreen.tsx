@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,16 +14,24 @@ import { updatePhotoCaption } from '@/lib/domain/photos/commands';
 import { findPhoto } from '@/lib/domain/photos/selectors';
 import { createTextField } from '@/lib/utils/formFields';
 
+/** Focusing while the sheet is still opening would displace it. */
+const FOCUS_DELAY_MS = 400;
+
 const captionFormSchema = z.object({ caption: createTextField(MAX_NOTES_LENGTH) });
 
 export function PhotoCaptionScreen({ route, navigation }: ScreenProps<'PhotoCaption'>) {
   const { photoId } = route.params;
   const storedCaption = useRecords((records) => findPhoto(records, photoId)?.caption ?? '');
   const runCommand = useCommand({ isSingleUse: true });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(captionFormSchema),
     defaultValues: { caption: storedCaption },
   });
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setFocus('caption'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [setFocus]);
 
   const submitForm = handleSubmit(async ({ caption }) => {
     const options = { message: 'Caption saved' };
@@ -42,7 +51,6 @@ export function PhotoCaptionScreen({ route, navigation }: ScreenProps<'PhotoCapt
         placeholder="What does this photo show?"
         isLabelHidden
         multiline
-        autoFocus
       />
     </SheetScreen>
   );

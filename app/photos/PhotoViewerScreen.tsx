@@ -15,6 +15,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BAR_MAX_FONT_SCALE, GUTTER, useGutter } from '@/components/ui/layout';
 import { HeaderButton } from '@/components/ui/ScreenHeader';
 import { useViewerPhotos } from '@/hooks/photos/useViewerPhotos';
+import { waitForDoubleTapWindow } from '@/hooks/doubleTap';
 import { useCommand } from '@/hooks/useCommand';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
@@ -31,6 +32,11 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const gutter = useGutter();
   const { width } = useWindowDimensions();
   const [pagerHeight, setPagerHeight] = useState(0);
+
+  async function deleteCurrentPhoto(photoId: string) {
+    await runCommand(deletePhoto, { photoId }, { message: 'Photo deleted' });
+    await waitForDoubleTapWindow();
+  }
 
   const shouldClose = useIsFocused() && !photo;
   useEffect(() => {
@@ -66,9 +72,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         <HeaderButton
           icon={Trash}
           label="Delete photo"
-          onPress={() =>
-            runCommand(deletePhoto, { photoId: photo.id }, { message: 'Photo deleted' })
-          }
+          onPress={() => deleteCurrentPhoto(photo.id)}
         />
       </View>
       <View
@@ -107,7 +111,9 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           >
             {photo.caption || 'Add a caption'}
           </AppText>
-          <AppIcon icon={Pencil} color="onHeaderMuted" size={16} />
+          <View>
+            <AppIcon icon={Pencil} color="onHeaderMuted" size={16} />
+          </View>
         </Pressable>
         {photos.length > 1 && (
           <HeaderButton

@@ -9,6 +9,9 @@ import { addPhotos } from '@/lib/domain/photos/commands';
 import { getPhotoPath, getThumbnailPath } from '@/lib/domain/photos/paths';
 import { notifyPhotoFileArrived } from '@/lib/sync/photoFilesArrivals';
 
+// The double-tap window stays open, so that no test depends on elapsed time.
+jest.mock('@/hooks/doubleTap', () => ({ waitForDoubleTapWindow: () => new Promise(() => {}) }));
+
 const IMAGE_BYTES = new Uint8Array([1, 2, 3]);
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
@@ -109,6 +112,19 @@ test('Undo in the viewer returns to the deleted photo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText(/2 of 3$/)).toBeOnTheScreen();
+});
+
+test('a double tap on Delete does not delete the next photo', async () => {
+  const [photoId] = addPhotoRecords(2);
+  const { openScreen, runtime } = await renderApp(builder.records, services);
+  await openScreen('PhotoViewer', { photoId });
+
+  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+    fireEvent.press(screen.getByRole('button', { name: 'Delete photo' }));
+    await act(() => runtime.recordStore.readAllRecords());
+  }
+
+  expect(runtime.recordStore.state.getState().records.photo.listUndeleted()).toHaveLength(1);
 });
 
 test('deleting the only photo closes the viewer', async () => {

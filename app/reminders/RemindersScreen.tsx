@@ -73,7 +73,7 @@ export function RemindersScreen() {
               icon={BellPlus}
               tone="amber"
               title="Nothing to do"
-              message="Set reminders for water changes, feeding or filters. Ticking one off can log the work for you."
+              message="Set reminders for water changes, feeding or filters, and tick them off to log the work."
               action={addAction}
             />
           )

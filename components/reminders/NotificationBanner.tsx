@@ -14,7 +14,7 @@ const PROBLEMS = {
   },
   denied: {
     title: 'Notifications are blocked',
-    message: 'Allow them in your phone’s settings. Overdue reminders still show in the app.',
+    message: 'Allow them in your phone’s settings.',
   },
   failed: { title: 'Notifications couldn’t be scheduled', message: 'Tap to try again.' },
 } as const;

@@ -27,7 +27,7 @@ const REPEAT_OPTIONS = [
   { value: 'none', label: 'Never' },
   { value: 'daily', label: 'Daily' },
   { value: 'weekly', label: 'Weekly' },
-  { value: 'everyNDays', label: 'Every few days' },
+  { value: 'everyNDays', label: 'Custom' },
 ] as const;
 
 const PRESETS = [

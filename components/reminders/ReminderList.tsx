@@ -23,7 +23,7 @@ function flattenSection(section: ReminderSection): ListItem[] {
   if (section.items.length === 0) return [];
   const rows = section.items.map((item, index) => ({
     ...item,
-    key: `${item.reminder.id}/${item.dueAt}`,
+    key: `${item.reminder.id}/${item.dueDate.getTime()}`,
     position: getRowPosition(index, section.items.length),
   }));
   return [{ ...section, key: section.title }, ...rows];
@@ -63,7 +63,7 @@ export function ReminderList({ sections, date, header, emptyView }: ReminderList
             <ReminderRow
               reminder={item.reminder}
               status={item.status}
-              dueText={formatShortDueAt(format, item.dueAt, date)}
+              dueText={formatShortDueAt(format, item.dueDate, date)}
               position={item.position}
               actions={actions}
               onSnooze={setReminderToSnooze}

@@ -13,6 +13,7 @@ import type { RowPosition } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { SwipeRow, type SwipeAction } from '@/components/ui/SwipeRow';
+import { waitForDoubleTapWindow } from '@/hooks/doubleTap';
 import { formatReminderTitle } from '@/hooks/reminders/reminderText';
 import type { ReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,14 +23,11 @@ import { describeRepeat, findTargetName } from '@/lib/domain/reminders/labels';
 import type { Reminder } from '@/lib/domain/schemas';
 import { joinDetails } from '@/lib/utils/text';
 
-/** The row stays for this long, so that a double tap cannot reach the row that replaces it. */
-const COMPLETION_DELAY_MS = 400;
-
 function CompletionCheckbox({ label, onComplete }: { label: string; onComplete: () => unknown }) {
   const [isChecked, setIsChecked] = useState(false);
   async function handleChange() {
     setIsChecked(true);
-    await new Promise((resolve) => setTimeout(resolve, COMPLETION_DELAY_MS));
+    await waitForDoubleTapWindow();
     await onComplete();
     setIsChecked(false);
   }

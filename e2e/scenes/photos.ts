@@ -33,6 +33,26 @@ export const scenes: Record<string, Scene> = {
     await capture('add-photo-denied');
   },
 
+  async 'groups and log entries'(app, capture) {
+    const builder = new FishRoomBuilder();
+    builder.addGroup(builder.addTank('Show tank'), { male: 4, female: 6 });
+    await app.launch(builder.records);
+    await app.openTank('Show tank');
+    await app.tap(/^Guppy,/);
+    await addPhotos(
+      app,
+      [0, 1, 2].map((variant) => createImageFile(variant))
+    );
+    await app.getButton('Add photo').scrollIntoViewIfNeeded();
+    await capture('photo-strip');
+    await app.tap('Back');
+    await app.tap('Back');
+    await app.tap('Quick log');
+    await app.tap('Note');
+    await addPhotos(app, [createImageFile(0), createImageFile(3)]);
+    await capture('photo-draft');
+  },
+
   async viewing(app, capture) {
     await openPhotosTab(app, 1);
     await addPhotos(

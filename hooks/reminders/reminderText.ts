@@ -18,11 +18,11 @@ export function formatDueAt(format: Formatter, dueAt: string): string {
 }
 
 /** The time for today, the weekday within the coming week, and otherwise the day. */
-export function formatShortDueAt(format: Formatter, dueAt: string, today: Date): string {
-  const dayOffset = differenceInCalendarDays(dueAt, today);
-  if (dayOffset === 0) return format.formatTime(dueAt);
-  if (dayOffset > 1 && dayOffset < 7) return format.formatDate(dueAt, { weekday: 'short' });
-  return format.formatDay(dueAt, today);
+export function formatShortDueAt(format: Formatter, dueDate: Date, today: Date): string {
+  const dayOffset = differenceInCalendarDays(dueDate, today);
+  if (dayOffset === 0) return format.formatTime(dueDate);
+  if (dayOffset > 1 && dayOffset < 7) return format.formatDate(dueDate, { weekday: 'short' });
+  return format.formatDay(dueDate, today);
 }
 
 export function formatLongDay(format: Formatter, date: Date): string {

@@ -8,7 +8,7 @@ import { getEffectiveDueAt, isOverdue } from './selectors';
 
 export interface AgendaItem {
   reminder: Reminder;
-  dueAt: string;
+  dueDate: Date;
   /** A `repetition` follows an occurrence that is still open, so it cannot be completed yet. */
   status: 'overdue' | 'today' | 'upcoming' | 'repetition';
 }
@@ -21,11 +21,11 @@ export interface AgendaDay {
 
 /** The open occurrence of each reminder, in the order of `reminders`. */
 export function listOpenOccurrences(reminders: readonly Reminder[], now: Date): AgendaItem[] {
-  const tomorrow = addDays(startOfDay(now), 1).toISOString();
+  const tomorrow = addDays(startOfDay(now), 1);
   return reminders.map((reminder) => {
-    const dueAt = getEffectiveDueAt(reminder);
-    const status = isOverdue(reminder, now) ? 'overdue' : dueAt < tomorrow ? 'today' : 'upcoming';
-    return { reminder, dueAt, status };
+    const dueDate = new Date(getEffectiveDueAt(reminder));
+    const status = isOverdue(reminder, now) ? 'overdue' : dueDate < tomorrow ? 'today' : 'upcoming';
+    return { reminder, dueDate, status };
   });
 }
 
@@ -36,25 +36,23 @@ export function listFutureDays(
   dayCount: number
 ): AgendaDay[] {
   const tomorrow = addDays(startOfDay(today), 1);
-  const end = addDays(tomorrow, dayCount);
-  const occurrences: { time: number; item: AgendaItem }[] = [];
+  const days = Array.from({ length: dayCount }, (_, index): AgendaDay => ({
+    date: addDays(tomorrow, index),
+    items: [],
+  }));
+  const endTimes = days.map(({ date }) => addDays(date, 1).getTime());
+
   for (const reminder of reminders) {
-    for (const date of iterateOccurrences(reminder, new Date(tomorrow.getTime() - 1))) {
-      if (date >= end) break;
-      const dueAt = date.toISOString();
-      const status = dueAt === getEffectiveDueAt(reminder) ? 'upcoming' : 'repetition';
-      occurrences.push({ time: date.getTime(), item: { reminder, dueAt, status } });
+    const openTime = Date.parse(getEffectiveDueAt(reminder));
+    for (const dueDate of iterateOccurrences(reminder, new Date(tomorrow.getTime() - 1))) {
+      const time = dueDate.getTime();
+      const day = days[endTimes.findIndex((endTime) => time < endTime)];
+      if (!day) break;
+      day.items.push({ reminder, dueDate, status: time === openTime ? 'upcoming' : 'repetition' });
     }
   }
-  occurrences.sort((left, right) => left.time - right.time);
-
-  return Array.from({ length: dayCount }, (_, index) => {
-    const date = addDays(tomorrow, index);
-    const startTime = date.getTime();
-    const endTime = addDays(date, 1).getTime();
-    const items = occurrences
-      .filter(({ time }) => time >= startTime && time < endTime)
-      .map(({ item }) => item);
-    return { date, items };
-  });
+  for (const { items } of days) {
+    items.sort((left, right) => left.dueDate.getTime() - right.dueDate.getTime());
+  }
+  return days;
 }
