@@ -82,6 +82,20 @@ test('a merge that exceeds the count prompts for a recount', async () => {
   expect(screen.getByText('Recount this group')).toBeOnTheScreen();
 });
 
+test('deleting a group with a sale shows it as archived', async () => {
+  await openGroup((fixture) => fixture.addSale(createCounts(1, 0, 0)));
+  await pressControl('Delete');
+  expect(await screen.findByText('Archived')).toBeOnTheScreen();
+});
+
+test('deleting a group with no shared history leaves its screen', async () => {
+  await openGroup();
+  await pressControl('Delete');
+  await screen.findByText('Guppy deleted');
+  expect(screen.queryByText('This group is gone')).toBeNull();
+  expect(screen.queryByText('History')).toBeNull();
+});
+
 test('a group that no longer exists shows a message', async () => {
   const app = await renderApp();
   await app.openScreen('GroupDetail', { groupId: '00000000-0000-4000-8000-000000000000' });

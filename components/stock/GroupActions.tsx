@@ -16,11 +16,14 @@ export function GroupActions({ group }: { group: StockGroup }) {
   const deleteGroup = useDeleteGroup();
   const groupId = group.id;
   const isActive = group.status === 'active';
-  const canDelete = useRecords((records) => isActive || !hasSharedHistory(records, groupId));
+  const isHistoryShared = useRecords((records) => hasSharedHistory(records, groupId));
+  const canDelete = isActive || !isHistoryShared;
   const archivedActionCount = canDelete ? 3 : 2;
 
-  async function deleteAndLeave() {
-    if (await deleteGroup(group)) goBack();
+  function deleteOrArchive() {
+    // Leaves first, so that the screen does not show the group as missing during the transition.
+    if (!isHistoryShared) goBack();
+    return deleteGroup(group);
   }
 
   return (
@@ -72,7 +75,7 @@ export function GroupActions({ group }: { group: StockGroup }) {
           onPress={() => navigate('Recount', { groupId })}
         />
         {canDelete && (
-          <ActionTile label="Delete" icon={Trash} tone="gray" onPress={deleteAndLeave} />
+          <ActionTile label="Delete" icon={Trash} tone="gray" onPress={deleteOrArchive} />
         )}
       </ActionGrid>
     </Card>

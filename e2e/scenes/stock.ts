@@ -68,6 +68,8 @@ export const scenes: Record<string, Scene> = {
     await app.tap('Move');
     await app.chooseOption('To tank', /^Rack A3/);
     await app.tap(app.getByRole('radio', 'Some'));
+    await capture('move-some');
+    await app.tap(app.getByRole('radio', /^All/));
     await app.tap(app.getByRole('radio', /^Join/));
     await capture('move-join');
     await closeSheet(app);
@@ -90,6 +92,7 @@ export const scenes: Record<string, Scene> = {
     await app.getButton(/^Added 3 males/).scrollIntoViewIfNeeded();
     await capture('group-history');
     await app.tap(/^Added 3 males/);
+    await capture('adjustment-form');
     await app.tap('Delete entry');
     await capture('adjustment-form-conflict');
   },

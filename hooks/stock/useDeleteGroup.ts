@@ -4,12 +4,11 @@ import { useCommand } from '@/hooks/useCommand';
 import { deleteGroup } from '@/lib/domain/stock/groups';
 import { getGroupName, type StockGroup } from '@/lib/domain/stock/selectors';
 
-/** The returned function resolves with true when the group was deleted rather than archived. */
-export function useDeleteGroup(): (group: StockGroup) => Promise<boolean> {
+export function useDeleteGroup() {
   const runCommand = useCommand();
   return useCallback(
-    async (group) => {
-      const changes = await runCommand(
+    (group: StockGroup) =>
+      runCommand(
         deleteGroup,
         { groupId: group.id },
         {
@@ -18,9 +17,7 @@ export function useDeleteGroup(): (group: StockGroup) => Promise<boolean> {
               ? `${getGroupName(group)} archived with its history`
               : `${getGroupName(group)} deleted`,
         }
-      );
-      return !!changes?.stockGroup?.some((record) => record.deleted);
-    },
+      ),
     [runCommand]
   );
 }
