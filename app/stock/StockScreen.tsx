@@ -19,8 +19,8 @@ import { useSelection } from '@/components/ui/useSelection';
 import { describeFishCount, getTankName } from '@/hooks/stock/wording';
 import { useFormat } from '@/hooks/useFormat';
 import { useAllRecords } from '@/hooks/useRecords';
-import { listSpeciesSections, searchGroups } from '@/lib/domain/stock/search';
-import { countFish, selectActiveGroups } from '@/lib/domain/stock/selectors';
+import { listSpeciesSections, searchGroups, selectOverviewGroups } from '@/lib/domain/stock/search';
+import { countFish } from '@/lib/domain/stock/selectors';
 
 export function StockScreen() {
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ export function StockScreen() {
   const contentStyle = useListContentStyle();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const groups = selectActiveGroups(records);
+  const groups = selectOverviewGroups(records);
   const matches = useMemo(
     () => searchGroups(records, groups, deferredQuery),
     [deferredQuery, groups, records]

@@ -79,7 +79,7 @@ export function SalesChart({
               onPress={() => onSelectPeriod(bar.period)}
             >
               {amount > 0 && (
-                <AppText {...LABEL_PROPS} color={labelColor} className="font-semibold">
+                <AppText {...LABEL_PROPS} color={labelColor} className="px-0.5 font-semibold">
                   {format.formatShortMoney(amount < 1 ? amount : Math.round(amount), currency)}
                 </AppText>
               )}

@@ -1,6 +1,11 @@
 import { createCounts, StockFixture } from '@/dev/testing/stockFixtures';
 
-import { listSpeciesSections, searchGroups, searchRecordedSpecies } from './search';
+import {
+  listSpeciesSections,
+  searchGroups,
+  searchRecordedSpecies,
+  selectOverviewGroups,
+} from './search';
 import { selectActiveGroups } from './selectors';
 
 const fixture = new StockFixture(createCounts(2, 2, 0), { variant: 'Blue' });
@@ -34,4 +39,11 @@ test('a recorded species is suggested once, with its scientific name', () => {
   expect(searchRecordedSpecies(fixture.records, 'gup')).toMatchObject([
     { scientificName: 'Poecilia reticulata' },
   ]);
+});
+
+test('the groups of one variant are listed in the natural order of their tanks', () => {
+  const builder = new StockFixture(createCounts(1, 0, 0));
+  builder.addGroup(builder.addTank('Rack 10'), { male: 10 });
+  builder.addGroup(builder.addTank('Rack 2'), { male: 2 });
+  expect(selectOverviewGroups(builder.records).map((group) => group.total)).toEqual([2, 10, 1]);
 });

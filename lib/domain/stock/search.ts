@@ -1,9 +1,15 @@
 import type { Records } from '@/lib/domain/records';
 import type { StoredStockGroup, Tank } from '@/lib/domain/schemas';
 import { groupBy, memoizeByIdentity, memoizeSelector } from '@/lib/domain/selectors';
-import { createSearchMatcher, normalizeText } from '@/lib/utils/text';
+import { compareNames, createSearchMatcher, normalizeText } from '@/lib/utils/text';
 
-import { countFish, GROUP_SOURCE_TYPES, selectGroups, type StockGroup } from './selectors';
+import {
+  countFish,
+  GROUP_SOURCE_TYPES,
+  selectActiveGroups,
+  selectGroups,
+  type StockGroup,
+} from './selectors';
 
 export type SpeciesNames = Pick<StoredStockGroup, 'commonName' | 'scientificName' | 'speciesRef'>;
 
@@ -28,6 +34,17 @@ const getGroupSearchText = memoizeByIdentity(
 );
 
 const getTankSearchText = memoizeByIdentity((tank: Tank) => normalizeText(tank.name));
+
+/** The active groups by species, variant and tank name. */
+export const selectOverviewGroups = memoizeSelector([...GROUP_SOURCE_TYPES, 'tank'], (records) => {
+  const getTankName = (group: StockGroup) => records.tank.get(group.tankId)?.name ?? '';
+  return [...selectActiveGroups(records)].sort(
+    (left, right) =>
+      compareNames(left.commonName, right.commonName) ||
+      compareNames(left.variant, right.variant) ||
+      compareNames(getTankName(left), getTankName(right))
+  );
+});
 
 /** Keeps the groups whose species, variant and tank name contain every word of `query`. */
 export function searchGroups(
