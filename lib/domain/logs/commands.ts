@@ -1,3 +1,4 @@
+import { deleteEmptiedBrood } from '@/lib/domain/breeding/cleanup';
 import {
   createRecord,
   deleteRecord,
@@ -72,12 +73,17 @@ export const updateLogEntry: Command<LogEntryUpdate> = (
   const newWaterChanges = previous.waterChangePct === null ? [entry] : [];
   return {
     logEntry: [entry],
+    brood: entry.broodId === previous.broodId ? [] : deleteEmptiedBrood(records, previous, context),
     reminder: completeWaterChangeReminders(records, newWaterChanges, context),
   };
 };
 
-/** Tombstones the entry and its photos. */
-export const deleteLogEntry: Command<{ entryId: string }> = (records, { entryId }, context) => ({
-  logEntry: [deleteRecord('logEntry', requireRecord(records, 'logEntry', entryId), context)],
-  ...deletePhotosOfOwner(records, { ownerId: entryId }, context),
-});
+/** Tombstones the entry, its photos, and a brood that it leaves empty. */
+export const deleteLogEntry: Command<{ entryId: string }> = (records, { entryId }, context) => {
+  const entry = requireRecord(records, 'logEntry', entryId);
+  return {
+    logEntry: [deleteRecord('logEntry', entry, context)],
+    brood: deleteEmptiedBrood(records, entry, context),
+    ...deletePhotosOfOwner(records, { ownerId: entryId }, context),
+  };
+};
