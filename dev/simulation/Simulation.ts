@@ -28,7 +28,8 @@ function buildInitialRecords(): Records {
   const tankId = builder.addTank('A1', { roomId });
   const parentId = builder.addGroup(tankId, { male: 5, female: 5, unsexed: 10 });
   builder.addGroup(builder.addTank('A2', { roomId }), { male: 3, female: 3, unsexed: 3 });
-  builder.addBrood(tankId, [parentId]);
+  const broodId = builder.addBrood(tankId, [parentId]);
+  builder.addLogEntry(tankId, { type: 'breeding', breedingEvent: 'fryCount', count: 30, broodId });
   builder.addLogEntry(tankId, { ph: 7 });
   builder.addReminder('Feed', builder.now, { tankId, repeat: 'daily', createsMaintenance: true });
   return builder.records;

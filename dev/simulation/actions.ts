@@ -13,6 +13,7 @@ import * as tanks from '@/lib/domain/tanks/commands';
 import { undoCommit } from '@/lib/domain/undo';
 
 import { NoTargetError, type Action, type ActionContext } from './actionContext';
+import { BREEDING_ACTIONS } from './breedingActions';
 
 const pickCountChange = ({ pickId, pickCounts }: ActionContext) => ({
   groupId: pickId('stockGroup'),
@@ -166,5 +167,6 @@ export const ACTIONS: Record<string, Action> = {
   ...ROOM_AND_TANK_ACTIONS,
   ...STOCK_ACTIONS,
   ...CARE_ACTIONS,
+  ...BREEDING_ACTIONS,
   ...CROSS_FEATURE_ACTIONS,
 };
