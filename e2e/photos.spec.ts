@@ -69,3 +69,17 @@ test('a double tap zooms the photo', async ({ app, page }) => {
 
   await expect(content).toHaveCSS('transform', /^matrix\(2\.5,/);
 });
+
+test('a note is saved with the photos that its form kept', async ({ app }) => {
+  await app.tap('Back');
+  await app.tap('Quick log');
+  await app.tap('Note');
+  await addPhotos(app, [createImageFile(0), createImageFile(1)]);
+  await app.tap('Remove photo 1');
+  await app.tap(/^Save/);
+
+  await app.openTank('Tank A');
+  await app.openTab('Photos');
+
+  await expect(app.getButton(/^Photo,/).locator('img')).toHaveJSProperty('naturalWidth', 480);
+});

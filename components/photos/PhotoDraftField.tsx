@@ -61,7 +61,12 @@ export function PhotoDraftField({
             index={draft.keptPhotos.length + index}
             onRemove={() => draft.removeImage(uri)}
           >
-            <Image alt="" source={{ uri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
+            <Image
+              accessibilityLabel=""
+              source={{ uri }}
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
           </DraftTile>
         ))}
         <AddPhotoTile

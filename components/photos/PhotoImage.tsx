@@ -30,7 +30,7 @@ export function PhotoImage({ photoId, size = 'thumbnail', placeholder }: PhotoIm
     <Image
       key={loadKey}
       testID="photo-image"
-      alt=""
+      accessibilityLabel=""
       source={{ uri }}
       contentFit={size === 'thumbnail' ? 'cover' : 'contain'}
       // Zooming needs every pixel of the full photo.

@@ -39,7 +39,7 @@ export async function chooseImageFiles(app: AppDriver, files: ImageFile[]): Prom
 export async function addPhotos(app: AppDriver, files: ImageFile[]): Promise<void> {
   await app.tap('Add photo');
   await chooseImageFiles(app, files);
-  await expect(app.getByRole('dialog', 'Add photo')).toBeHidden();
+  await expect(app.getByRole('dialog', 'Add photo')).toHaveCount(0);
 }
 
 export async function denyCamera(app: AppDriver): Promise<void> {
