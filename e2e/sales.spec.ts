@@ -69,7 +69,7 @@ test('tap budget: 15 bags from 15 groups sell at one auction in 35 taps', async 
     await app.getField(`Unsexed, bag ${number}`).fill('6');
     await app.page.keyboard.press('Enter');
     await expect(app.getField(`Bag price, bag ${number}`)).toBeFocused();
-    await app.page.keyboard.type('10');
+    await app.getField(`Bag price, bag ${number}`).fill('10');
   }
   await app.tap(app.getByRole('checkbox', 'Club auction'));
   await app.tap('Sell 90 fish for $150.00');
