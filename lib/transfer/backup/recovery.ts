@@ -23,7 +23,10 @@ import { createZipSource, type ZipInput } from './zipWriter';
 
 export const RECOVERY_DIRECTORY = 'recovery';
 
-type RecoveryServices = Pick<Services, 'storage' | 'secureStorage' | 'documents' | 'cache' | 'generateId'>;
+type RecoveryServices = Pick<
+  Services,
+  'storage' | 'secureStorage' | 'documents' | 'cache' | 'generateId'
+>;
 
 /** A ZIP of every value that a recovery overwrites, unparsed, with one entry per storage key. */
 function createRawCopySource(storage: KeyValueStorage): ByteSource {
