@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useMemo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +11,6 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useHardwareBack } from '@/components/ui/useHardwareBack';
 import type { RestoreFlow, RestorePreview } from '@/hooks/backup/useRestoreFlow';
 import { useFormat } from '@/hooks/useFormat';
-import { countUndeleted } from '@/lib/transfer/backup/snapshotFile';
 
 import { describeContents, formatMoment } from './backupText';
 import { RestoreChanges } from './RestoreChanges';
@@ -27,8 +25,7 @@ interface RestorePreviewViewProps {
 
 export function RestorePreviewView({ flow, preview, onRestored }: RestorePreviewViewProps) {
   const format = useFormat();
-  const { backup, fileName, plans, mode } = preview;
-  const recordCounts = useMemo(() => countUndeleted(backup.records), [backup]);
+  const { backup, fileName, recordCounts, plans, mode } = preview;
   const plan = plans.get(mode);
   useHardwareBack(true, flow.discardPreview);
 

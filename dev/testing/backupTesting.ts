@@ -27,6 +27,8 @@ import { compareStrings } from '@/lib/utils/text';
 import { FishRoomBuilder } from './FishRoomBuilder';
 
 export const BACKUP_TIME = new Date('2027-01-05T12:00:00.000Z');
+/** Gives ids that the sample data does not use. */
+const BUILDER_SEED = 6001;
 
 export const deleteAllLogEntries: Command<null> = (records, _input, context) => ({
   logEntry: records.logEntry
@@ -36,7 +38,7 @@ export const deleteAllLogEntries: Command<null> = (records, _input, context) => 
 
 /** Every record type, non-ASCII text and a tombstone. The group holds 2/3/5 fish. */
 export function buildBackupRoom(): FishRoomBuilder {
-  const builder = new FishRoomBuilder(BACKUP_TIME);
+  const builder = new FishRoomBuilder(BACKUP_TIME, BUILDER_SEED);
   const roomId = builder.addRoom('Zuchtraum Süd');
   const targetRanges = { ph: { min: 6.5, max: 7.5 } };
   const tankId = builder.addTank('Rack A1', { roomId, capacityValue: 75, targetRanges });

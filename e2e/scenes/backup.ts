@@ -73,6 +73,7 @@ export const scenes: Record<string, Scene> = {
       devServices.cache.move = () => new Promise(() => undefined);
     });
     await app.tap(/^Save a backup/);
+    await app.getButton('Cancel').scrollIntoViewIfNeeded();
     await capture('backup-progress');
   },
 };

@@ -13,6 +13,7 @@ import {
   type RestorePlan,
 } from '@/lib/transfer/backup/restorePlan';
 import type { RestoreTarget } from '@/lib/transfer/backup/restoreTarget';
+import { countUndeleted, type RecordCounts } from '@/lib/transfer/backup/snapshotFile';
 
 import { describeRestoreError, type ErrorText } from './backupMessages';
 import { useCancellableTask } from './useCancellableTask';
@@ -22,6 +23,7 @@ export interface RestorePreview {
   backup: Backup;
   /** Null for a snapshot. */
   fileName: string | null;
+  recordCounts: RecordCounts;
   /** The plan of each mode that the keeper can choose. */
   plans: ReadonlyMap<RestoreMode, RestorePlan>;
   mode: RestoreMode;
@@ -51,6 +53,7 @@ export function useRestoreFlow(target: RestoreTarget) {
     return runTask('Checking the backup', async (onProgress) => {
       const records = await target.readRecords();
       const backup = await read({ knownRecords: records, onProgress });
+      const recordCounts = await countUndeleted(backup.records);
       const current = { records, storedPhotoPaths: await listStoredPhotoPaths(documents) };
       const context = { now: new Date(), generateId };
       // Both modes do the same to an empty database.
@@ -60,7 +63,7 @@ export function useRestoreFlow(target: RestoreTarget) {
         modes.map((mode) => [mode, planRestore(current, backup, mode, context)])
       );
       onProgress(1);
-      setPreview({ backup, fileName, plans, mode: 'merge' });
+      setPreview({ backup, fileName, recordCounts, plans, mode: 'merge' });
     });
   }
 

@@ -2,7 +2,6 @@ import { strToU8 } from 'fflate';
 
 import type { RecordTable } from '@/lib/domain/recordTable';
 import type { BaseRecord } from '@/lib/domain/schemas';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import { BackupError } from './errors';
 import { assertWithinLimit, MAX_JSON_BYTES } from './limits';
@@ -14,13 +13,12 @@ export function createTextSource(text: string): ByteSource {
   return (sink) => sink(strToU8(text));
 }
 
-/** Streams a table as a JSON array with one record per line, yielding between chunks. */
+/** Streams a table as a JSON array with one record per line. */
 export function createJsonArraySource<Item extends BaseRecord>(
   table: RecordTable<Item>,
   toJsonValue: (record: Item) => object = (record) => record
 ): ByteSource {
   return async (sink) => {
-    const yieldIfDue = createTimeSlicer();
     let text = '[';
     let separator = '\n';
     for (const shard of table.shards) {
@@ -30,7 +28,6 @@ export function createJsonArraySource<Item extends BaseRecord>(
         if (text.length < CHUNK_LENGTH) continue;
         await sink(strToU8(text));
         text = '';
-        await yieldIfDue();
       }
     }
     await sink(strToU8(`${text}\n]`));

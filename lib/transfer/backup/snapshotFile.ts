@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { mapRecordTypes, type Records } from '@/lib/domain/records';
+import type { Records } from '@/lib/domain/records';
 import { RECORD_TYPES, type RecordType } from '@/lib/domain/schemas';
 import type { ReadableFile } from '@/lib/services/files';
+import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import {
   COLLECTION_NAMES,
@@ -25,14 +26,18 @@ export type RecordCounts = Partial<Record<RecordType, number>>;
 const countsSchema = z.object({ recordCounts: z.record(z.string(), z.int()) });
 
 /** The number of records of each type that are not tombstones. */
-export function countUndeleted(records: Records): RecordCounts {
-  return mapRecordTypes<RecordCounts>((type) => {
+export async function countUndeleted(records: Records): Promise<RecordCounts> {
+  const yieldIfDue = createTimeSlicer();
+  const counts: RecordCounts = {};
+  for (const type of RECORD_TYPES) {
     let count = 0;
     for (const shard of records[type].shards) {
       shard.forEach((record) => (count += record.deleted ? 0 : 1));
+      await yieldIfDue();
     }
-    return count;
-  });
+    counts[type] = count;
+  }
+  return counts;
 }
 
 export function createSnapshotSource(

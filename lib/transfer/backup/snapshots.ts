@@ -77,7 +77,7 @@ export function createSnapshotStore(
   }
 
   async function write(records: Records, reason: SnapshotReason, version = SCHEMA_VERSION) {
-    const recordCounts = countUndeleted(records);
+    const recordCounts = await countUndeleted(records);
     if (Object.values(recordCounts).every((count) => count === 0)) return;
     const now = getNow();
     const fileName = `${now.getTime()}-${reason}.zip`;

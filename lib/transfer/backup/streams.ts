@@ -34,16 +34,23 @@ export function createFileSource(file: ReadableFile, start = 0, length = file.si
   };
 }
 
-/** Writes to `temporaryPath` and then renames it, so that `path` is either whole or absent. */
+/**
+ * Writes to `temporaryPath` in time slices and then renames it, so that `path` is either whole or
+ * absent.
+ */
 export async function writeFileAtomically(
   files: FileStore,
   { path, temporaryPath }: { path: string; temporaryPath: string },
   source: ByteSource
 ): Promise<void> {
+  const yieldIfDue = createTimeSlicer();
   try {
     const writer = await guardWrite(path, () => files.openWriter(temporaryPath));
     try {
-      await source((chunk) => guardWrite(path, () => writer.write(chunk)));
+      await source(async (chunk) => {
+        await guardWrite(path, () => writer.write(chunk));
+        await yieldIfDue();
+      });
     } finally {
       await guardWrite(path, () => writer.close());
     }
