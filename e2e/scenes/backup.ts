@@ -60,6 +60,7 @@ export const scenes: Record<string, Scene> = {
     await expect(app.getText('Update Shoalbook')).toBeVisible();
     await capture('recovery-newer-version');
     await clearDatabase(app);
+    await expect(app.getButton(/^Bring back your records/)).toBeVisible();
     await capture('snapshot-offer');
   },
 

@@ -33,8 +33,8 @@ export async function reloadWithStorage(app: AppDriver, entries: Record<string, 
   await app.page.reload();
 }
 
-/** Keeps the document directory, as the OS does when it sets up a new phone. */
+/** Keeps the document directory, as a new phone does, and turns off sync, which would refill it. */
 export async function clearDatabase(app: AppDriver): Promise<void> {
   await app.page.evaluate(() => devServices.storage.clear());
-  await app.relaunch();
+  await reloadWithStorage(app, { 'device/cloudSync': JSON.stringify({ isEnabled: false }) });
 }

@@ -4,10 +4,17 @@ import { notifyPhotoFileArrived } from '@/lib/sync/photoFilesArrivals';
 
 import type { Backup } from './backup';
 import { listPhotosWithoutFile, listStoredPhotoPaths } from './restorePlan';
-import { ignoreProgress, writeFileAtomically, type ProgressListener } from './streams';
+import {
+  ignoreProgress,
+  scaleProgress,
+  writeFileAtomically,
+  type ProgressListener,
+} from './streams';
 
 /** Outside the photo directory, so that a partial file is never displayed or synced. */
 const TEMPORARY_PATH = 'restore-photo.tmp';
+/** The rest of the progress bar is for `writeRecords`. */
+const PHOTO_PROGRESS_SHARE = 0.8;
 
 interface PhotoRestore {
   documents: FileStore;
@@ -41,7 +48,7 @@ export async function restoreWithPhotos(
   }
 
   try {
-    await writeMissingFiles(onProgress);
+    await writeMissingFiles(scaleProgress(onProgress, 0, PHOTO_PROGRESS_SHARE));
     await writeRecords();
   } catch (error) {
     await Promise.allSettled(writtenPaths.map((path) => documents.remove(path)));
