@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -63,6 +63,7 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const sheetRef = useRef<BottomSheet>(null);
+  const windowHeight = useRef<number>(undefined);
   const hasClosed = useRef(false);
   const closeTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -96,12 +97,28 @@ export function SheetFrame({
     closeTimeout.current ??= setTimeout(finishClose, CLOSE_ANIMATION.duration);
   }
 
+  // When the window and the snap point change together, as on rotation, the library keeps the
+  // position that it computed from only one of them.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const hasResized = windowHeight.current !== undefined && windowHeight.current !== layout.height;
+    windowHeight.current = layout.height;
+    if (!hasResized) return;
+    setTimeout(() => {
+      if (closeTimeout.current === undefined) sheetRef.current?.snapToIndex(0);
+    }, OPEN_ANIMATION.duration);
+  }
+
   const requestClose = () => void closeSheet();
   useImperativeHandle(ref, () => ({ requestClose }));
   useEffect(() => () => clearTimeout(closeTimeout.current), []);
 
   return (
-    <View className="flex-1" accessibilityViewIsModal onAccessibilityEscape={requestClose}>
+    <View
+      className="flex-1"
+      accessibilityViewIsModal
+      onAccessibilityEscape={requestClose}
+      onLayout={handleLayout}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           aria-hidden
