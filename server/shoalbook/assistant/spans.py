@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from datetime import date, datetime, time
 from enum import StrEnum, auto
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from shoalbook.assistant.vocabulary import IRREGULAR_PAST_VERBS
 
@@ -183,3 +183,25 @@ def is_past_tense(span: Span) -> bool:
         and span.kind not in (Kind.GROUP, Kind.TANK, Kind.SEX, Kind.LIGHT_TYPE, Kind.TIME)
     )
     return is_regular or verb in IRREGULAR_PAST_VERBS
+
+
+def has_word(spans: Iterable[Span], *texts: str) -> bool:
+    return any(span.text in texts for span in spans)
+
+
+def has_past_tense(spans: Iterable[Span]) -> bool:
+    return any(map(is_past_tense, spans))
+
+
+def take_until(spans: Iterable[Span], *kinds: Kind) -> list[Span]:
+    return list(takewhile(lambda span: span.kind not in kinds, spans))
+
+
+def get_segment_after(span: Span) -> list[Span]:
+    """Return the spans from `span` to the next delimiter, both excluded."""
+    return take_until(span.iterate_following(), *DELIMITERS)
+
+
+def get_segment_before(span: Span) -> list[Span]:
+    """Return the spans from the last delimiter to `span`, both excluded."""
+    return take_until(span.iterate_previous(), *DELIMITERS)[::-1]

@@ -4,7 +4,8 @@ from shoalbook.assistant.builders.quantities import get_whole_number
 from shoalbook.assistant.builders.references import take_group_id
 from shoalbook.assistant.builders.state import SentenceState, take_record_time
 from shoalbook.assistant.clauses.clause import Clause
-from shoalbook.assistant.clauses.intents import counts_parents, is_birth
+from shoalbook.assistant.clauses.intents import is_birth
+from shoalbook.assistant.clauses.roles import is_parent_count
 from shoalbook.assistant.operations import AddBreedingOp, BreedingEvent, Operation
 from shoalbook.assistant.questions import ClarificationError
 from shoalbook.assistant.spans import Kind
@@ -44,7 +45,7 @@ def build_breeding(clause: Clause, state: SentenceState) -> list[Operation]:
     date = take_record_time(clause, state)
     is_counted = clause.has(Kind.COUNTING)
     event = select_event(clause)
-    clause.consume(span for span in clause.find(Kind.NUMBER, "") if counts_parents(span))
+    clause.consume(span for span in clause.find(Kind.NUMBER, "") if is_parent_count(span))
     numbers = clause.consume(clause.find(Kind.NUMBER, "")[:1])
     count = get_whole_number(numbers[0], state) if numbers else None
     group_id = take_group_id(clause, state)

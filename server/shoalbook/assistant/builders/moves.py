@@ -8,7 +8,7 @@ from shoalbook.assistant.builders.references import (
 )
 from shoalbook.assistant.builders.state import SentenceState, take_record_time
 from shoalbook.assistant.clauses.clause import Clause
-from shoalbook.assistant.clauses.intents import find_destinations
+from shoalbook.assistant.clauses.roles import find_destinations
 from shoalbook.assistant.operations import MoveStockOp, Operation
 from shoalbook.assistant.questions import ClarificationError
 from shoalbook.assistant.spans import Kind

@@ -4,7 +4,7 @@ from shoalbook.assistant.builders.logs import convert_to_celsius
 from shoalbook.assistant.builders.references import take_tank_ids
 from shoalbook.assistant.builders.state import SentenceState, take_clocks
 from shoalbook.assistant.clauses.clause import Clause
-from shoalbook.assistant.clauses.intents import find_range_end
+from shoalbook.assistant.clauses.roles import find_range_end
 from shoalbook.assistant.operations import CreateRoomOp, Operation, UpdateTankOp
 from shoalbook.assistant.questions import ClarificationError, format_choices
 from shoalbook.assistant.spans import TEMPERATURE_UNITS, VOLUME_UNITS, Kind, Span
