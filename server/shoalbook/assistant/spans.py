@@ -205,3 +205,10 @@ def get_segment_after(span: Span) -> list[Span]:
 def get_segment_before(span: Span) -> list[Span]:
     """Return the spans from the last delimiter to `span`, both excluded."""
     return take_until(span.iterate_previous(), *DELIMITERS)[::-1]
+
+
+def join_spans(first: Span, last: Span, kind: Kind, ids: tuple[str, ...] = ()) -> Span:
+    """Return one name span for both. With no `ids`, the name matches no record."""
+    text = first.text if first is last else f"{first.text} {last.text}"
+    label = "exact" if ids else "unknown"
+    return Span(kind, first.start, last.end, text, label, ids=ids, related_ids=ids)

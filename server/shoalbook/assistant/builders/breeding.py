@@ -1,8 +1,9 @@
 """Builds `addBreeding`."""
 
+from shoalbook.assistant.builders.dates import take_record_time
+from shoalbook.assistant.builders.group_references import take_group_id
 from shoalbook.assistant.builders.quantities import get_whole_number
-from shoalbook.assistant.builders.references import take_group_id
-from shoalbook.assistant.builders.state import SentenceState, take_record_time
+from shoalbook.assistant.builders.state import SentenceState
 from shoalbook.assistant.clauses.clause import Clause
 from shoalbook.assistant.clauses.intents import is_birth
 from shoalbook.assistant.clauses.roles import is_parent_count

@@ -1,7 +1,10 @@
 """Builds `changeGender`."""
 
+from collections import Counter
 from itertools import islice, takewhile
 
+from shoalbook.assistant.builders.dates import take_record_time
+from shoalbook.assistant.builders.group_references import take_group_id
 from shoalbook.assistant.builders.quantities import (
     SET_COUNTS,
     check_available,
@@ -12,12 +15,11 @@ from shoalbook.assistant.builders.quantities import (
     get_whole_number,
     is_group_plural,
 )
-from shoalbook.assistant.builders.references import take_group_id
-from shoalbook.assistant.builders.state import Counts, SentenceState, take_record_time
+from shoalbook.assistant.builders.state import Counts, SentenceState
 from shoalbook.assistant.clauses.clause import Clause
 from shoalbook.assistant.operations import ChangeGenderOp, Gender, Operation
 from shoalbook.assistant.questions import ClarificationError
-from shoalbook.assistant.spans import Kind, Span
+from shoalbook.assistant.spans import Kind, Span, has_span, has_word, select_spans
 
 # Before a gender, these mark what the fish was taken for.
 MISTAKE_WORDS = frozenset(
@@ -58,65 +60,58 @@ def is_source(gender: Span, genders: list[Span]) -> bool:
         return True
     if len(genders) == 1:
         return False
-    words_before = {span.text for span in islice(gender.iterate_previous(), 4)}
+    before = list(islice(gender.iterate_previous(), 4))
     if gender is not genders[0]:
+        # "3 males among the unsexed", "male instead of female", "male, I thought female".
         is_pool = gender.label == "unsexed" and not is_predicate(gender)
-        return (
-            is_pool
-            or bool(words_before & {"instead", "rather"})
-            or (
-                gender is genders[-1]
-                and "thought" in words_before
-                and is_predicate(genders[0])
-                and not is_source(genders[0], genders)
-            )
-        )
+        is_afterthought = has_word(before, "thought") and not is_source(genders[0], genders)
+        return is_pool or is_afterthought or has_word(before, "instead", "rather")
+    has_own_count = is_counted(genders[1], gender)
     if is_predicate(gender):
-        return bool(words_before & MISTAKE_WORDS) and not is_counted(genders[1], gender)
+        return has_word(before, *MISTAKE_WORDS) and not has_own_count
+    is_subject = is_predicate(genders[1]) and not has_own_count
     return (
-        gender.label == "unsexed"
-        or (is_predicate(genders[1]) and not is_counted(genders[1], gender))
-        or (not is_counted(gender, None) and len(genders) == 2)
+        is_subject
+        or gender.label == "unsexed"
+        or (len(genders) == 2 and not is_counted(gender, None))
     )
+
+
+def take_stated_count(
+    preceding: list[Span], available: int, clause: Clause, state: SentenceState
+) -> int | None:
+    """Consume the count that the spans before a gender give it, out of `available` fish."""
+    if numbers := [span for span in clause.find(Kind.NUMBER, "") if span in preceding]:
+        return get_whole_number(clause.consume(numbers[-1:])[0], state)
+    if fractions := select_spans(preceding, Kind.FRACTION):
+        return get_fraction(fractions[0], available, state)
+    return available if has_span(preceding, Kind.QUANTIFIER, "all", "rest") else None
 
 
 def take_target_counts(
     targets: list[Span], source: Span | None, available: int, clause: Clause, state: SentenceState
 ) -> Counts:
-    counts: Counts = {}
-    numbers = clause.find(Kind.NUMBER, "")
+    counts: Counter[Gender] = Counter()
     for index, target in enumerate(targets):
         if target.label in SET_COUNTS:
             set_count = count_noun(target, 0, clause, state) or 1
-            counts |= {
-                gender: factor * set_count for gender, factor in SET_COUNTS[target.label].items()
-            }
-            continue
-        start = targets[index - 1].start if index else -1
-        preceding = [span for span in clause.spans if start < span.start < target.start]
-        stated = [
-            span for span in preceding if span in numbers and span not in clause.consumed
-        ] or (clause.find(Kind.NUMBER, "") if len(targets) == 1 else [])
-        fractions = [span for span in preceding if span.kind is Kind.FRACTION]
-        if (
-            len(targets) > 1
-            and target.previous.matches(Kind.ARTICLE, "a")
-            and not any(
-                span.following.kind in (Kind.COPULA, Kind.PREPOSITION) and span.value == 1
-                for span in stated
+            counts.update(
+                {gender: factor * set_count for gender, factor in SET_COUNTS[target.label].items()}
             )
-        ):
-            count = 1
-        elif stated:
-            count = get_whole_number(clause.consume(stated[-1:])[0], state)
-        elif fractions:
-            count = get_fraction(clause.consume(fractions)[0], available, state)
-        elif any(span.matches(Kind.QUANTIFIER, "all", "rest") for span in preceding):
-            count = available - sum(counts.values())
+        elif len(targets) > 1 and target.previous.matches(Kind.ARTICLE, "a"):
+            counts[get_gender(target)] += 1
         else:
-            count = get_implied_count(target, source, available, clause)
-        counts[get_gender(target)] = counts.get(get_gender(target), 0) + count
-    return counts
+            start = targets[index - 1].start if index else -1
+            preceding = [
+                span
+                for span in clause.spans
+                if len(targets) == 1 or start < span.start < target.start
+            ]
+            count = take_stated_count(preceding, available - counts.total(), clause, state)
+            counts[get_gender(target)] += count or get_implied_count(
+                target, source, available, clause
+            )
+    return dict(counts)
 
 
 def get_implied_count(target: Span, source: Span | None, available: int, clause: Clause) -> int:
@@ -134,7 +129,7 @@ def get_implied_count(target: Span, source: Span | None, available: int, clause:
     is_singular = (
         not is_group_plural(clause)
         and not target.text.endswith("s")
-        and (any(span.text in ("is", "was") for span in clause.spans) or available == 1)
+        and (has_word(clause.spans, "is", "was") or available == 1)
     )
     if is_indefinite or is_singular:
         return 1
@@ -166,6 +161,7 @@ def build_gender_change(clause: Clause, state: SentenceState) -> list[Operation]
         if span.value in (total, available[from_gender], sum(available.values()))
     ]
     clause.consume(totals[:1])
+    clause.consume(span for span in clause.find(Kind.NUMBER, "") if span.value == 1)
     available[from_gender] -= total
     for gender, count in counts.items():
         available[gender] += count

@@ -1,102 +1,91 @@
 """Builds `moveStock`."""
 
+from shoalbook.assistant.builders.dates import take_record_time
+from shoalbook.assistant.builders.group_references import take_group_id, take_source_tank_ids
 from shoalbook.assistant.builders.quantities import take_quantity
-from shoalbook.assistant.builders.references import (
-    get_tank_ids,
-    take_group_id,
-    take_source_tank_ids,
-)
-from shoalbook.assistant.builders.state import SentenceState, take_record_time
+from shoalbook.assistant.builders.state import SentenceState
+from shoalbook.assistant.builders.tank_references import resolve_tank
 from shoalbook.assistant.clauses.clause import Clause
+from shoalbook.assistant.clauses.intents import has_fish
 from shoalbook.assistant.clauses.roles import find_destinations
 from shoalbook.assistant.operations import MoveStockOp, Operation
 from shoalbook.assistant.questions import ClarificationError
-from shoalbook.assistant.spans import Kind
+from shoalbook.assistant.spans import Kind, Span, has_any_kind, has_word
+
+SPECIFIC_KINDS = (Kind.GROUP, Kind.PRONOUN, Kind.AGE, Kind.SEX, Kind.WORD, Kind.NUMBER)
 
 
-def take_destination_id(clause: Clause, state: SentenceState) -> str | None:
-    destinations = find_destinations(clause.spans)
-    # "In with the rams" names the destination by the fish that live there.
-    companions = clause.consume(
-        span
-        for span in clause.find(Kind.GROUP)[1:]
-        if span.get_preposition() in ("with", "for")
-        or span.find_previous(Kind.ARTICLE, Kind.FILLER).text == "join"
+def is_new_stock(clause: Clause) -> bool:
+    """Return whether fish arrive from outside: "added 10 neons to A1", "put 5 new rams in A1"."""
+    has_source = any(span.get_preposition() == "from" for span in clause.find(Kind.TANK))
+    if has_source or clause.has(Kind.MOVE, "verb") or clause.has(Kind.PRONOUN):
+        return False
+    is_acquired = has_word(clause.spans, "got", "picked up", "arrived") and not clause.has(
+        Kind.MOVE
     )
-    if destinations:
-        return get_tank_ids(clause.consume(destinations[:1])[0], clause, state)[0]
+    return is_acquired or clause.has(Kind.ADD)
+
+
+def is_companion(group: Span) -> bool:
+    return (
+        group.get_preposition() in ("with", "for")
+        or group.find_previous(Kind.ARTICLE, Kind.FILLER).text == "join"
+    )
+
+
+def take_destination_id(clause: Clause, state: SentenceState) -> str:
+    """Return the tank that is named, that "in with the rams" implies, or that "there" means."""
+    companions = clause.consume(filter(is_companion, clause.find(Kind.GROUP)[1:]))
+    if destinations := clause.consume(find_destinations(clause.spans)[:1]):
+        return resolve_tank(destinations[0], clause, state)
     tank_ids = {state.get_tank_id(group_id) for span in companions for group_id in span.ids}
-    if len(tank_ids) == 1:
+    if not tank_ids and has_word(clause.spans, "there", "it", "that tank"):
+        tank_ids = set(state.last_tank_ids)
+    if len(tank_ids) == 1 and tank_ids <= state.catalog.tanks.keys():
         return tank_ids.pop()
-    is_there = any(span.text in ("there", "it", "that tank") for span in clause.spans)
-    return state.last_tank_ids[0] if is_there and len(state.last_tank_ids) == 1 else None
+    tanks = clause.find(Kind.TANK)
+    if len(tanks) == 1 and not tanks[0].get_preposition() and not has_fish(clause.spans):
+        raise ClarificationError("missing_room", tank=state.get_source_text(tanks))
+    raise ClarificationError("missing_destination")
 
 
 def take_group_ids(clause: Clause, state: SentenceState, destination_id: str) -> list[str]:
-    is_everything = clause.has(Kind.QUANTIFIER, "all") and not any(
-        span.kind in (Kind.GROUP, Kind.PRONOUN, Kind.AGE, Kind.SEX, Kind.WORD, Kind.NUMBER)
-        for span in clause.spans
+    is_everything = clause.has(Kind.QUANTIFIER, "all") and not has_any_kind(
+        clause.spans, *SPECIFIC_KINDS
     )
-    if is_everything and clause.find(Kind.TANK):
-        tank_ids = take_source_tank_ids(clause, state)
-        group_ids = [
-            group_id for group_id in state.catalog.groups if state.get_tank_id(group_id) in tank_ids
-        ]
-        if not group_ids:
-            raise ClarificationError(
-                "group_not_in_tank", text="any fish", tank=state.get_tank_name(tank_ids[0])
-            )
+    if not is_everything or not clause.find(Kind.TANK):
+        return [take_group_id(clause, state, destination_id)]
+    [tank_id] = take_source_tank_ids(clause, state)
+    if group_ids := [item for item in state.catalog.groups if state.get_tank_id(item) == tank_id]:
         return group_ids
-    return [take_group_id(clause, state, destination_id)]
+    raise ClarificationError(
+        "group_not_in_tank", text="any fish", tank=state.get_tank_name(tank_id)
+    )
 
 
 def build_move(clause: Clause, state: SentenceState) -> list[Operation]:
-    has_source = any(span.get_preposition() == "from" for span in clause.find(Kind.TANK))
-    is_new_stock = clause.has(Kind.ADD) or any(
-        span.text in ("got", "picked up", "arrived") for span in clause.spans
-    )
-    if (
-        is_new_stock
-        and not has_source
-        and not clause.has(Kind.MOVE, "verb")
-        and not clause.has(Kind.PRONOUN)
-        and not (clause.has(Kind.MOVE) and not clause.has(Kind.ADD))
-    ):
+    if is_new_stock(clause):
         raise ClarificationError("unsupported_purchase")
     take_record_time(clause, state)
     destination_id = take_destination_id(clause, state)
-    if (
-        destination_id is None
-        and not clause.has(Kind.GROUP)
-        and len(tanks := clause.find(Kind.TANK)) == 1
-        and not clause.has(Kind.NUMBER)
-        and not has_source
-    ):
-        raise ClarificationError("missing_room", tank=state.get_source_text(tanks))
     operations: list[Operation] = []
-    for group_id in take_group_ids(clause, state, destination_id or ""):
-        group_name = state.catalog.get_group_name(group_id)
-        if destination_id is None or destination_id not in state.catalog.tanks:
-            raise ClarificationError("missing_destination", group=group_name)
+    for group_id in take_group_ids(clause, state, destination_id):
         if destination_id == state.get_tank_id(group_id):
             raise ClarificationError(
-                "same_tank", group=group_name, tank=state.get_tank_name(destination_id)
+                "same_tank",
+                group=state.catalog.get_group_name(group_id),
+                tank=state.get_tank_name(destination_id),
             )
         counts = take_quantity(clause, state, group_id).counts
-        available = state.get_counts(group_id)
-        if counts == available:
+        # A whole group keeps its id in the new tank. A part of one becomes a new group.
+        if counts == state.get_counts(group_id):
             state.changed_tank_ids[group_id] = destination_id
         else:
-            for gender, count in counts.items():
-                available[gender] -= count
+            state.remove_fish(group_id, counts)
         state.last_counts, state.last_tank_ids = counts, [destination_id]
         operations.append(
-            MoveStockOp(
-                group_id=group_id,
-                to_tank_id=destination_id,
-                male=counts["male"],
-                female=counts["female"],
-                unsexed=counts["unsexed"],
+            MoveStockOp.model_validate(
+                {"group_id": group_id, "to_tank_id": destination_id, **counts}
             )
         )
     return operations

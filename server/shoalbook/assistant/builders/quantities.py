@@ -7,7 +7,7 @@ from shoalbook.assistant.catalog import get_name_key
 from shoalbook.assistant.clauses.clause import Clause, Intent
 from shoalbook.assistant.operations import Gender
 from shoalbook.assistant.questions import ClarificationError
-from shoalbook.assistant.spans import FISH_NOUNS, Kind, Span
+from shoalbook.assistant.spans import FISH_NOUNS, Kind, Span, has_word
 
 SET_COUNTS: dict[str, Counts] = {
     "pair": {"male": 1, "female": 1},
@@ -181,14 +181,8 @@ def is_group_plural(clause: Clause) -> bool:
 
 
 def takes_everything(clause: Clause) -> bool:
-    return (
-        clause.intent is Intent.MOVE
-        or clause.has(Kind.QUANTIFIER, "all", "rest")
-        or any(
-            (span.text == "out" and span.previous.kind is Kind.SELL) or span.text == "last"
-            for span in clause.spans
-        )
-    )
+    is_sold_out = has_word(clause.spans, "sold out", "sold out of", "last")
+    return clause.intent is Intent.MOVE or clause.has(Kind.QUANTIFIER, "all", "rest") or is_sold_out
 
 
 def read_ungendered_counts(
@@ -207,7 +201,7 @@ def read_ungendered_counts(
     if (
         clause.has(Kind.QUANTIFIER, "both")
         or (determiner and determiner.label == "a")
-        or any(span.text == "another" for span in clause.spans)
+        or has_word(clause.spans, "another")
     ):
         return assign_gender(
             2 if clause.has(Kind.QUANTIFIER, "both") else 1, available, clause, group_name

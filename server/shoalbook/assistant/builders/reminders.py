@@ -1,54 +1,57 @@
 """Builds `addReminder`."""
 
 from datetime import date, datetime, time, timedelta
+from itertools import dropwhile
 
-from shoalbook.assistant.builders.references import take_named_tank_ids
-from shoalbook.assistant.builders.state import (
-    PART_OF_DAY_TIMES,
-    SentenceState,
-    take_clocks,
-    take_part_of_day,
-)
+from shoalbook.assistant.builders.dates import PART_OF_DAY_TIMES, get_part_of_day, take_clocks
+from shoalbook.assistant.builders.state import SentenceState, capitalize_first
+from shoalbook.assistant.builders.tank_references import take_named_tank_ids
 from shoalbook.assistant.clauses.clause import Clause, Intent
+from shoalbook.assistant.clauses.intents import is_maintenance
 from shoalbook.assistant.operations import AddReminderOp, Operation, RepeatRule
 from shoalbook.assistant.questions import ClarificationError
-from shoalbook.assistant.spans import DELIMITERS, Kind, Span, has_any_kind
+from shoalbook.assistant.spans import (
+    DELIMITERS,
+    Kind,
+    Span,
+    get_segment_before,
+    has_any_kind,
+    has_word,
+    select_spans,
+)
 
 DEFAULT_TIME = time(9)
 MAX_TITLE_LENGTH = 120
 REPEAT_RULES: dict[int, RepeatRule] = {0: "none", 1: "daily", 7: "weekly"}
-TITLE_EDGE_KINDS = DELIMITERS | {
+START_WORDS = ("starting", "from", "beginning", "start", "starts")
+# A title neither starts nor ends with one of these.
+TITLE_EDGE_KINDS = (
+    *DELIMITERS,
     Kind.PREPOSITION,
     Kind.POLITE,
     Kind.SPEAKER,
     Kind.PLAN,
     Kind.ARTICLE,
-}
-TITLE_EDGE_WORDS = frozenset(
-    {
-        "please",
-        "pls",
-        "thanks",
-        "that",
-        "about",
-        "me",
-        "starting",
-        "start",
-        "beginning",
-        "repeating",
-        "recurring",
-        "repeat",
-        "hey",
-        "ok",
-        "okay",
-        "set",
-        "add",
-        "create",
-        "new",
-        "set up",
-        "make",
-    }
 )
+TITLE_EDGE_WORDS = (
+    "please",
+    "pls",
+    "thanks",
+    "that",
+    "about",
+    "me",
+    "starting",
+    "beginning",
+    "repeating",
+    "recurring",
+    "repeat",
+    "hey",
+    "ok",
+    "okay",
+)
+# A reminder with one of these is about the tank of the clause before it.
+BACK_REFERENCE_KINDS = (Kind.PRONOUN, Kind.DITTO)
+TANK_TASK_KINDS = (Kind.WATER_CHANGE, Kind.CARE, Kind.READING, Kind.EVENT, Kind.AGE)
 
 
 def get_repeat_days(clause: Clause) -> int:
@@ -58,92 +61,81 @@ def get_repeat_days(clause: Clause) -> int:
     return max(intervals, default=0)
 
 
-def get_first_occurrence(day: date, clock: time, step_days: int, now: datetime) -> datetime:
+def get_first_occurrence(day: date, clock: time, step: timedelta, now: datetime) -> datetime:
     due_at = datetime.combine(day, clock, now.tzinfo)
-    return due_at if due_at > now else due_at + timedelta(days=step_days)
+    due_at += step if due_at <= now else timedelta()
+    if due_at <= now:
+        raise ClarificationError("past_due_date")
+    return due_at
+
+
+def get_start_days(times: list[Span], repeat_days: int, today: date) -> list[date]:
+    days = [span for span in times if span.time.future_date]
+    starts = [span for span in days if has_word(get_segment_before(span)[-2:], *START_WORDS)]
+    # Today's weekday is next week for one reminder, but a repeating one may start today.
+    return [
+        today
+        if repeat_days and span.time.past_date == today - timedelta(days=7)
+        else span.time.future_date or today
+        for span in starts or days
+    ]
 
 
 def take_due_times(clause: Clause, repeat_days: int, now: datetime) -> list[datetime]:
-    clocks = take_clocks(clause, accepts_bare_hour=True)
-    times = clause.take(Kind.TIME)
-    if (not clocks and not times) or any(span.label == "vague" for span in times):
+    clocks = take_clocks(clause)
+    clause.take(Kind.TIME)
+    times = select_spans(clause.spans, Kind.TIME)
+    if not (clocks or times) or clause.has(Kind.TIME, "vague"):
         raise ClarificationError("missing_due_date")
     if instants := [span.time.instant for span in times if span.time.instant]:
-        return instants
-    has_clock = bool(clocks or take_part_of_day(clause))
-    clocks = clocks or [PART_OF_DAY_TIMES.get(take_part_of_day(clause), DEFAULT_TIME)]
-    days = [span for span in times if span.time.future_date]
-    starts = [
-        span
-        for span in days
-        if span.previous.text in ("starting", "from", "beginning", "start", "starts")
-        or span.previous.previous.text == "starting"
-    ]
-    if not days:
-        is_exact = any(span.time.clock and not span.time.is_clock_ambiguous for span in times)
-        if has_clock and not (is_exact or repeat_days or take_part_of_day(clause)):
-            # "At 9", said at 7 p.m., is this evening.
-            clocks = [
-                evening
-                if clock.hour < 12
-                and clock < now.time() < (evening := clock.replace(hour=clock.hour + 12))
-                else clock
-                for clock in clocks
-            ]
-        offset = repeat_days if repeat_days > 1 and not has_clock else 0
         return [
-            get_first_occurrence(now.date() + timedelta(days=offset), clock, 1, now)
-            for clock in clocks
+            get_first_occurrence(item.date(), item.timetz(), timedelta(), now) for item in instants
         ]
-    due_times: list[datetime] = []
-    for span in starts or days:
-        day = span.time.future_date or now.date()
-        is_weekday_today = repeat_days and span.time.past_date == day - timedelta(days=14)
-        for clock in clocks:
-            if is_weekday_today:
-                due_at = get_first_occurrence(now.date(), clock, 7, now)
-            else:
-                due_at = get_first_occurrence(day, clock, repeat_days, now)
-            if (
-                due_at <= now
-                and not repeat_days
-                and any(item.time.is_clock_ambiguous for item in times)
-            ):
-                due_at += timedelta(hours=12)
-            if due_at <= now:
-                raise ClarificationError("past_due_date")
-            due_times.append(due_at)
-    return list(dict.fromkeys(due_times))
+    part_of_day = get_part_of_day(clause)
+    days = get_start_days(times, repeat_days, now.date())
+    step = timedelta(days=repeat_days if days else 1)
+    is_exact = bool(part_of_day) or any(
+        span.time.clock and not span.time.is_clock_ambiguous for span in times
+    )
+    if clocks and not is_exact and not repeat_days and days in ([], [now.date()]):
+        # "At 9", said at 7 p.m., is this evening.
+        evening = datetime.combine(now.date(), clocks[0], now.tzinfo) + timedelta(hours=12)
+        step = timedelta(hours=12) if clocks[0].hour < 12 and evening > now else step
+    if not days:
+        is_period_ahead = repeat_days > 1 and not clocks and not part_of_day
+        days = [now.date() + timedelta(days=repeat_days if is_period_ahead else 0)]
+    clocks = clocks or [PART_OF_DAY_TIMES.get(part_of_day, DEFAULT_TIME)]
+    return list(
+        dict.fromkeys(
+            get_first_occurrence(day, clock, step, now) for day in days for clock in clocks
+        )
+    )
+
+
+def is_title_edge(span: Span) -> bool:
+    return span.kind in TITLE_EDGE_KINDS or span.text in TITLE_EDGE_WORDS
+
+
+def is_part_of_request(span: Span, clause: Clause) -> bool:
+    """Return whether the span is part of "set up a weekly reminder" or of a time."""
+    if span in clause.consumed or span.kind is Kind.REMIND:
+        return True
+    is_verb = (
+        span.kind in (Kind.ADD, Kind.SETTING)
+        and span.find_following(Kind.ARTICLE, Kind.TIME, Kind.ADD).kind is Kind.REMIND
+    )
+    is_attached = span.following in clause.consumed or span.following.kind is Kind.REMIND
+    return is_verb or (is_attached and is_title_edge(span))
 
 
 def build_title(clause: Clause, state: SentenceState) -> str:
-    """Return the keeper's words for the task, without "remind me" and the time."""
-    spans = [
-        span
-        for span in clause.spans
-        if span not in clause.consumed
-        and span.kind is not Kind.REMIND
-        and not (
-            (span.kind is Kind.PREPOSITION or span.text in TITLE_EDGE_WORDS)
-            and (span.following in clause.consumed or span.following.kind is Kind.REMIND)
+    """Return the keeper's words for the task, without the request and the time."""
+    spans = list(
+        dropwhile(
+            is_title_edge, (span for span in clause.spans if not is_part_of_request(span, clause))
         )
-    ]
-    while spans and (
-        spans[0].kind in TITLE_EDGE_KINDS
-        or spans[0].text
-        in TITLE_EDGE_WORDS - {"set", "add", "start", "make", "set up", "create", "new"}
-    ):
-        spans.pop(0)
-    keywords = clause.find(Kind.REMIND, "noun")
-    while (
-        keywords
-        and spans
-        and spans[0].start < keywords[0].start
-        and spans[0].kind in (Kind.ADD, Kind.SETTING, Kind.ARTICLE)
-    ):
-        spans.pop(0)
-    spans = spans[1:] if spans and spans[0].kind is Kind.PREPOSITION else spans
-    while spans and (spans[-1].kind in TITLE_EDGE_KINDS or spans[-1].text in TITLE_EDGE_WORDS):
+    )
+    while spans and is_title_edge(spans[-1]):
         spans.pop()
     runs: list[list[Span]] = []
     for span in spans:
@@ -151,8 +143,7 @@ def build_title(clause: Clause, state: SentenceState) -> str:
             runs[-1].append(span)
         else:
             runs.append([span])
-    title = " ".join(state.get_source_text(run) for run in runs)
-    return title[:1].upper() + title[1:MAX_TITLE_LENGTH]
+    return capitalize_first(" ".join(map(state.get_source_text, runs)).replace(" ,", ","))
 
 
 def take_reminder_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
@@ -165,75 +156,65 @@ def take_reminder_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
         and not clause.has(Kind.TANK_NOUN)
     ):
         clause.take(Kind.ROOM)
-    tank_ids = take_named_tank_ids(clause, state)
-    refers_back = has_any_kind(
-        clause.spans,
-        Kind.PRONOUN,
-        Kind.DITTO,
-        Kind.WATER_CHANGE,
-        Kind.CARE,
-        Kind.READING,
-        Kind.EVENT,
-        Kind.AGE,
-    ) or any(span.text in ("another", "next") for span in clause.spans)
-    if (
-        tank_ids
-        or not refers_back
-        or (
-            state.last_intent is Intent.REMINDER
-            and not clause.has(Kind.PRONOUN)
-            and not clause.has(Kind.DITTO)
-        )
-    ):
+    if tank_ids := take_named_tank_ids(clause, state):
         return tank_ids
-    return [tank_id for tank_id in state.last_tank_ids if tank_id in state.catalog.tanks]
+    is_follow_up = has_any_kind(clause.spans, *TANK_TASK_KINDS) or has_word(
+        clause.spans, "another", "next"
+    )
+    refers_back = has_any_kind(clause.spans, *BACK_REFERENCE_KINDS) or (
+        is_follow_up and state.last_intent is not Intent.REMINDER
+    )
+    return [
+        tank_id for tank_id in state.last_tank_ids if refers_back and tank_id in state.catalog.tanks
+    ]
+
+
+def find_task_clause(clause: Clause, state: SentenceState) -> Clause:
+    """Return the clause that states the task: "remind me again in a week" has none of its own."""
+    spans = [
+        span
+        for span in clause.spans
+        if not is_part_of_request(span, clause) and not is_title_edge(span)
+    ]
+    if any(span.kind not in (Kind.TANK, Kind.FILLER, *BACK_REFERENCE_KINDS) for span in spans):
+        return clause
+    if clause is state.clauses[0]:
+        raise ClarificationError("missing_task")
+    return state.clauses[state.clauses.index(clause) - 1]
+
+
+def is_maintenance_task(clause: Clause) -> bool:
+    spans = [
+        span
+        for span in clause.spans
+        if not span.matches(Kind.CARE, "treatment") and span.kind not in (Kind.ADD, Kind.NUMBER)
+    ]
+    return is_maintenance(spans) or clause.has(Kind.NUMBER, "percent")
 
 
 def build_reminder(clause: Clause, state: SentenceState) -> list[Operation]:
     repeat_days = get_repeat_days(clause)
     due_times = take_due_times(clause, repeat_days, state.catalog.now)
-    title = build_title(clause, state)
-    has_task = any(
-        span.kind
-        not in TITLE_EDGE_KINDS
-        | {Kind.TANK, Kind.DITTO, Kind.PRONOUN, Kind.FILLER, Kind.REMIND, Kind.ADD}
-        for span in clause.spans
-        if span not in clause.consumed
-    )
-    index = state.clauses.index(clause)
-    source = clause if has_task or not index else state.clauses[index - 1]
-    if source is not clause:
-        title = (
-            state.last_task
-            if source.intent is Intent.REMINDER
-            else state.get_source_text(source.spans)[:MAX_TITLE_LENGTH]
-        )
-    elif not has_task:
-        raise ClarificationError("missing_task")
-    tank_ids = take_reminder_tank_ids(clause, state) or (
-        state.last_tank_ids if source is not clause else []
-    )
-    is_water_task = has_any_kind(source.spans, Kind.REPLACE) and (
-        source.has(Kind.EQUIPMENT) or any(span.text == "water" for span in source.spans)
-    )
-    creates_maintenance = (
-        is_water_task
-        or source.has(Kind.CARE, "cleaning", "test")
-        or has_any_kind(source.spans, Kind.WATER_CHANGE, Kind.READING)
+    task = find_task_clause(clause, state)
+    if task is clause:
+        state.last_title = build_title(clause, state)
+    elif task.intent is not Intent.REMINDER:
+        state.last_title = capitalize_first(state.get_source_text(task.spans))
+    state.last_tank_ids = take_reminder_tank_ids(clause, state) or (
+        [] if task is clause else state.last_tank_ids
     )
     clause.consume(clause.spans)
-    state.last_tank_ids, state.last_task = tank_ids, title
-    owner_ids: list[str | None] = [*tank_ids] or [None]
     repeat = REPEAT_RULES.get(repeat_days, "everyNDays")
+    tank_ids: list[str | None] = [*state.last_tank_ids] or [None]
     return [
         AddReminderOp(
             tank_id=tank_id,
-            title=title or "Reminder",
+            title=state.last_title[:MAX_TITLE_LENGTH],
             due_at=due_at,
             repeat=repeat,
             every_n=repeat_days if repeat == "everyNDays" else None,
-            creates_maintenance=creates_maintenance,
+            creates_maintenance=is_maintenance_task(task),
         )
-        for tank_id in owner_ids
+        for tank_id in tank_ids
         for due_at in due_times
     ]

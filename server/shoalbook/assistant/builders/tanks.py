@@ -1,13 +1,23 @@
 """Builds `updateTank` and `createRoom`."""
 
-from shoalbook.assistant.builders.logs import convert_to_celsius
-from shoalbook.assistant.builders.references import take_tank_ids
-from shoalbook.assistant.builders.state import SentenceState, take_clocks
+from shoalbook.assistant.builders.dates import check_not_future, take_clocks
+from shoalbook.assistant.builders.readings import convert_to_celsius
+from shoalbook.assistant.builders.state import SentenceState
+from shoalbook.assistant.builders.tank_references import resolve_room, take_tank_ids
 from shoalbook.assistant.clauses.clause import Clause
 from shoalbook.assistant.clauses.roles import find_range_end
 from shoalbook.assistant.operations import CreateRoomOp, Operation, UpdateTankOp
-from shoalbook.assistant.questions import ClarificationError, format_choices
-from shoalbook.assistant.spans import TEMPERATURE_UNITS, VOLUME_UNITS, Kind, Span
+from shoalbook.assistant.questions import ClarificationError
+from shoalbook.assistant.recognition.measurements import NITROGEN_READINGS
+from shoalbook.assistant.spans import (
+    TEMPERATURE_UNITS,
+    VOLUME_UNITS,
+    Kind,
+    Span,
+    has_any_kind,
+    has_word,
+    select_spans,
+)
 
 Fields = dict[str, float | str]
 LITERS_PER_US_GALLON = 3.785
@@ -40,66 +50,55 @@ def build_room(clause: Clause, state: SentenceState) -> list[Operation]:
 
 def find_setting(number: Span, clause: Clause) -> str:
     """Return the number's setting: the keyword right after it, or else the last before it."""
-    following = number.following
-    if (
-        following.matches(Kind.SETTING, "minimum", "maximum")
-        and following.find_following(Kind.PREPOSITION, Kind.READING, Kind.COMMA).kind
-        is not Kind.NUMBER
-    ) or (
-        following.matches(Kind.SETTING, "minimum", "maximum")
-        and not any(
-            span.label in LIMIT_FIELDS
-            and span.start < number.start
-            and span.previous.kind is not Kind.NUMBER
-            for span in clause.spans
-        )
-    ):
-        return following.label
-    preceding = clause.spans[: clause.spans.index(number)][::-1]
+    limits = select_spans(clause.spans, Kind.SETTING, *LIMIT_FIELDS)
+    # The first limit shows the word order: "24 min 26 max" or "min 24 max 26".
+    is_postfix = (
+        bool(limits)
+        and limits[0].previous.kind is Kind.NUMBER
+        and limits[0].previous in clause.spans
+    )
+    if number.following in limits and (is_postfix and limits[-1].following.kind is not Kind.NUMBER):
+        return number.following.label
     labels = [
         LIMIT_WORDS.get(span.text, span.label)
-        for span in preceding
-        if (span.kind in (Kind.SETTING, Kind.READING) and span.label != "set")
-        or span.text in LIMIT_WORDS
+        for span in reversed(clause.spans[: clause.spans.index(number)])
+        if span.text in LIMIT_WORDS
+        or (span.kind in (Kind.SETTING, Kind.READING) and span.label != "set")
     ]
     if labels[:1] in (["temp_c"], ["target"]):
         return next((label for label in labels if label in LIMIT_FIELDS), "target")
     return labels[0] if labels else ""
 
 
+def is_temperature(number: Span, clause: Clause) -> bool:
+    setting = find_setting(number, clause)
+    is_in_range = (
+        find_range_end(number) is not None or find_range_end(number.previous.previous) is number
+    )
+    return (
+        bool(number.label) or setting in (*LIMIT_FIELDS, "target") or (is_in_range and not setting)
+    )
+
+
 def take_temperatures(clause: Clause, state: SentenceState, tank_name: str) -> Fields:
-    numbers = [
+    numbers = clause.consume(
         span
         for span in clause.find(Kind.NUMBER, "", *TEMPERATURE_UNITS)
-        if span.label
-        or find_setting(span, clause) in (*LIMIT_FIELDS, "target")
-        or find_range_end(span)
-        or find_range_end(span.previous.previous) is span
-    ]
-    numbers = [
-        span
-        for span in numbers
-        if span.label or find_setting(span, clause) not in ("capacity", "lighting", "photoperiod")
-    ]
+        if is_temperature(span, clause)
+    )
     unit = next((span.label for span in numbers if span.label in ("C", "F")), "")
-    limits: dict[str, float] = {}
-    for number in clause.consume(numbers):
-        setting = find_setting(number, clause)
-        value = convert_to_celsius(
+    names = [LIMIT_FIELDS.get(find_setting(number, clause), "") for number in numbers]
+    if len(numbers) == 2 and set(names) != set(LIMIT_FIELDS.values()):
+        names = list(LIMIT_FIELDS.values())
+    if "" in names or len(names) > 2:
+        raise ClarificationError("missing_range", tank=tank_name)
+    limits = {
+        name: convert_to_celsius(
             number.value, number.label if number.label in ("C", "F") else unit, state
         )
-        if setting in LIMIT_FIELDS and not (
-            len(numbers) == 2
-            and clause.has(Kind.SETTING, "minimum")
-            and clause.has(Kind.SETTING, "maximum")
-            and find_setting(numbers[0], clause) == find_setting(numbers[1], clause)
-        ):
-            limits[LIMIT_FIELDS[setting]] = value
-        elif len(numbers) == 2:
-            limits["temp_min_c" if number is numbers[0] else "temp_max_c"] = value
-        else:
-            raise ClarificationError("missing_range", tank=tank_name)
-    if limits.get("temp_min_c", float("-inf")) > limits.get("temp_max_c", float("inf")):
+        for name, number in zip(names, numbers, strict=True)
+    }
+    if len(limits) == 2 and limits["temp_min_c"] > limits["temp_max_c"]:
         raise ClarificationError("reversed_range")
     return dict(limits)
 
@@ -128,12 +127,12 @@ def take_lighting(clause: Clause) -> Fields:
         fields["lighting_watts"] = number.value
     for number in clause.find(Kind.NUMBER, "", "hour"):
         setting = find_setting(number, clause)
-        if any(span.text == "wattage" for span in clause.spans) and not number.label:
+        if has_word(clause.spans, "wattage") and not number.label:
             fields["lighting_watts"] = clause.consume([number])[0].value
         elif (number.label == "hour" or setting == "photoperiod") and "photoperiod_h" not in fields:
             fields["photoperiod_h"] = clause.consume([number])[0].value
     if len(clause.find(Kind.TIME, "clock")) == 2 and "photoperiod_h" not in fields:
-        switch_on, switch_off, *_ = take_clocks(clause, accepts_bare_hour=False)
+        switch_on, switch_off, *_ = take_clocks(clause)
         fields["photoperiod_h"] = (
             switch_off.hour - switch_on.hour + (switch_off.minute - switch_on.minute) / 60
         ) % 24
@@ -141,19 +140,18 @@ def take_lighting(clause: Clause) -> Fields:
 
 
 def take_room(clause: Clause, state: SentenceState) -> Fields:
-    rooms = [span for span in clause.take(Kind.ROOM) if span.get_preposition() != "from"]
-    if rooms and len(rooms[-1].ids) > 1:
-        raise ClarificationError(
-            "ambiguous_room",
-            choices=format_choices(
-                [state.catalog.rooms[room_id].name for room_id in rooms[-1].ids]
-            ),
-        )
-    return {"room_id": rooms[-1].ids[0]} if rooms else {}
+    """Consume the room that the tank goes to, unlike that of "all tanks in the shed to 8 hours"."""
+    rooms = [span for span in clause.find(Kind.ROOM) if span.get_preposition() != "from"]
+    destinations = [span for span in rooms if span.get_preposition() == "to"]
+    has_other_change = has_any_kind(clause.spans, Kind.NUMBER, Kind.TEXT, Kind.LIGHT_TYPE)
+    is_placed = clause.has(Kind.TANK) and has_any_kind(clause.spans, Kind.MOVE, Kind.COPULA)
+    destinations = destinations or (rooms if is_placed or not has_other_change else [])
+    clause.consume(destinations[-1:])
+    return {"room_id": resolve_room(destinations[-1], state)} if destinations else {}
 
 
 def discard_old_values(clause: Clause) -> None:
-    """Consume the 8 of "from 8 to 10 hours" and the 20 of "29 gallons, not 20"."""
+    """Consume the 8 of "from 8 to 10 hours", and give the 10 its unit."""
     for number in clause.find(Kind.NUMBER):
         is_range = number.label in ("", *TEMPERATURE_UNITS) and find_setting(number, clause) in (
             "target",
@@ -166,54 +164,39 @@ def discard_old_values(clause: Clause) -> None:
                 new_value.label = number.label
 
 
-def build_tank_update(clause: Clause, state: SentenceState) -> list[Operation]:
+def check_is_existing_tank(clause: Clause) -> None:
+    if clause.has(Kind.TANK):
+        return
+    if clause.has(Kind.RENAME, "verb") and has_any_kind(clause.spans, Kind.ROOM, Kind.GROUP):
+        raise ClarificationError("unsupported_rename")
     if (
-        clause.has(Kind.RENAME, "verb")
-        and not clause.has(Kind.TANK)
-        and not clause.has(Kind.PRONOUN)
+        clause.has(Kind.ADD)
+        and clause.has(Kind.TANK_NOUN, "generic")
+        and not clause.has(Kind.QUANTIFIER)
     ):
-        raise ClarificationError(
-            "unsupported_rename"
-            if clause.has(Kind.ROOM) or clause.has(Kind.GROUP)
-            else "missing_tank"
-        )
-    is_new_tank = any(
-        span.find_following(Kind.ARTICLE, Kind.ADD, Kind.NUMBER, Kind.WORD).matches(
-            Kind.TANK_NOUN, "generic"
-        )
-        for span in clause.find(Kind.ADD)
-    )
-    if is_new_tank and not clause.has(Kind.TANK):
         raise ClarificationError("unsupported_new_tank")
-    is_relocation = not clause.has(Kind.NUMBER) and not clause.has(Kind.TEXT)
-    destinations = [span for span in clause.find(Kind.ROOM) if span.get_preposition() == "to"] or (
-        clause.find(Kind.ROOM)[-1:]
-        if is_relocation or clause.has(Kind.MOVE) or clause.has(Kind.COPULA)
-        else []
-    )
-    fields = take_room(Clause(clause.intent, clause.consume(destinations)), state)
+
+
+def build_tank_update(clause: Clause, state: SentenceState) -> list[Operation]:
+    check_is_existing_tank(clause)
+    check_not_future(clause, state.catalog.now)
+    fields = take_room(clause, state)
     tank_ids = take_tank_ids(clause, state)
     clause.consume(span for span in clause.find(Kind.ROOM) if span.get_preposition() == "from")
-    fields |= take_room(clause, state)
     tank_name = state.get_tank_name(tank_ids[0])
-    for text in clause.take(Kind.TEXT, "tank"):
-        if not text.text or len(tank_ids) > 1:
+    names = [format_name(span.text) for span in clause.take(Kind.TEXT, "tank")]
+    if names or clause.has(Kind.RENAME, "verb"):
+        if len(names) != 1 or not names[0] or len(tank_ids) > 1:
             raise ClarificationError("missing_tank_name", tank=tank_name)
-        fields["name"] = format_name(text.text)
+        fields["name"] = names[0]
     discard_old_values(clause)
     fields |= (
         take_capacity(clause, state)
         | take_lighting(clause)
         | take_temperatures(clause, state, tank_name)
     )
-    unset = [span for span in clause.find(Kind.READING) if span.label != "temp_c"]
-    if unset:
-        raise state.create_unclear_error(unset[0])
+    for reading in clause.find(Kind.READING, "ph", *NITROGEN_READINGS):
+        raise state.create_unclear_error(reading)
     if not fields:
         raise ClarificationError("missing_setting", tank=tank_name)
-    if any(
-        span.time.past_date and span.time.past_date > state.catalog.now.date()
-        for span in clause.take(Kind.TIME)
-    ):
-        raise ClarificationError("is_future")
     return [UpdateTankOp.model_validate(fields | {"tank_id": tank_id}) for tank_id in tank_ids]

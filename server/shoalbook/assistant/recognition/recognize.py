@@ -2,23 +2,19 @@
 
 from shoalbook.assistant.catalog import Catalog
 from shoalbook.assistant.recognition.corrections import apply_corrections
+from shoalbook.assistant.recognition.group_mentions import refine_groups
 from shoalbook.assistant.recognition.lexicon import PHRASES, UNITS, match_longest
 from shoalbook.assistant.recognition.measurements import refine_measurements
-from shoalbook.assistant.recognition.mentions import refine_groups, refine_tanks
 from shoalbook.assistant.recognition.names import NameRecognizer
 from shoalbook.assistant.recognition.numbers import merge_number_words
 from shoalbook.assistant.recognition.spelling import SpellingCorrector
+from shoalbook.assistant.recognition.tank_mentions import refine_tanks
 from shoalbook.assistant.recognition.times import find_times
-from shoalbook.assistant.recognition.tokens import Token, split_tokens
+from shoalbook.assistant.recognition.tokens import Token, create_span, split_tokens
 from shoalbook.assistant.spans import Kind, Span, link_spans
 from shoalbook.assistant.vocabulary import CURRENCY_PREFIXES
 
 CLAIMED_WORD = "_"
-
-
-def create_span(kind: Kind, label: str, tokens: list[Token]) -> Span:
-    text = " ".join(token.text for token in tokens)
-    return Span(kind, tokens[0].start, tokens[-1].end, text, label)
 
 
 def match_number(tokens: list[Token], words: list[str], index: int) -> tuple[int, Span] | None:

@@ -4,6 +4,7 @@ import re
 import unicodedata
 from dataclasses import dataclass
 
+from shoalbook.assistant.spans import Kind, Span
 from shoalbook.assistant.vocabulary import REPLACEMENTS
 
 TOKEN_PATTERN = re.compile(
@@ -83,3 +84,8 @@ def split_tokens(text: str) -> list[Token]:
             case "symbol":
                 tokens.append(Token(SYMBOL_SPELLINGS.get(source, source), start, end))
     return tokens
+
+
+def create_span(kind: Kind, label: str, tokens: list[Token]) -> Span:
+    text = " ".join(token.text for token in tokens)
+    return Span(kind, tokens[0].start, tokens[-1].end, text, label)
