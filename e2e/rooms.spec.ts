@@ -59,7 +59,7 @@ test('a room of ten tanks with fish is still there after a restart', async ({ ap
   await app.tap(app.getButton('Add fish').first());
   await app.getField(/^Species/).fill('Guppy');
   await app.getField('Unsexed').fill('12');
-  await app.tap(/^(Save|Add \d+ fish)/);
+  await app.tap('Save group');
   await expect(app.getButton(/^Guppy, /)).toBeVisible();
 
   await app.relaunch();
