@@ -1,0 +1,5 @@
+import { useCsvExport } from './useCsvExport';
+
+export function useSalesCsvExport(): () => Promise<void> {
+  return useCsvExport('sales');
+}
