@@ -1,10 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import X from 'lucide-react-native/icons/x';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { ButtonRow, FooterBar } from '@/components/ui/FooterBar';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -43,6 +45,9 @@ export function RestorePreviewView({ flow, preview, onRestored }: RestorePreview
             subtitle={describeContents(format, recordCounts)}
             icon={fileName ? Archive : CalendarClock}
             tone={fileName ? 'green' : 'cyan'}
+            trailingControl={
+              <IconButton icon={X} label="Choose another backup" onPress={flow.discardPreview} />
+            }
           >
             <AppText variant="caption" numberOfLines={1}>
               {fileName ?? 'Snapshot on this device'}
