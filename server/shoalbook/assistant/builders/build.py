@@ -19,7 +19,7 @@ from shoalbook.assistant.clauses.guards import check_clause
 from shoalbook.assistant.operations import AddLogOp, Operation, UpdateTankOp
 from shoalbook.assistant.questions import ClarificationError
 from shoalbook.assistant.schemas import MAX_OPERATION_COUNT
-from shoalbook.assistant.spans import NAMES, Kind, Span, is_past_tense
+from shoalbook.assistant.spans import NAMES, VOLUME_UNITS, Kind, Span, is_past_tense
 
 BUILDERS: dict[Intent, Callable[[Clause, SentenceState], list[Operation]]] = {
     Intent.CREATE_ROOM: build_room,
@@ -47,7 +47,8 @@ def is_left_over(span: Span, clause: Clause) -> bool:
     if span in clause.consumed:
         return False
     if span.kind is Kind.NUMBER:
-        return span.label not in ("other", "hour")
+        is_buyers_tank = clause.intent is Intent.SALE and span.label in VOLUME_UNITS
+        return span.label not in ("other", "hour") and not is_buyers_tank
     if span.kind in (Kind.WATER_CHANGE, Kind.CARE):
         is_reference = (
             span.find_previous(Kind.ARTICLE, Kind.FILLER, Kind.WORD).text

@@ -5,7 +5,7 @@ from datetime import datetime, time
 from shoalbook.assistant.builders.state import SentenceState
 from shoalbook.assistant.clauses.clause import Clause, Intent
 from shoalbook.assistant.questions import ClarificationError
-from shoalbook.assistant.spans import DELIMITERS, Kind, Span, TimeValue, select_spans
+from shoalbook.assistant.spans import FISH_NOUNS, Kind, Span, TimeValue, select_spans
 
 PART_OF_DAY_TIMES = {
     "morning": time(9),
@@ -36,8 +36,11 @@ def is_bare_hour(number: Span, is_reminder: bool) -> bool:
             follows_time and following.kind is not Kind.RATE
         )
         return is_marked and is_dated
-    ends_phrase = following.kind in (*DELIMITERS, Kind.PREPOSITION)
-    return is_marked or following.kind is Kind.TIME or (follows_time and ends_phrase)
+    is_count = (
+        following.kind in (*FISH_NOUNS, Kind.EQUIPMENT, Kind.WATER_CHANGE, Kind.TANK_NOUN)
+        or number.previous.text == "to"
+    )
+    return is_marked or following.kind is Kind.TIME or (follows_time and not is_count)
 
 
 def take_bare_hour(number: Span, clause: Clause) -> time | None:

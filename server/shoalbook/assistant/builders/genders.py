@@ -138,6 +138,9 @@ def get_implied_count(target: Span, source: Span | None, available: int, clause:
 
 def build_gender_change(clause: Clause, state: SentenceState) -> list[Operation]:
     take_record_time(clause, state)
+    is_set_to_count = any(span.previous.text == "to" for span in clause.find(Kind.NUMBER, ""))
+    if is_set_to_count and not clause.has(Kind.SEXING, "verb"):
+        raise ClarificationError("unsupported_recount")
     group_id = take_group_id(clause, state)
     group_name = state.catalog.get_group_name(group_id)
     genders = clause.take(Kind.SEX)

@@ -10,6 +10,7 @@ from shoalbook.assistant.operations import AddLogOp, Operation, UpdateTankOp
 from shoalbook.assistant.questions import ClarificationError
 from shoalbook.assistant.spans import (
     DELIMITERS,
+    FISH_NOUNS,
     NAMES,
     VOLUME_UNITS,
     Kind,
@@ -20,12 +21,26 @@ from shoalbook.assistant.spans import (
 
 # A smaller bare number beside "wc" is more likely a count than a percentage.
 MIN_BARE_PERCENT = 5
+WATER_WORDS = (
+    "water",
+    "refilled",
+    "siphoned",
+    "syphoned",
+    "swap",
+    "swapped",
+    "ro",
+    "rodi",
+    "fresh",
+    "rainwater",
+    "refresh",
+    "exchange",
+)
 COUNTED_KINDS = (Kind.WORD, Kind.EQUIPMENT, Kind.GROUP, Kind.TANK_NOUN, Kind.SEX)
 
 
 def is_share_of_water(span: Span) -> bool:
     noun = span.find_following(Kind.PREPOSITION, Kind.ARTICLE)
-    return noun.text == "water" or noun.kind not in (Kind.EQUIPMENT, Kind.WORD)
+    return noun.text in WATER_WORDS or noun.kind not in (Kind.EQUIPMENT, Kind.WORD)
 
 
 def is_complete_change(span: Span) -> bool:
@@ -37,14 +52,31 @@ def is_complete_change(span: Span) -> bool:
     )
 
 
-def take_water_change_percent(clause: Clause) -> float | None:
-    if percentages := clause.find(Kind.NUMBER, "percent"):
-        return clause.consume(percentages[:1])[0].value
-    if not has_any_kind(clause.spans, Kind.WATER_CHANGE, Kind.REPLACE) and not has_word(
-        clause.spans, "water"
-    ):
-        return None
-    if fractions := list(filter(is_share_of_water, clause.find(Kind.FRACTION))):
+def check_is_water_change(percentage: Span, clause: Clause, state: SentenceState) -> None:
+    """Refuse a percentage of something else: "lights at 50%", "30% duckweed"."""
+    noun = (
+        percentage.find_following(Kind.PREPOSITION, Kind.ARTICLE)
+        if percentage.following.text == "of"
+        else percentage.following
+    )
+    is_other_noun = (
+        noun.kind in (Kind.WORD, Kind.EQUIPMENT, Kind.GROUP, Kind.EVENT)
+        and noun.text not in WATER_WORDS
+    )
+    is_setting = clause.has(Kind.SETTING, "lighting", "capacity", "target", "set")
+    if not clause.has(Kind.WATER_CHANGE) and (is_other_noun or is_setting):
+        raise state.create_unclear_error(percentage)
+
+
+def take_water_change_percent(clause: Clause, state: SentenceState) -> float | None:
+    if percentages := clause.consume(clause.find(Kind.NUMBER, "percent")[:1]):
+        check_is_water_change(percentages[0], clause, state)
+        return percentages[0].value
+    is_water_change = has_any_kind(clause.spans, Kind.WATER_CHANGE, Kind.REPLACE) or has_word(
+        clause.spans, *WATER_WORDS
+    )
+    fractions = list(filter(is_share_of_water, clause.find(Kind.FRACTION)))
+    if fractions and is_water_change:
         return round(float(fractions[0].label) * 100)
     numbers = [
         span for span in clause.find(Kind.NUMBER, "") if span.following.kind not in COUNTED_KINDS
@@ -66,10 +98,17 @@ def check_readings(
 
 
 def build_maintenance(clause: Clause, state: SentenceState) -> list[Operation]:
+    for care in clause.find(Kind.CARE):
+        # In "the kribs are cleaning a cave", the keeper did nothing.
+        if (
+            care.text.endswith("ing")
+            and care.find_previous(Kind.COPULA, Kind.FILLER).kind in FISH_NOUNS
+        ):
+            raise state.create_unclear_error(care)
     tank_ids = take_tank_ids(clause, state)
     readings = take_readings(clause, state)
     date = take_record_time(clause, state)
-    percent = take_water_change_percent(clause)
+    percent = take_water_change_percent(clause, state)
     volumes = clause.take(Kind.NUMBER, *VOLUME_UNITS)
     clause.consume(
         span

@@ -5,12 +5,13 @@ from shoalbook.assistant.builders.group_references import take_group_id, take_so
 from shoalbook.assistant.builders.quantities import take_quantity
 from shoalbook.assistant.builders.state import SentenceState
 from shoalbook.assistant.builders.tank_references import resolve_tank
+from shoalbook.assistant.catalog import is_code
 from shoalbook.assistant.clauses.clause import Clause
 from shoalbook.assistant.clauses.intents import has_fish
 from shoalbook.assistant.clauses.roles import find_destinations
 from shoalbook.assistant.operations import MoveStockOp, Operation
 from shoalbook.assistant.questions import ClarificationError
-from shoalbook.assistant.spans import Kind, Span, has_any_kind, has_word
+from shoalbook.assistant.spans import Kind, Span, has_any_kind, has_past_tense, has_word, take_until
 
 SPECIFIC_KINDS = (Kind.GROUP, Kind.PRONOUN, Kind.AGE, Kind.SEX, Kind.WORD, Kind.NUMBER)
 
@@ -24,6 +25,28 @@ def is_new_stock(clause: Clause) -> bool:
         Kind.MOVE
     )
     return is_acquired or clause.has(Kind.ADD)
+
+
+def check_implied_move(clause: Clause, state: SentenceState) -> None:
+    """With no verb of moving, refuse words that say something else: "set the price to 8"."""
+    destinations = find_destinations(clause.spans)
+    if clause.has(Kind.MOVE) or not destinations:
+        return
+    has_bare_code = is_code(destinations[0].text)
+    for span in take_until(clause.spans, Kind.TANK):
+        is_other_verb = span.kind in (Kind.SETTING, Kind.COUNTING, Kind.REPLACE, Kind.DELETE)
+        is_unknown = span.kind is Kind.WORD and (has_bare_code or not has_past_tense(clause.spans))
+        if is_other_verb or (is_unknown and not clause.is_elliptical):
+            raise state.create_unclear_error(span)
+
+
+def check_object(clause: Clause, state: SentenceState) -> None:
+    """Refuse a move of eggs or equipment, which would otherwise take the tank's fish."""
+    for span in clause.spans:
+        is_thing = span.kind in (Kind.EQUIPMENT, Kind.SETTING) and not has_fish(clause.spans)
+        is_spawn = span.matches(Kind.EVENT, "eggs", "hatch") and span.text.endswith("s")
+        if (is_thing or is_spawn) and span.get_preposition() != "with":
+            raise state.create_unclear_error(span)
 
 
 def is_companion(group: Span) -> bool:
@@ -66,6 +89,8 @@ def take_group_ids(clause: Clause, state: SentenceState, destination_id: str) ->
 def build_move(clause: Clause, state: SentenceState) -> list[Operation]:
     if is_new_stock(clause):
         raise ClarificationError("unsupported_purchase")
+    check_implied_move(clause, state)
+    check_object(clause, state)
     take_record_time(clause, state)
     destination_id = take_destination_id(clause, state)
     operations: list[Operation] = []

@@ -93,16 +93,18 @@ def take_prices(clause: Clause) -> list[Price]:
 def take_trailing_price(clause: Clause) -> list[Price]:
     """Consume the last number of "sold 2 rams 15", once the quantity is consumed."""
     numbers = clause.find(Kind.NUMBER, "")
-    if len(numbers) != 1 or numbers[0].following.kind not in DELIMITERS:
-        return []
-    is_set_apart = numbers[0].previous.kind in (
-        Kind.COMMA,
-        Kind.COPULA,
-        Kind.GROUP,
-        Kind.TANK,
-        Kind.WORD,
+    is_last = len(numbers) == 1 and numbers[0].following.kind in (
+        *DELIMITERS,
+        Kind.TIME,
+        Kind.PREPOSITION,
     )
-    return [Price(span.value) for span in clause.consume(numbers if is_set_apart else [])]
+    is_count = is_last and (
+        numbers[0].previous.kind in (Kind.CONJUNCTION, Kind.PREPOSITION)
+        or numbers[0].following.text in ("of", "from")
+    )
+    return [
+        Price(span.value) for span in clause.consume(numbers if is_last and not is_count else [])
+    ]
 
 
 def compute_total(prices: list[Price], quantity: Quantity, clause: Clause) -> float | None:

@@ -8,6 +8,7 @@ from shoalbook.assistant.clauses.clause import Clause, Intent
 from shoalbook.assistant.operations import Gender
 from shoalbook.assistant.questions import ClarificationError
 from shoalbook.assistant.spans import FISH_NOUNS, Kind, Span, has_word
+from shoalbook.assistant.vocabulary import SUBSET_WORDS
 
 SET_COUNTS: dict[str, Counts] = {
     "pair": {"male": 1, "female": 1},
@@ -181,6 +182,8 @@ def is_group_plural(clause: Clause) -> bool:
 
 
 def takes_everything(clause: Clause) -> bool:
+    if any(span.previous.text in SUBSET_WORDS for span in clause.spans if span.kind in FISH_NOUNS):
+        return False
     is_sold_out = has_word(clause.spans, "sold out", "sold out of", "last")
     return clause.intent is Intent.MOVE or clause.has(Kind.QUANTIFIER, "all", "rest") or is_sold_out
 
@@ -210,6 +213,8 @@ def read_ungendered_counts(
         if state.last_intent is Intent.MOVE and state.last_counts != available:
             raise ClarificationError("split_group")
         return dict(state.last_counts)
+    if nouns and nouns[0].previous.text in SUBSET_WORDS and not is_group_plural(clause):
+        return assign_gender(1, available, clause, group_name)
     if takes_everything(clause) or total == 1:
         return dict(available)
     raise ClarificationError("missing_quantity", group=group_name)

@@ -1,7 +1,7 @@
 """Builds `addReminder`."""
 
 from datetime import date, datetime, time, timedelta
-from itertools import dropwhile
+from itertools import dropwhile, islice
 
 from shoalbook.assistant.builders.dates import PART_OF_DAY_TIMES, get_part_of_day, take_clocks
 from shoalbook.assistant.builders.state import SentenceState, capitalize_first
@@ -16,6 +16,7 @@ from shoalbook.assistant.spans import (
     Span,
     get_segment_before,
     has_any_kind,
+    has_span,
     has_word,
     select_spans,
 )
@@ -120,12 +121,15 @@ def is_part_of_request(span: Span, clause: Clause) -> bool:
     """Return whether the span is part of "set up a weekly reminder" or of a time."""
     if span in clause.consumed or span.kind is Kind.REMIND:
         return True
-    is_verb = (
-        span.kind in (Kind.ADD, Kind.SETTING)
-        and span.find_following(Kind.ARTICLE, Kind.TIME, Kind.ADD).kind is Kind.REMIND
+    content = (
+        item
+        for item in span.iterate_following()
+        if not is_title_edge(item) and item.kind not in (Kind.TIME, Kind.ADD)
     )
+    if span.kind in (Kind.ADD, Kind.SETTING):
+        return has_span(islice(content, 1), Kind.REMIND)
     is_attached = span.following in clause.consumed or span.following.kind is Kind.REMIND
-    return is_verb or (is_attached and is_title_edge(span))
+    return is_attached and is_title_edge(span)
 
 
 def build_title(clause: Clause, state: SentenceState) -> str:

@@ -56,6 +56,12 @@ def is_keeper_subject(verb: Span) -> bool:
     )
 
 
+def is_income(number: Span) -> bool:
+    """Return whether the keeper received the amount: "got $20", "got 20 for them"."""
+    is_amount = number.label == "money" or number.following.text == "for"
+    return is_amount and number.previous.text in ("got", "made", "took", "earned")
+
+
 def check_is_sale(clause: Clause) -> None:
     """Refuse a purchase or an asking price, which also pair fish with money."""
     if clause.has(Kind.SELL):
@@ -64,10 +70,9 @@ def check_is_sale(clause: Clause) -> None:
         clause.spans, *PRICING_WORDS
     ):
         raise ClarificationError("unsupported_listing")
+    if any(map(is_income, clause.find(Kind.NUMBER))):
+        return
     for verb in clause.spans:
-        is_income = verb.text in ("got", "made", "took") and verb.following.label == "money"
-        if is_income:
-            return
         if verb.kind is Kind.ADD and verb.previous.kind is not Kind.ARTICLE:
             raise ClarificationError("unsupported_purchase")
         if verb.kind is Kind.BUY or verb.text == "got":

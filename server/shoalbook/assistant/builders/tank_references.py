@@ -102,7 +102,8 @@ def is_incidental(tank: Span) -> bool:
 def is_about_all_tanks(clause: Clause) -> bool:
     for noun in clause.find(Kind.TANK_NOUN, "generic"):
         is_one_whole_tank = noun.previous.text in ("whole", "entire")
-        if not is_collective(noun) or is_one_whole_tank or clause.has(Kind.QUANTIFIER, "both"):
+        is_quantified = clause.has(Kind.QUANTIFIER, "all") or noun.previous.text == "each"
+        if not is_quantified or not is_collective(noun) or is_one_whole_tank:
             continue
         # "All the tanks in the attic" is not every tank if there is no such room.
         place = (

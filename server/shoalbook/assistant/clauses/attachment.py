@@ -5,7 +5,16 @@ from shoalbook.assistant.clauses.clause import STOCK_INTENTS, Clause, Intent, Se
 from shoalbook.assistant.clauses.conflicts import continues_tank_list, has_conflict
 from shoalbook.assistant.clauses.guards import skip_leading_fillers
 from shoalbook.assistant.clauses.intents import detect_intent, detect_verbal_intent
-from shoalbook.assistant.spans import NAMES, Kind, Span, has_any_kind, has_past_tense, has_span
+from shoalbook.assistant.spans import (
+    NAMES,
+    Kind,
+    Span,
+    has_any_kind,
+    has_past_tense,
+    has_span,
+    select_spans,
+    take_until,
+)
 
 # A reminder with only these kinds has no task yet.
 NON_TASK_KINDS = frozenset(
@@ -122,6 +131,26 @@ def find_path_to_action(later_segments: list[Segment]) -> list[Segment]:
             if detect_intent(segment.spans):
                 return path
     return []
+
+
+def find_topic(remark: Segment, later_segments: list[Segment]) -> Segment | None:
+    """Return the fish that a remark introduces: "the kribs were fighting, so I moved them"."""
+    groups = select_spans(remark.spans, Kind.GROUP)
+    path = find_path_to_action(later_segments)
+    if (
+        len(groups) != 1
+        or not path
+        or detect_intent(path[-1].spans) not in (*STOCK_INTENTS, Intent.PHOTO)
+    ):
+        return None
+    if any(has_span(segment.spans, Kind.GROUP) for segment in path) or has_span(
+        remark.delimiters, Kind.CONJUNCTION, "reason"
+    ):
+        return None
+    noun_phrase = [
+        span for span in take_until(remark.spans, Kind.COPULA) if span.kind in (Kind.SEX, Kind.AGE)
+    ]
+    return Segment(noun_phrase + groups, remark.delimiters)
 
 
 def opens_next_clause(segment: Segment, previous: Clause, later_segments: list[Segment]) -> bool:

@@ -97,6 +97,11 @@ def is_restated(kind: Kind, clause: Clause, segment: Segment) -> bool:
         return False
     if clause.intent in RESTATING_INTENTS:
         return len(old[0].ids) == len(new[0].ids) == 1
+    is_topic = clause.is_elliptical and not has_any_kind(
+        clause.spans, Kind.NUMBER, Kind.SET, Kind.SEX, Kind.AGE
+    )
+    if is_topic and not find_destinations(clause.spans):
+        return True
     # "A male ram and a female ram" are one quantity.
     old_genders, new_genders = (
         {span.label for span in select_spans(spans, Kind.SEX)}

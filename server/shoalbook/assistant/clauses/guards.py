@@ -73,7 +73,8 @@ def is_inverted(spans: list[Span]) -> bool:
     if subject.kind is Kind.SPEAKER or subject.text in ("you", "anyone", "any", "there", "they"):
         return True
     if auxiliary.kind is Kind.COPULA or auxiliary.text in ("does", "has", "should"):
-        return True
+        # "Was cleaning A1 and…" leaves out its "I".
+        return not subject.text.endswith("ing")
     if subject.kind is Kind.TANK:
         return has_word(spans[1:], "get", "have", "had", "been")
     return subject.kind in FISH_NOUNS and not has_any_kind(spans, Kind.WATER_CHANGE, Kind.COUNTING)
@@ -139,6 +140,8 @@ def is_plan(marker: Span, clause: Clause) -> bool:
     if marker.label == "need":
         is_correction = clause.intent is Intent.GENDER and clause.has(Kind.SEX)
         return clause.intent not in REQUEST_INTENTS and not is_correction
+    if marker.text == "selling":
+        return not has_word(clause.spans, "made", "got", "earned")
     is_narration = marker.text in ("later", "overdue", "due") and has_past_tense(clause.spans)
     return not is_narration
 

@@ -96,11 +96,11 @@ def is_gender_statement(spans: list[Span]) -> bool:
         )
         if is_link and link in spans and gender.following.kind is not Kind.GROUP:
             return True
-    if has_span(genders, Kind.SEX, "unsexed") and has_word(
-        spans, "found", "spotted", "among", "amongst"
-    ):
+    if has_span(genders, Kind.SEX, "unsexed") and has_word(spans, "found", "spotted"):
         return len(genders) > 1
-    return bool(genders) and (has_span(spans, Kind.SEXING) or has_word(spans, "make", "set"))
+    return bool(genders) and (
+        has_span(spans, Kind.SEXING) or has_word(spans, "make", "set", "among", "amongst")
+    )
 
 
 def is_birth(spans: list[Span]) -> bool:

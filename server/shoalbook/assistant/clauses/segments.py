@@ -50,7 +50,7 @@ def is_delimiter(span: Span) -> bool:
         is_hyphenated = (
             span.text == "-" and previous.end == span.start and following.kind is Kind.NUMBER
         )
-        is_slashed = span.text == "/" and following.kind is not Kind.READING
+        is_slashed = span.text == "/" and following.kind not in (Kind.READING, Kind.TANK)
         return not (is_hyphenated or is_slashed or find_range_end(previous))
     if span.text == "." and previous.text in ABBREVIATIONS:
         return following.kind not in (Kind.NUMBER, Kind.WORD)

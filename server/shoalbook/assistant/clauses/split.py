@@ -3,6 +3,7 @@
 from shoalbook.assistant.clauses.attachment import (
     continues_clause,
     ends_reminder,
+    find_topic,
     is_task_of_reminder,
     opens_next_clause,
 )
@@ -47,6 +48,8 @@ class ClauseSplitter:
         is_caption = previous and previous.intent is Intent.PHOTO and not segment.starts_sentence
         if is_chatter(segment) and not is_caption:
             check_chatter(segment, follows_clause=bool(self.clauses))
+            if topic := find_topic(segment, later_segments):
+                self.pending.append(topic)
             return
         check_mood(segment)
         intent = detect_intent(segment.spans)

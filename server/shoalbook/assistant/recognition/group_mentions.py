@@ -3,7 +3,7 @@
 from dataclasses import replace
 from itertools import takewhile
 
-from shoalbook.assistant.catalog import Catalog, get_name_key
+from shoalbook.assistant.catalog import Catalog, get_name_key, get_name_keys
 from shoalbook.assistant.spans import Kind, Span, has_span, join_spans, link_spans
 from shoalbook.assistant.vocabulary import SPECIES_WORDS, VARIETY_WORDS
 
@@ -38,9 +38,23 @@ def join_name_parts(first: Span, gap: list[Span], group: Span, catalog: Catalog)
     return join_spans(first, group, Kind.GROUP) if is_contradiction else None
 
 
+def share_head_noun(group: Span, catalog: Catalog) -> Span:
+    """Narrow the "yellow" of "10 yellow and 10 orange shrimp" to shrimp."""
+    other = group.following.find_following(Kind.NUMBER, Kind.ARTICLE, Kind.SEX)
+    if (
+        group.kind is not Kind.GROUP
+        or group.following.text != "and"
+        or other.kind is not Kind.GROUP
+        or group.text.endswith("s")
+    ):
+        return group
+    head_ids = catalog.group_index.find_ids(get_name_keys(other.text.split()[1:][-1:]))
+    return replace(group, ids=tuple(item for item in group.ids if item in head_ids) or group.ids)
+
+
 def refine_groups(spans: list[Span], catalog: Catalog) -> list[Span]:
     refined: list[Span] = []
-    for span in (mark_species_word(span, catalog) for span in spans):
+    for span in (share_head_noun(mark_species_word(item, catalog), catalog) for item in spans):
         gap = list(takewhile(lambda item: item.kind in GAP_KINDS, reversed(refined)))
         index = len(refined) - len(gap) - 1
         is_joinable = span.kind is Kind.GROUP and index >= 0

@@ -3,17 +3,22 @@
 from dataclasses import replace
 
 from shoalbook.assistant.spans import (
+    DELIMITERS,
     FISH_NOUNS,
+    NAMES,
     VOLUME_UNITS,
     Kind,
     Span,
     get_segment_after,
+    get_segment_before,
     has_any_kind,
     has_span,
     link_spans,
 )
 
 MIN_FAHRENHEIT = 45
+# A lower number with no label could be a pH.
+MIN_IMPLIED_TEMPERATURE = 15
 # What dictation writes for a count.
 NUMBER_HOMOPHONES = {"to": 2, "too": 2, "for": 4, "won": 1, "ate": 8}
 SINGLE_CURRENCY_UNITS = ("buck", "dollar", "quid", "pound", "euro")
@@ -82,12 +87,38 @@ def convert_word_to_number(span: Span) -> Span:
     return span
 
 
+def is_implied_temperature(span: Span) -> bool:
+    """Return whether a number is the temperature of "the hatchery is sitting at 82"."""
+    before = get_segment_before(span)
+    is_state = (
+        span.previous.text == "at" and has_span(before, Kind.TANK) and has_span(before, Kind.COPULA)
+    )
+    has_label = has_any_kind(span.iterate_previous(), Kind.READING, Kind.SETTING, *FISH_NOUNS)
+    is_last = span.following.kind in (*DELIMITERS, Kind.TIME, Kind.FILLER)
+    return (
+        span.matches(Kind.NUMBER, "")
+        and is_state
+        and is_last
+        and not has_label
+        and span.value >= MIN_IMPLIED_TEMPERATURE
+    )
+
+
 def relabel_span(span: Span) -> Span:
     following = span.following
     if span.text == "or" and following.kind is Kind.READING:
         return replace(span, kind=Kind.CONJUNCTION, label="and")
     if span.matches(Kind.NUMBER, "C") and following.kind is Kind.RATE:
         return replace(span, label="cents")
+    if is_implied_temperature(span):
+        return replace(span, label="degrees")
+    is_signed = (
+        span.previous.text == "-"
+        and span.previous.end == span.start
+        and span.previous.previous.end < span.previous.start
+    )
+    if span.kind is Kind.NUMBER and is_signed and span.previous.previous.kind not in NAMES:
+        return replace(span, kind=Kind.DOUBT, label="retraction")
     is_identifier = (
         span.previous.text in NUMBERED_NOUNS and span.previous.previous.kind is not Kind.ARTICLE
     )

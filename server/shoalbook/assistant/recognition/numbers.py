@@ -5,7 +5,18 @@ from shoalbook.assistant.vocabulary import CARDINALS, ORDINALS, TENS
 
 DIGITS = {word: value for word, value in CARDINALS.items() if value < 10} | {"oh": 0, "o": 0}
 MULTIPLIERS = {"dozen": 12, "doz": 12, "hundred": 100, "thousand": 1000}
-FIRST_WORDS = {*CARDINALS, *TENS, *ORDINALS, *MULTIPLIERS, "point", "couple", "thirtieth"}
+# What dictation writes for a tank's number.
+TANK_NUMBER_HOMOPHONES = {"won": "one", "too": "two", "ate": "eight", "tree": "three"}
+FIRST_WORDS = {
+    *TANK_NUMBER_HOMOPHONES,
+    *CARDINALS,
+    *TENS,
+    *ORDINALS,
+    *MULTIPLIERS,
+    "point",
+    "couple",
+    "thirtieth",
+}
 # After these, "one" is a pronoun.
 DETERMINERS = {
     "that",
@@ -22,6 +33,8 @@ DETERMINERS = {
     "every",
     "blurry",
 }
+# Before these, "couple" is two people.
+NOUN_FOLLOWERS = ("", ",", ".", "for", "from", "at", "who", "bought", "took", "came")
 MAX_NUMBER_WORDS = 12
 
 # A value and the index of the first word after it.
@@ -59,7 +72,7 @@ def parse_whole_part(words: list[str], first_value: float | None) -> Parsed | No
     index = 1 if words[0] == "a" else 0
     if words[index : index + 2] == ["half", "dozen"]:
         return 6, index + 2
-    if words[index] == "couple":
+    if words[index] == "couple" and words[index + 1] not in NOUN_FOLLOWERS:
         return 2, index + (2 if words[index + 1] == "of" else 1)
     if words[index] in MULTIPLIERS:
         return 1, index
@@ -105,6 +118,12 @@ def merge_number_words(tokens: list[Token]) -> list[Token]:
         words = [item.text for item in tokens[index : index + MAX_NUMBER_WORDS]] + [""] * 4
         previous = merged[-1].text if merged else ""
         is_pronoun = token.text == "one" and previous in DETERMINERS
+        if (
+            previous == "tank"
+            and token.text in TANK_NUMBER_HOMOPHONES
+            and words[1] not in ("", ",", ".")
+        ):
+            words[0] = TANK_NUMBER_HOMOPHONES[token.text]
         is_rate = token.text in ("a", "dozen") and previous in ("per", "/")
         length = 1
         if ordinal := parse_ordinal(words):

@@ -179,10 +179,14 @@ class SpellingCorrector:
                 return list(next(iter(expansions)))
         frequency = ENGLISH_FREQUENCIES.get(word, 0)
         is_fish_word = key in SPECIES_WORDS or key in VARIETY_WORDS
-        if is_known or len(word) < 3 or (frequency > RARE_WORD_FREQUENCY and not is_fish_word):
+        if is_known or len(word) < 3:
             return [word]
-        if completion := self.complete_abbreviation(word):
+        is_common = frequency > RARE_WORD_FREQUENCY
+        may_abbreviate = not is_common or is_fish_word or (source.islower() and word.endswith("ie"))
+        if may_abbreviate and (completion := self.complete_abbreviation(word)):
             return [completion]
+        if is_common:
+            return [word]
         is_proper_noun = source.istitle() and token.start > 0
         return (
             [word]
@@ -242,7 +246,11 @@ class SpellingCorrector:
 
     def complete_abbreviation(self, word: str) -> str | None:
         """Return the only name word that starts like "hosp" or "julies"."""
-        stem = word.removesuffix("es" if word.endswith("ies") else "s")
+        stem = (
+            word.removesuffix("s").removesuffix("e")
+            if word.endswith(("ie", "ies"))
+            else word.removesuffix("s")
+        )
         completions = [name for name in self.name_words if name.startswith(stem)]
         is_unique = len(set(map(get_name_key, completions))) == 1
         return completions[0] if is_unique and len(stem) >= MIN_ABBREVIATION_LENGTH else None

@@ -74,6 +74,9 @@ def find_sibling_source(span: Span, earlier: list[Span]) -> Span | None:
         return None
     if span.get_preposition() == "to":
         return None if has_any_kind(earlier[-6:], *VALUE_SETTING_KINDS) else tanks[-1]
+    awaits_reading = has_span(earlier, Kind.READING) and not has_span(earlier, Kind.NUMBER)
+    if awaits_reading and span.following.kind in (Kind.BOUNDARY, Kind.STOP):
+        return None
     between = earlier[earlier.index(tanks[-1]) + 1 :]
     if any(
         item.kind not in (Kind.COMMA, Kind.CONJUNCTION) or item.label == "colon" for item in between
@@ -118,6 +121,14 @@ def is_in_tank_position(
         preposition in ("to", "from") and not is_after_setting
     )
     if is_located or previous.matches(Kind.ARTICLE, "the") or previous.text in ("tanks", "both"):
+        return True
+    # In "2 labs 125 to Q2", the fish are already counted.
+    is_source = (
+        previous.kind is Kind.GROUP
+        and span.following.label == "to"
+        and has_span(earlier, Kind.NUMBER)
+    )
+    if is_source and span.following.find_following(Kind.ARTICLE).kind is Kind.TANK:
         return True
     has_other_tank = has_span(earlier, Kind.TANK) or has_span(span.iterate_following(), Kind.TANK)
     if span.label in VOLUME_UNITS and match.is_exact and not has_other_tank:

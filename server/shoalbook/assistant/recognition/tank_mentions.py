@@ -112,6 +112,7 @@ def is_unknown_tank_noun(span: Span, previous: Span) -> bool:
     """Return whether a noun such as "pond" stands alone, so that it names a tank."""
     is_modifier = get_code(span.following) or span.following.kind in (Kind.TANK, Kind.TANK_NOUN)
     is_modified = previous.kind in (Kind.TANK, Kind.WORD, Kind.REPLACE)
+    is_modified |= previous.text == "in" and previous.previous.matches(Kind.NUMBER, "other")
     is_tank_noun = span.matches(Kind.TANK_NOUN, "named") and span.text not in FIXTURE_NOUNS
     return is_tank_noun and not is_modifier and not is_modified
 

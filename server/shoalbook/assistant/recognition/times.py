@@ -33,10 +33,15 @@ def get_weekday_dates(name: str, today: date) -> tuple[date, date]:
     return past, today + relativedelta(days=1, weekday=weekday)
 
 
+def get_extra_days(groups: Groups) -> int:
+    """Return the 14 of "two weeks from Friday"."""
+    return 7 * int(groups.get("weeks", "0").replace("a", "1"))
+
+
 def resolve_named_day(groups: Groups, now: datetime) -> Resolved:
     offset = DAY_OFFSETS[groups.get("name", "today")]
     offset *= 2 if "double" in groups else 1
-    offset += 7 if "week" in groups else 0
+    offset += get_extra_days(groups)
     part_of_day = "night" if groups.get("name") == "tonight" else groups.get("part", "")
     return create_day(now.date() + timedelta(days=offset), part_of_day)
 
@@ -52,8 +57,8 @@ def resolve_weekday(groups: Groups, now: datetime) -> Resolved:
     if week := groups.get("week"):
         monday = today - timedelta(days=today.weekday())
         return create_day(monday + timedelta(days=past.weekday() + (7 if week == "next" else -7)))
-    if "extra_week" in groups:
-        return create_day(future + timedelta(days=7))
+    if "weeks" in groups:
+        return create_day(future + timedelta(days=get_extra_days(groups)))
     if modifier == "this" and past.weekday() == today.weekday():
         return create_day(today)
     if modifier in ("last", "this past", "past"):

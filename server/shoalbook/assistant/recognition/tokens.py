@@ -65,8 +65,9 @@ def split_tokens(text: str) -> list[Token]:
         source, (start, end) = match.group(), match.span()
         match match.lastgroup:
             case "word":
-                is_possessive = source == "s" and text[start - 1 : start] in ("'", "\u2019")
-                for word in [] if is_possessive else normalize_word(source):
+                # The "s" of "L134s" or "A1's" adds nothing.
+                is_suffix = source == "s" and text[start - 1 : start] not in ("", " ")
+                for word in [] if is_suffix else normalize_word(source):
                     tokens.append(
                         Token(word, start, end, float(word) if word.isdecimal() else None)
                     )
