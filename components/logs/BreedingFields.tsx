@@ -1,38 +1,37 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { BroodField } from '@/components/breeding/BroodField';
+import { EVENT_OPTIONS } from '@/components/breeding/appearance';
+import { BroodField, type BroodChoice } from '@/components/breeding/BroodField';
 import { FormChoiceField, FormNumberField, FormSelectField } from '@/components/ui/FormControls';
 import { FormSection } from '@/components/ui/FormScreen';
 import type { LogEntryControl } from '@/hooks/logs/logEntryForm';
 import { useAllRecords } from '@/hooks/useRecords';
-import { BREEDING_EVENT_LABELS } from '@/lib/domain/logs/entryFields';
-import { BREEDING_EVENTS } from '@/lib/domain/schemas';
 import { findGroup, getGroupName, listActiveGroupsInTank } from '@/lib/domain/stock/selectors';
-
-const EVENT_OPTIONS = BREEDING_EVENTS.map((value) => ({
-  value,
-  label: BREEDING_EVENT_LABELS[value],
-}));
 
 interface BreedingFieldsProps {
   control: LogEntryControl;
   tankId: string;
+  entryId: string;
   /** Stays among the options when it has left the tank or is archived. */
   initialGroupId: string | null | undefined;
-  broodId: string | null | undefined;
-  onBroodChange: (broodId: string | null | undefined) => void;
+  broodChoice: BroodChoice;
+  onBroodChange: (choice: BroodChoice) => void;
 }
 
 export function BreedingFields({
   control,
   tankId,
+  entryId,
   initialGroupId,
-  broodId,
+  broodChoice,
   onBroodChange,
 }: BreedingFieldsProps) {
   const records = useAllRecords();
-  const [groupId, event] = useWatch({ control, name: ['breedingGroupId', 'breedingEvent'] });
+  const [groupId, event, date] = useWatch({
+    control,
+    name: ['breedingGroupId', 'breedingEvent', 'date'],
+  });
   const groupOptions = useMemo(() => {
     const groups = new Set(listActiveGroupsInTank(records, tankId));
     const initialGroup = initialGroupId ? findGroup(records, initialGroupId) : undefined;
@@ -70,7 +69,11 @@ export function BreedingFields({
         isRequired={event === 'fryCount'}
         placeholder="An estimate is fine"
       />
-      <BroodField tankId={tankId} groupId={groupId} value={broodId} onChange={onBroodChange} />
+      <BroodField
+        observation={{ tankId, groupId, event, entryId, date: date.toISOString() }}
+        value={broodChoice}
+        onChange={onBroodChange}
+      />
     </FormSection>
   );
 }

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import type { BroodChoice } from '@/components/breeding/BroodField';
 import { PhotoDraftField } from '@/components/photos/PhotoDraftField';
 import { FormChoiceField, FormDateField, FormTextField } from '@/components/ui/FormControls';
 import { FormScreen, FormSection } from '@/components/ui/FormScreen';
@@ -47,20 +48,17 @@ export function LogEntryForm({ tank, editedEntryId, initialFields }: LogEntryFor
   // A brood is chosen for one group, so the choice lapses when the group changes.
   const groupId = useWatch({ control, name: 'breedingGroupId' });
   const initialBroodId = initialFields.broodId ?? undefined;
-  const [broodChoice, setBroodChoice] = useState<{
-    groupId: string | null;
-    broodId?: string | null;
-  }>({
+  const [lastChoice, setLastChoice] = useState<{ groupId: string | null; choice: BroodChoice }>({
     groupId,
-    broodId: initialBroodId,
+    choice: { broodId: initialBroodId },
   });
-  const broodId = broodChoice.groupId === groupId ? broodChoice.broodId : undefined;
+  const broodChoice = lastChoice.groupId === groupId ? lastChoice.choice : {};
 
   const hasEditedValues = Object.keys(formState.dirtyFields).some(
     (name) => name !== 'type' || editedEntryId !== undefined
   );
   const submitForm = handleSubmit(async (fields) => {
-    if (await saveEntry({ ...fields, broodId })) navigation.goBack();
+    if (await saveEntry({ ...fields, ...broodChoice })) navigation.goBack();
   });
 
   async function deleteAndClose() {
@@ -72,7 +70,7 @@ export function LogEntryForm({ tank, editedEntryId, initialFields }: LogEntryFor
       eyebrow={tank.name}
       title={editedEntryId ? 'Edit log entry' : 'New log entry'}
       submitLabel="Save entry"
-      isDirty={hasEditedValues || photoDraft.isDirty || broodId !== initialBroodId}
+      isDirty={hasEditedValues || photoDraft.isDirty || broodChoice.broodId !== initialBroodId}
       onSubmit={submitForm}
       destructiveAction={
         editedEntryId ? { label: 'Delete entry', icon: Trash, onPress: deleteAndClose } : undefined
@@ -99,8 +97,9 @@ export function LogEntryForm({ tank, editedEntryId, initialFields }: LogEntryFor
           control={control}
           tankId={tank.id}
           initialGroupId={initialFields.breedingGroupId}
-          broodId={broodId}
-          onBroodChange={(chosenBroodId) => setBroodChoice({ groupId, broodId: chosenBroodId })}
+          entryId={entryId}
+          broodChoice={broodChoice}
+          onBroodChange={(choice) => setLastChoice({ groupId, choice })}
         />
       )}
       <FormSection>

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { TankBroods } from '@/components/breeding/TankBroods';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FooterBar } from '@/components/ui/FooterBar';
@@ -76,7 +77,8 @@ export function LogTab({ tankId }: { tankId: string }) {
 
   const header = (
     <View className="gap-3">
-      <ReadingChartCard tank={tank} />
+      <TankBroods tankId={tankId} className={rows.length === 0 ? 'mb-3' : ''} />
+      {rows.length > 0 && <ReadingChartCard tank={tank} />}
       {categories.length > 1 && (
         <ChipRow>
           {[null, ...categories].map((option) => (
@@ -100,7 +102,7 @@ export function LogTab({ tankId }: { tankId: string }) {
         contentContainerStyle={contentStyle}
         initialNumToRender={6}
         windowSize={5}
-        ListHeaderComponent={areLogsLoaded && rows.length > 0 ? header : null}
+        ListHeaderComponent={areLogsLoaded ? header : null}
         ListEmptyComponent={
           areLogsLoaded ? (
             <MessageView

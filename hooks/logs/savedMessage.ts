@@ -8,7 +8,7 @@ const TYPE_NOUNS = { maintenance: 'Maintenance', note: 'Note', breeding: 'Breedi
 /** "30% water change logged in Rack A1 · Reminder done". `location` is a tank name or a count. */
 export function describeSavedEntries(
   format: Formatter,
-  { logEntry = [], reminder = [] }: RecordChanges,
+  { logEntry = [], reminder = [], brood = [] }: RecordChanges,
   location: string
 ): string {
   const [entry] = logEntry;
@@ -17,6 +17,7 @@ export function describeSavedEntries(
     : TYPE_NOUNS[entry?.type ?? 'maintenance'];
   return joinDetails(
     `${subject} logged in ${location}`,
+    brood.length > 0 && 'Brood started',
     reminder.length === 1 && 'Reminder done',
     reminder.length > 1 && `${reminder.length} reminders done`
   );

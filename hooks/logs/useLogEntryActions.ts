@@ -4,6 +4,7 @@ import { usePhotoDraft } from '@/hooks/photos/usePhotoDraft';
 import { useCommand } from '@/hooks/useCommand';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
+import type { SecondParent } from '@/lib/domain/breeding/commands';
 import { deleteLogEntry } from '@/lib/domain/logs/commands';
 import { saveLogEntry } from '@/lib/domain/logs/saveLogEntry';
 import type { Tank } from '@/lib/domain/schemas';
@@ -19,7 +20,7 @@ export function useLogEntryActions(tank: Tank, editedEntryId?: string) {
   const [entryId] = useState(() => editedEntryId ?? generateId());
   const photoDraft = usePhotoDraft(editedEntryId);
 
-  function saveEntry(values: LogEntryFormOutput & { broodId?: string | null }) {
+  function saveEntry(values: LogEntryFormOutput & SecondParent & { broodId?: string | null }) {
     const isNew = editedEntryId === undefined;
     const broodId = values.type === 'breeding' ? values.broodId : null;
     const fields = { ...values, broodId, tankId: tank.id };

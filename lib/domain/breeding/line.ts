@@ -5,6 +5,7 @@ import { groupBy, memoizeSelector } from '@/lib/domain/selectors';
 import { sumCounts } from '@/lib/domain/stock/counts';
 import { countFish, findGroup, type StockGroup } from '@/lib/domain/stock/selectors';
 import { roundMoney, sumMoney, type Money } from '@/lib/utils/money';
+import { compareStrings } from '@/lib/utils/text';
 
 import { listLineageParents } from './ancestry';
 import { listGroupsByBrood, selectBroods } from './selectors';
@@ -50,6 +51,17 @@ export function listBroodsOfGroup(records: Records, group: StoredStockGroup): Br
     split = source;
   }
   return selectBroods(records).filter((brood) => broods.has(brood));
+}
+
+/** The groups of the broods' fry: active before archived, and otherwise in the order of `broods`. */
+export function listOffspring(records: Records, broods: readonly Brood[]): StockGroup[] {
+  return broods
+    .flatMap((brood) =>
+      listGroupsByBrood(records, brood.id)
+        .flatMap(({ id }) => findGroup(records, id) ?? [])
+        .sort((left, right) => compareStrings(left.createdAt + left.id, right.createdAt + right.id))
+    )
+    .sort((left, right) => Number(right.total > 0) - Number(left.total > 0));
 }
 
 /** A group, its splits and all their descendants, each once. */

@@ -1,0 +1,95 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { BAR_MAX_FONT_SCALE } from '@/components/ui/layout';
+import { prefixGeneration } from '@/hooks/breeding/wording';
+import { useGroup } from '@/hooks/stock/useGroup';
+import { getTankName } from '@/hooks/stock/wording';
+import { useRecords } from '@/hooks/useRecords';
+import type { AncestryNode } from '@/lib/domain/breeding/ancestry';
+import { getGroupName } from '@/lib/domain/stock/selectors';
+
+const RELATION_LABELS = ['This group', 'Parent', 'Grandparent'];
+const NODE_CLASS = 'min-h-11 max-w-full justify-center rounded-xl px-2.5 py-1.5';
+
+interface BranchProps {
+  node: AncestryNode;
+  depth: number;
+}
+
+function AncestorBox({ node: { group, generation }, depth }: BranchProps) {
+  const navigation = useNavigation();
+  const canOpen = useGroup(group.id) !== undefined;
+  const tankName = useRecords((records) => getTankName(records, group.tankId));
+  const detail = prefixGeneration(generation, tankName);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${RELATION_LABELS[depth]}: ${getGroupName(group)}, ${detail}`}
+      disabled={!canOpen}
+      onPress={() => navigation.dispatch(StackActions.push('GroupDetail', { groupId: group.id }))}
+      className={`${NODE_CLASS} bg-fill active:opacity-70`}
+    >
+      <AppText
+        variant="caption"
+        color="foreground"
+        numberOfLines={2}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        className="text-center font-semibold"
+      >
+        {group.variant || group.commonName}
+      </AppText>
+      <AppText
+        variant="caption"
+        numberOfLines={2}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        className="text-center"
+      >
+        {detail}
+      </AppText>
+    </Pressable>
+  );
+}
+
+/** The line from a parent down and, for one of two parents, across to the middle. */
+function Connector({ index, parentCount }: { index: number; parentCount: number }) {
+  if (parentCount === 1) return <View className="h-2.5 w-0.5 self-center bg-outline" />;
+  const sideClass =
+    index === 0 ? 'self-end rounded-bl-lg border-l-2' : 'self-start rounded-br-lg border-r-2';
+  return <View className={`h-3.5 w-1/2 border-b-2 border-outline ${sideClass}`} />;
+}
+
+function ParentBranches({ node: { parents }, depth }: BranchProps) {
+  if (parents.length === 0) return null;
+  return (
+    <>
+      <View className="flex-row items-end">
+        {parents.map((parent, index) => (
+          <View key={parent.group.id} className="flex-1">
+            <ParentBranches node={parent} depth={depth + 1} />
+            <View className="items-center px-0.5">
+              <AncestorBox node={parent} depth={depth + 1} />
+            </View>
+            <Connector index={index} parentCount={parents.length} />
+          </View>
+        ))}
+      </View>
+      <View className="h-2.5 w-0.5 self-center bg-outline" />
+    </>
+  );
+}
+
+/** Grandparents at the top, the group at the bottom. */
+export function AncestryTree({ root }: { root: AncestryNode }) {
+  return (
+    <View>
+      <ParentBranches node={root} depth={0} />
+      <View className={`${NODE_CLASS} self-center bg-violet-soft px-4`}>
+        <AppText variant="label" color="violet">
+          {prefixGeneration(root.generation, 'This group')}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import EggOff from 'lucide-react-native/icons/egg-off';
+import Heart from 'lucide-react-native/icons/heart';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { EVENT_APPEARANCES } from '@/components/stock/appearance';
+import { ActionGrid, ActionTile } from '@/components/ui/ActionTile';
+import { Card } from '@/components/ui/Card';
+import { useBroodActions } from '@/hooks/breeding/useBroodActions';
+import type { Brood } from '@/lib/domain/schemas';
+
+/** A brood with offspring cannot fail or be deleted. */
+export function BroodActions({ brood, hasOffspring }: { brood: Brood; hasOffspring: boolean }) {
+  const { navigate } = useNavigation();
+  const { closeAsDone, closeAsFailed, deleteAndLeave } = useBroodActions(brood);
+  const broodId = brood.id;
+  const isOpen = !brood.closed;
+  const tiles = [
+    isOpen && {
+      label: 'Move tank',
+      ...EVENT_APPEARANCES.move,
+      onPress: () => navigate('MoveBrood', { broodId }),
+    },
+    {
+      label: 'Change parents',
+      icon: Heart,
+      tone: 'pink' as const,
+      onPress: () => navigate('BroodParents', { broodId }),
+    },
+    isOpen && { label: 'Close brood', icon: Archive, tone: 'green' as const, onPress: closeAsDone },
+    isOpen &&
+      !hasOffspring && {
+        label: 'Close as failed',
+        icon: EggOff,
+        tone: 'red' as const,
+        onPress: closeAsFailed,
+      },
+    !hasOffspring && {
+      label: 'Delete',
+      icon: Trash,
+      tone: 'gray' as const,
+      onPress: deleteAndLeave,
+    },
+  ].filter((tile) => tile !== false);
+
+  return (
+    <Card>
+      <ActionGrid columnCount={Math.min(tiles.length, 3)}>
+        {tiles.map((tile) => (
+          <ActionTile key={tile.label} {...tile} />
+        ))}
+      </ActionGrid>
+    </Card>
+  );
+}

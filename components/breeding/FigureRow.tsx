@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+
+/** Labelled figures side by side. Those that do not fit wrap. */
+export function FigureRow({ figures }: { figures: readonly { label: string; value: string }[] }) {
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible className="grow rounded-xl bg-fill px-2 py-2">
+          <AppText variant="count" className="text-[18px]" maxFontSizeMultiplier={1.5}>
+            {value}
+          </AppText>
+          <AppText variant="caption">{label}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
