@@ -1,6 +1,7 @@
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 
 import { expect, test } from './support/app';
+import { waitForTransitions } from './support/scenes';
 import {
   buildGuppyTank,
   closeSheet,
@@ -85,4 +86,15 @@ test('a group deleted by a swipe returns with Undo', async ({ app }) => {
   await app.tap('Undo');
 
   await expect(app.getButton('Guppy, Adult, 10 unsexed')).toBeVisible();
+});
+
+test('a sheet keeps its button on screen when the window shrinks', async ({ app, page }) => {
+  await app.launch(buildGuppyTank({ male: 2, female: 2, unsexed: 2 }).records);
+  await openGroup(app, 'Guppy');
+  await app.tap('Mark sold');
+  await expect(app.getButton(/^Sell /)).toBeInViewport({ ratio: 1 });
+  await waitForTransitions(app);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await waitForTransitions(app);
+  await expect(app.getButton(/^Sell /)).toBeInViewport({ ratio: 1 });
 });

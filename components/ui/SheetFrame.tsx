@@ -1,7 +1,15 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -63,7 +71,6 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const sheetRef = useRef<BottomSheet>(null);
-  const windowHeight = useRef<number>(undefined);
   const hasClosed = useRef(false);
   const closeTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -71,9 +78,11 @@ export function SheetFrame({
   const [footerHeight, setFooterHeight] = useState(0);
 
   const topInset = insets.top + GAP;
+  // After a window resize the library ignores a target position of 0, so the maximum is 1 less.
+  const maxHeight = frame.height - topInset - 1;
   const sheetHeight = Math.max(
     1,
-    Math.floor(Math.min(headerHeight + contentHeight + footerHeight + 1, frame.height - topInset))
+    Math.floor(Math.min(headerHeight + contentHeight + footerHeight + 1, maxHeight))
   );
   useToastClearance(Infinity);
 
@@ -97,28 +106,16 @@ export function SheetFrame({
     closeTimeout.current ??= setTimeout(finishClose, CLOSE_ANIMATION.duration);
   }
 
-  // When the window and the snap point change together, as on rotation, the library keeps the
-  // position that it computed from only one of them.
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const hasResized = windowHeight.current !== undefined && windowHeight.current !== layout.height;
-    windowHeight.current = layout.height;
-    if (!hasResized) return;
-    setTimeout(() => {
-      if (closeTimeout.current === undefined) sheetRef.current?.snapToIndex(0);
-    }, OPEN_ANIMATION.duration);
-  }
-
   const requestClose = () => void closeSheet();
   useImperativeHandle(ref, () => ({ requestClose }));
   useEffect(() => () => clearTimeout(closeTimeout.current), []);
+  // The library avoids only the keyboard of its own inputs, not one that is already open.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   return (
-    <View
-      className="flex-1"
-      accessibilityViewIsModal
-      onAccessibilityEscape={requestClose}
-      onLayout={handleLayout}
-    >
+    <View className="flex-1" accessibilityViewIsModal onAccessibilityEscape={requestClose}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           aria-hidden

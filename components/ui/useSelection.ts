@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useHardwareBack } from './useHardwareBack';
 
@@ -31,7 +32,7 @@ export function useSelection(
   const enterSelection = useCallback(() => setIdSet((current) => current ?? new Set()), []);
   const exitSelection = useCallback(() => setIdSet(null), []);
   const toggleId = useCallback((id: string) => {
-    void selectionAsync();
+    selectionAsync().catch(() => undefined);
     setIdSet((current) => {
       const next = new Set(current);
       if (!next.delete(id)) next.add(id);
@@ -39,7 +40,12 @@ export function useSelection(
     });
   }, []);
 
-  useHardwareBack(useIsFocused() && idSet !== null, exitSelection);
+  const isActive = idSet !== null;
+  useHardwareBack(useIsFocused() && isActive, exitSelection);
+  // The search field's keyboard would cover the selection bar.
+  useEffect(() => {
+    if (isActive) Keyboard.dismiss();
+  }, [isActive]);
 
   return useMemo(() => {
     const isAllSelected =
