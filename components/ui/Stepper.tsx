@@ -4,6 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type Ref } from 'react';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 
+import { parseWholeNumber } from '@/lib/utils/numbers';
+
 import { TABULAR_FIGURES } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { FieldError } from './FieldFrame';
@@ -31,10 +33,6 @@ export interface StepperProps {
   ref?: Ref<TextInput>;
 }
 
-function parseCount(text: string): number {
-  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
-}
-
 function getRangeError(value: number, min: number, max: number): string | undefined {
   if (value < min) return `Enter ${min} or more.`;
   return value > max ? `Enter ${max} or fewer.` : undefined;
@@ -57,7 +55,11 @@ export function Stepper({
   const fontScale = Math.min(useWindowDimensions().fontScale, INPUT_MAX_FONT_SCALE);
   const [typedText, setTypedText] = useState('');
   const isNumber = !Number.isNaN(value);
-  const text = Object.is(parseCount(typedText), value) ? typedText : isNumber ? String(value) : '';
+  const text = Object.is(parseWholeNumber(typedText), value)
+    ? typedText
+    : isNumber
+      ? String(value)
+      : '';
   const message = isNumber ? (error ?? getRangeError(value, min, max)) : 'Enter a whole number.';
 
   function addToValue(difference: number) {
@@ -89,7 +91,7 @@ export function Stepper({
             value={text}
             onChangeText={(nextText) => {
               setTypedText(nextText);
-              onChange(parseCount(nextText));
+              onChange(parseWholeNumber(nextText));
             }}
             style={[
               TABULAR_FIGURES,

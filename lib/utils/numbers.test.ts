@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseDecimal, roundTo, toInputText } from './numbers';
+import { parseDecimal, parseWholeNumber, roundTo, toInputText } from './numbers';
 
 describe('parseDecimal', () => {
   describe.each(['.', ','] as const)('where the decimal mark is "%s"', (decimalMark) => {
@@ -51,4 +51,16 @@ describe('parseDecimal', () => {
 
 test('roundTo rounds the decimal value half up', () => {
   expect(roundTo(1.005, 2)).toBe(1.01);
+});
+
+test.each([
+  [' 12 ', 12],
+  ['١٢', 12],
+  ['１２', 12],
+  ['', NaN],
+  ['1.5', NaN],
+  ['1e3', NaN],
+  ['-2', NaN],
+])('parseWholeNumber reads %p as %p', (text, expectedValue) => {
+  expect(parseWholeNumber(text)).toBe(expectedValue);
 });

@@ -33,6 +33,12 @@ export function parseDecimal(text: string, decimalMark: DecimalMark): number | n
   return isPlain ? Number(digits.replace(',', '.')) : null;
 }
 
+/** Reads digits with no sign, mark or grouping, or returns NaN. */
+export function parseWholeNumber(text: string): number {
+  const digits = convertToAscii(text.trim());
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
 /** The text that a number field starts with; `parseDecimal` reads it back unchanged. */
 export function toInputText(value: number | null | undefined, decimalMark: DecimalMark): string {
   return value === null || value === undefined ? '' : String(value).replace('.', decimalMark);
