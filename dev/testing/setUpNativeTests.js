@@ -11,3 +11,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// The library's own cleanup first yields to the event loop, where the timers of a list or of the
+// tab navigator would update the tree outside `act`.
+afterEach(() => require('@testing-library/react-native/pure').cleanup());
