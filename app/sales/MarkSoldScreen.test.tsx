@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/dev/testing/renderApp';
 import { createCounts, StockFixture } from '@/dev/testing/stockFixtures';
 import { fillField, pressControl } from '@/dev/testing/userActions';
+import { updateSale } from '@/lib/domain/sales/commands';
 import { selectSales } from '@/lib/domain/sales/selectors';
 
 async function openSheet(askingPrice = 6) {
@@ -55,4 +56,16 @@ test.each([
   await pressControl(/^Sell /);
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(listSales()).toEqual([]);
+});
+
+test('Undo in the toast says why it is refused after the sale was edited', async () => {
+  const fixture = new StockFixture(createCounts(8, 14, 0), { askingPrice: 6 });
+  const { openScreen, getRecords, runtime } = await renderApp(fixture.records);
+  await openScreen('MarkSold', { groupId: fixture.groupId });
+  await pressControl(/^Sell /);
+  await screen.findByText(/^Sold /);
+  const [{ id: saleId }] = selectSales(getRecords());
+  await act(() => runtime.recordStore.commit(updateSale, { saleId, price: 5 }));
+  await pressControl('Undo');
+  expect(await screen.findByText(/^This can’t be undone, because/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
@@ -16,10 +17,11 @@ import { HeaderStats } from '@/components/ui/HeaderStats';
 import { useListContentStyle } from '@/components/ui/layout';
 import { MessageView } from '@/components/ui/MessageView';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { HeaderButton, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useSalesReport, type PeriodSelection } from '@/hooks/sales/useSalesReport';
 import { describeAmounts, describePeriod } from '@/hooks/sales/wording';
+import { useSalesCsvExport } from '@/hooks/spreadsheets/useSalesCsvExport';
 import { useFormat } from '@/hooks/useFormat';
 import { useAllRecords } from '@/hooks/useRecords';
 import { sumSales } from '@/lib/domain/sales/selectors';
@@ -52,6 +54,7 @@ function SalesListRow({ item }: { item: SalesListItem }) {
 export function SalesHistoryScreen({ navigation }: ScreenProps<'SalesHistory'>) {
   const format = useFormat();
   const records = useAllRecords();
+  const exportSales = useSalesCsvExport();
   const contentStyle = useListContentStyle({ gap: 0 });
   const [selection, setSelection] = useState<PeriodSelection>({ unit: 'month', offset: 0 });
   const [grouping, setGrouping] = useState<SalesGrouping>('date');
@@ -94,6 +97,7 @@ export function SalesHistoryScreen({ navigation }: ScreenProps<'SalesHistory'>) 
         leading="back"
         eyebrow={period ? describePeriod(period, format) : 'All time'}
         title={TITLE}
+        actions={<HeaderButton icon={Share} label="Export sales" onPress={exportSales} />}
       >
         <HeaderStats
           stats={[

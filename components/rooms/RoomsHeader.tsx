@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { HeaderStats } from '@/components/ui/HeaderStats';
 import { HeaderButton, ScreenHeader, type ScreenHeaderProps } from '@/components/ui/ScreenHeader';
 import { useRecords } from '@/hooks/useRecords';
+import { selectOpenBroods } from '@/lib/domain/breeding/selectors';
 import { countFish, selectActiveGroups } from '@/lib/domain/stock/selectors';
 import { selectTanks } from '@/lib/domain/tanks/selectors';
 
@@ -13,9 +14,7 @@ export function RoomsHeader({ children, ...overrides }: Partial<ScreenHeaderProp
   const navigation = useNavigation();
   const tankCount = useRecords((records) => selectTanks(records).length);
   const fishCount = useRecords((records) => countFish(selectActiveGroups(records)));
-  const broodCount = useRecords(
-    (records) => records.brood.listUndeleted().filter((brood) => !brood.closed).length
-  );
+  const broodCount = useRecords((records) => selectOpenBroods(records).length);
   const hasTanks = tankCount > 0;
 
   return (

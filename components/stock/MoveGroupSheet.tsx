@@ -23,7 +23,7 @@ export function MoveGroupSheet({ group, heading }: GroupSheetProps) {
   const format = useFormat();
   const records = useAllRecords();
   const runCommand = useCommand({ isSingleUse: true });
-  const { control, handleSubmit, setValue, values } = useMoveForm(group);
+  const { control, formState, handleSubmit, setValue, values } = useMoveForm(group);
   const joinableGroups = listJoinableGroups(records, group, values.toTankId);
   const joinedGroup = joinableGroups.find(({ id }) => id === values.joinGroupId);
   const canJoinInOwnTank = listJoinableGroups(records, group, group.tankId).length > 0;
@@ -53,6 +53,7 @@ export function MoveGroupSheet({ group, heading }: GroupSheetProps) {
   return (
     <SheetScreen
       {...heading}
+      isDirty={!values.isWholeGroup && !!formState.dirtyFields.counts}
       footer={
         <SheetSubmit label={`Move ${fishText}`} summary={getSummary()} onPress={submitForm} />
       }
