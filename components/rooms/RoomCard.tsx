@@ -9,7 +9,7 @@ import { RecordThumbnail } from '@/components/photos/RecordThumbnail';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { CountLabel } from '@/components/ui/CountLabel';
+import { CountedContent } from '@/components/ui/CountLabel';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { useDeleteRoom } from '@/hooks/rooms/useDeleteRoom';
@@ -72,11 +72,10 @@ export function RoomCard({ summary }: { summary: RoomSummary }) {
     >
       <View className="flex-row items-center gap-3">
         {!room && <IconCircle icon={Inbox} tone="gray" />}
-        <View className="flex-1">
+        <CountedContent count={fishCount}>
           <AppText variant="cardTitle">{name}</AppText>
           <AppText variant="meta">{details}</AppText>
-        </View>
-        <CountLabel count={fishCount} />
+        </CountedContent>
         <AppIcon icon={ChevronRight} />
       </View>
       {room && tanks.length > 0 && <TankTiles tanks={tanks} />}

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsLargeText } from '@/components/ui/layout';
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
 import type { NewSaleForm } from '@/hooks/sales/useNewSaleForm';
 import { describeCounts, GENDER_LABELS } from '@/hooks/stock/wording';
@@ -27,13 +28,14 @@ type BagCountFieldProps = NumberFieldProps & {
 
 function BagCountField({ initialCount, onCountChange, ...props }: BagCountFieldProps) {
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState(initialCount ? String(initialCount) : '');
   return (
     <NumberField
       {...props}
       isInteger
       placeholder="0"
-      className="min-w-[72px] flex-1"
+      className={`flex-1 ${isLargeText ? 'min-w-[128px]' : 'min-w-[72px]'}`}
       value={text}
       onChangeText={(nextText) => {
         setText(nextText);

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
-
 import { RecordThumbnail } from '@/components/photos/RecordThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CheckMark } from '@/components/ui/Checkbox';
-import { CountLabel } from '@/components/ui/CountLabel';
+import { CountedContent } from '@/components/ui/CountLabel';
+import { useIsLargeText } from '@/components/ui/layout';
 import type { RowInteractionProps } from '@/components/ui/rowInteraction';
 import { AGE_CLASS_LABELS, describeAge, describeCounts } from '@/hooks/stock/wording';
 import { useFormat } from '@/hooks/useFormat';
@@ -31,6 +30,7 @@ export function GroupCard({
   ...interaction
 }: GroupCardProps) {
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const scientificName = tankName ? null : group.scientificName;
   const details = joinDetails(
     tankName,
@@ -51,14 +51,14 @@ export function GroupCard({
       {...interaction}
     >
       {interaction.isSelected !== undefined && <CheckMark isChecked={interaction.isSelected} />}
-      {isSummary && (
+      {isSummary && !isLargeText && (
         <RecordThumbnail
           ownerId={group.id}
           isEmpty={group.total === 0}
           className="size-16 rounded-xl"
         />
       )}
-      <View className="flex-1">
+      <CountedContent count={group.total}>
         <AppText variant="cardTitle" numberOfLines={3}>
           {title ?? getGroupName(group)}
         </AppText>
@@ -72,8 +72,7 @@ export function GroupCard({
           {details}
         </AppText>
         <GroupPills group={group} hasCounts={!isSummary} />
-      </View>
-      <CountLabel count={group.total} />
+      </CountedContent>
     </Card>
   );
 }

@@ -2,7 +2,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { Controller, useFormState, useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/ChoiceField';
@@ -161,7 +160,7 @@ export function TankFormFields({ control, isNew, onTemperatureUnitChange }: Tank
         />
       </FormSection>
       <FormSection title="Target temperature">
-        <View className="flex-row gap-3">
+        <FieldRow>
           <FormNumberField control={control} name="tempMinC" label="Min" className="flex-1" />
           <FormNumberField
             control={control}
@@ -184,7 +183,7 @@ export function TankFormFields({ control, isNew, onTemperatureUnitChange }: Tank
               />
             }
           />
-        </View>
+        </FieldRow>
       </FormSection>
       <RowGroup>
         <LightingSection control={control} />

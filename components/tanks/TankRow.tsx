@@ -3,7 +3,6 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { TankBroodPill } from '@/components/breeding/TankBroodPill';
 import { CareStatusPill } from '@/components/logs/CareStatusPill';
@@ -12,7 +11,8 @@ import { OverdueReminderPill } from '@/components/reminders/OverdueReminderPill'
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { CheckMark } from '@/components/ui/Checkbox';
-import { CountLabel } from '@/components/ui/CountLabel';
+import { CountedContent } from '@/components/ui/CountLabel';
+import { useIsLargeText } from '@/components/ui/layout';
 import { PillRow } from '@/components/ui/Pill';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { useDeleteTanks } from '@/hooks/tanks/useDeleteTanks';
@@ -37,6 +37,7 @@ export const TankRow = memo(function TankRow({ tank, isSelected, onToggle }: Tan
   const fishCount = useRecords((records) => countFishInTank(records, tankId));
   const description = describeTank(useFormat(), tank);
   const isSelecting = isSelected !== undefined;
+  const hasThumbnail = !(useIsLargeText() && isSelecting);
 
   return (
     <SwipeRow
@@ -67,8 +68,8 @@ export const TankRow = memo(function TankRow({ tank, isSelected, onToggle }: Tan
         onLongPress={() => onToggle(tankId)}
       >
         {isSelecting && <CheckMark isChecked={isSelected} />}
-        <RecordThumbnail ownerId={tankId} isEmpty={fishCount === 0} />
-        <View className="flex-1">
+        {hasThumbnail && <RecordThumbnail ownerId={tankId} isEmpty={fishCount === 0} />}
+        <CountedContent count={fishCount}>
           <AppText variant="cardTitle" accessibilityLabel={`${tank.name},`} numberOfLines={2}>
             {tank.name}
           </AppText>
@@ -78,8 +79,7 @@ export const TankRow = memo(function TankRow({ tank, isSelected, onToggle }: Tan
             <CareStatusPill tankId={tankId} />
             <TankBroodPill tankId={tankId} />
           </PillRow>
-        </View>
-        <CountLabel count={fishCount} />
+        </CountedContent>
       </Card>
     </SwipeRow>
   );

@@ -39,7 +39,7 @@ export function Chip({
         className={`min-h-[38px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-[19px] border px-3.5 py-1 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
       >
         {icon && <AppIcon icon={icon} color={color} size={16} />}
-        <AppText variant="label" color={color} className="shrink font-medium">
+        <AppText variant="label" color={color} numberOfLines={2} className="shrink font-medium">
           {label}
         </AppText>
       </View>

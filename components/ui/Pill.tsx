@@ -23,8 +23,17 @@ export function Pill({ label, tone = 'gray', icon, accessibilityLabel }: PillPro
       className="max-w-full flex-row items-center gap-1 rounded-xl px-2 py-[3px]"
       style={{ backgroundColor }}
     >
-      {icon && <AppIcon icon={icon} color={tone} size={13} />}
-      <AppText variant="caption" color={tone} className="shrink font-semibold">
+      {icon && (
+        <View>
+          <AppIcon icon={icon} color={tone} size={13} />
+        </View>
+      )}
+      <AppText
+        variant="caption"
+        color={tone}
+        maxFontSizeMultiplier={1.6}
+        className="shrink font-semibold"
+      >
         {label}
       </AppText>
     </View>

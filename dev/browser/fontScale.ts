@@ -5,7 +5,7 @@ interface Fiber {
   return: Fiber | null;
 }
 
-const TEXT_SELECTOR = '[dir="auto"]:not([data-scaled]), input:not([data-scaled])';
+const TEXT_SELECTOR = ':is([dir="auto"], [dir="auto"] > span, input):not([data-scaled])';
 
 /** react-native-web does not pass `maxFontSizeMultiplier` to the DOM, so it is read from React. */
 function findMaxMultiplier(element: Element): number {

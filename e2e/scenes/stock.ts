@@ -1,7 +1,7 @@
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { expect } from '@/e2e/support/app';
 import type { Scene } from '@/e2e/support/scenes';
-import { closeSheet, openGroup } from '@/e2e/support/stock';
+import { closeSheet } from '@/e2e/support/stock';
 import { applyChanges } from '@/lib/domain/records';
 import { recordLoss } from '@/lib/domain/stock/adjustments';
 import { NO_FISH } from '@/lib/domain/stock/counts';
@@ -82,7 +82,9 @@ export const scenes: Record<string, Scene> = {
 
   async 'group detail'(app, capture) {
     await app.launch('sample');
-    await openGroup(app, 'Panda cory');
+    await app.openTab('Stock');
+    await app.getField('Search species, variant or tank').fill('panda');
+    await app.tap(/^Panda cory,/);
     await capture('group-detail');
     for (const action of ['Record loss', 'Change gender', 'Recount', 'Add to group']) {
       await app.tap(action);
