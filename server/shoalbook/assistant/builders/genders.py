@@ -41,6 +41,7 @@ MISTAKE_WORDS = frozenset(
 def is_predicate(gender: Span) -> bool:
     """Return whether the gender is what is said of the fish: "are male", "as male", "to male"."""
     link = gender.find_previous(Kind.ARTICLE, Kind.FILLER, Kind.WORD)
+    link = link.previous if link.text == "in" else link
     is_outcome = link.kind is Kind.SEXING and link.text.startswith(("turn", "prove", "bec", "end"))
     return link.kind is Kind.COPULA or is_outcome or link.matches(Kind.PREPOSITION, "as", "to")
 

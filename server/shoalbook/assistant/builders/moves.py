@@ -34,7 +34,9 @@ def check_implied_move(clause: Clause, state: SentenceState) -> None:
         return
     has_bare_code = is_code(destinations[0].text)
     for span in take_until(clause.spans, Kind.TANK):
-        is_other_verb = span.kind in (Kind.SETTING, Kind.COUNTING, Kind.REPLACE, Kind.DELETE)
+        is_other_verb = span.kind in (Kind.SETTING, Kind.COUNTING) or (
+            has_bare_code and span.kind in (Kind.REPLACE, Kind.DELETE)
+        )
         is_unknown = span.kind is Kind.WORD and (has_bare_code or not has_past_tense(clause.spans))
         if is_other_verb or (is_unknown and not clause.is_elliptical):
             raise state.create_unclear_error(span)
@@ -61,6 +63,17 @@ def take_destination_id(clause: Clause, state: SentenceState) -> str:
     companions = clause.consume(filter(is_companion, clause.find(Kind.GROUP)[1:]))
     if destinations := clause.consume(find_destinations(clause.spans)[:1]):
         return resolve_tank(destinations[0], clause, state)
+    # "Move the otos in the nano" names a destination if they are not there.
+    group_tank_ids = {
+        state.get_tank_id(item) for span in clause.find(Kind.GROUP) for item in span.ids
+    }
+    for tank in clause.find(Kind.TANK):
+        if (
+            group_tank_ids
+            and tank.get_preposition() == "in"
+            and group_tank_ids.isdisjoint(tank.ids)
+        ):
+            return resolve_tank(clause.consume([tank])[0], clause, state)
     tank_ids = {state.get_tank_id(group_id) for span in companions for group_id in span.ids}
     if not tank_ids and has_word(clause.spans, "there", "it", "that tank"):
         tank_ids = set(state.last_tank_ids)

@@ -196,6 +196,8 @@ def build_photo(clause: Clause, state: SentenceState) -> list[Operation]:
         has_word(clause.spans, *REMOVAL_WORDS) and not clause.has(Kind.ADD)
     ):
         return build_photo_deletion(clause, state)
-    if has_word(clause.spans[:3], *OTHER_PHOTO_VERBS):
+    # An unknown verb before "the photo" acts on one that exists.
+    is_existing = clause.spans[0].kind is Kind.WORD and clause.spans[0].following.text == "the"
+    if has_word(clause.spans[:3], *OTHER_PHOTO_VERBS) or (is_existing and not clause.has(Kind.ADD)):
         raise ClarificationError("missing_photo_action")
     return build_photo_attachment(clause, state)

@@ -70,6 +70,8 @@ def read_price(number: Span, clause: Clause) -> Price | None:
         return Price(number.value, unit_size)
     if marker.matches(Kind.RATE, "each"):
         return Price(number.value, 1, is_per_item=marker.text in ("each", "ea", "apiece"))
+    if number.find_previous(Kind.COMMA, Kind.COPULA).text in ("unit price", "price each"):
+        return Price(number.value, 1)
     if is_labelled_total(number, clause):
         return Price(number.value)
     if not is_price(number) or (marker.kind is Kind.RATE and not number.label):

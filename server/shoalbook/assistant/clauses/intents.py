@@ -16,7 +16,7 @@ from shoalbook.assistant.spans import (
 
 BIRTH_VERBS = ("drop", "drops", "dropped", "dropping", "popped")
 # These report a birth only beside a word for fry.
-WEAK_BIRTH_VERBS = ("had", "released", "release", "threw", "produced")
+WEAK_BIRTH_VERBS = ("had", "gave", "given", "released", "release", "threw", "produced")
 SIGHTING_VERBS = ("has", "have", "got", "new", "found", "spotted", "saw", "noticed")
 NUMERIC_SETTINGS = ("capacity", "lighting", "photoperiod", "minimum", "maximum", "target")
 
@@ -96,8 +96,12 @@ def is_gender_statement(spans: list[Span]) -> bool:
         )
         if is_link and link in spans and gender.following.kind is not Kind.GROUP:
             return True
-    if has_span(genders, Kind.SEX, "unsexed") and has_word(spans, "found", "spotted"):
-        return len(genders) > 1
+    if len({gender.label for gender in genders}) > 1:
+        # Further words may intervene: "a female is in reality a male".
+        between = spans[spans.index(genders[0]) : spans.index(genders[-1])]
+        is_found = has_span(genders, Kind.SEX, "unsexed") and has_word(spans, "found", "spotted")
+        if is_found or has_span(between, Kind.COPULA):
+            return True
     return bool(genders) and (
         has_span(spans, Kind.SEXING) or has_word(spans, "make", "set", "among", "amongst")
     )

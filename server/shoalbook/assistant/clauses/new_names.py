@@ -62,6 +62,8 @@ def find_name(start: Span, prompt: str) -> list[Span]:
             start.iterate_following(),
         )
     )
+    if spans and prompt.startswith(("in ", "into ", "by "), spans[0].start):
+        spans.pop(0)
     if spans and prompt[: spans[0].start].endswith(OPENING_QUOTES):
         closing_quote = CLOSING_QUOTE.search(prompt, spans[0].start)
         if closing_quote:

@@ -92,6 +92,8 @@ class NameRecognizer:
         required = index.remove_optional_keys(keys)
         ids = index.find_ids(required)
         exact_ids = {room_id for room_id in ids if index.get_required_keys(room_id) == required}
+        if keys[0] == "room":
+            ids = {room_id for room_id in ids if index.keys_by_id[room_id][0] == "room"}
         is_whole_name = any(index.keys_by_id[room_id] in (keys, ("the", *keys)) for room_id in ids)
         is_distinctive = any(
             not is_code(key) and key not in COMMON_MODIFIERS and get_word_kind(key) is Kind.WORD

@@ -9,9 +9,9 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 from spellchecker import SpellChecker
 
-from shoalbook.assistant.catalog import Catalog, get_name_key
+from shoalbook.assistant.catalog import TANK_NOUN_KEYS, Catalog, get_name_key
 from shoalbook.assistant.recognition.lexicon import PHRASES, UNITS, get_word_kind
-from shoalbook.assistant.recognition.tokens import Token
+from shoalbook.assistant.recognition.tokens import Token, create_number_token
 from shoalbook.assistant.spans import Kind
 from shoalbook.assistant.vocabulary import (
     CARDINALS,
@@ -111,7 +111,9 @@ class SpellingCorrector:
         corrected: list[Token] = []
         for index, token in enumerate(tokens):
             previous = corrected[-1] if corrected else None
-            if not token.text.isalpha():
+            if previous and self.is_tank_number_list(previous, token):
+                corrected += self.split_at_comma(token)
+            elif not token.text.isalpha():
                 corrected.append(token)
             elif previous and self.is_split_name_word(previous.text, token.text):
                 corrected[-1] = Token(previous.text + token.text, previous.start, token.end)
@@ -120,6 +122,23 @@ class SpellingCorrector:
                 words = self.expand_initial(previous, token, following) or self.correct_word(token)
                 corrected.extend(replace(token, text=word) for word in words)
         return corrected
+
+    def is_tank_number_list(self, previous: Token, token: Token) -> bool:
+        """Return whether the comma of "growout 1,2" separates tanks and is no decimal mark."""
+        first, comma, _ = self.prompt[token.start : token.end].partition(",")
+        if not comma or token.value is None or token.value >= 1000:
+            return False
+        key = get_name_key(previous.text)
+        return key in TANK_NOUN_KEYS or (key, first) in self.tank_key_pairs
+
+    def split_at_comma(self, token: Token) -> list[Token]:
+        comma = self.prompt.index(",", token.start)
+        left, right = self.prompt[token.start : comma], self.prompt[comma + 1 : token.end]
+        return [
+            create_number_token(int(left), token.start, comma),
+            Token(",", comma, comma + 1),
+            create_number_token(int(right), comma + 1, token.end),
+        ]
 
     def is_split_name_word(self, left: str, right: str) -> bool:
         joined = left + right

@@ -47,7 +47,9 @@ def match_range(span: Span, earlier: list[Span], catalog: Catalog) -> Span | Non
     if span.kind is not Kind.TANK or len(earlier) < 2 or earlier[-2].kind is not Kind.TANK:
         return None
     first, link = earlier[-2:]
-    is_move = has_any_kind([*earlier, *span.iterate_following()], Kind.MOVE, Kind.GROUP)
+    is_move = has_any_kind(
+        [*earlier, *span.iterate_following()], Kind.MOVE, Kind.GROUP, Kind.RENAME
+    )
     is_weak_link = link.text == "to" or (link.text == "-" and link.end == span.start)
     if (
         not (link.label == "through" or (is_weak_link and not is_move))

@@ -11,10 +11,12 @@ TOKEN_PATTERN = re.compile(
     r"""
       (?P<literal> (?<![^\W\d_])
         (?: n[o0][23] | nh[34] | co2 | po4 | h2o | w/c | w/(?=\s) | [ap]\.m\b\.? )
-        | \d{4}-\d\d-\d\d | \d{1,2}:\d\d(?![\d%]) )
+        | rs\. | \d{4}-\d\d-\d\d | \d\d?[:h]\d\d(?![\d%]) )
+    | (?P<dotted_date> \d\d?\.\d\d?\.20\d\d | (?<=\bon\ )\d\d?\.\d\d?\.(?!\d) )
+    | (?P<rupee_suffix> (?<=\d)/- )
     | (?P<ordinal> \d{1,2} (?:st|nd|rd|th) \b )
     | (?P<thousands> \d{1,3} (?:,\d{3})+ (?![\d%]) )
-    | (?P<number> (?<![a-z,\d]) (?<!tanks\ ) \d{1,6},\d\d? (?!\d|,\d|\ and\ \d) | (?<=ph)\d,\d
+    | (?P<number> (?<![,\d]) \d{1,6},\d\d? (?![\d%]|,\d)
         | \d{1,9} (?:\.\d{1,6})? | (?<![\w.]) \.\d{1,6} )
     | (?P<word> [^\W\d_º]+ (?:['\u2019][^\W\d_]+)* )
     | (?P<arrow> [-=]*> | [\u2192\u279c\u27a1\u21d2] )
@@ -72,8 +74,10 @@ def split_tokens(text: str) -> list[Token]:
                         Token(word, start, end, float(word) if word.isdecimal() else None)
                     )
             case "literal":
-                word = source.lower().replace(".", "")
+                word = re.sub(r"(?<=\d)h", ":", source.lower().replace(".", ""))
                 tokens.append(Token(REPLACEMENTS.get(word, [word])[0], start, end))
+            case "dotted_date":
+                tokens.append(Token(source, start, end))
             case "ordinal":
                 tokens.append(Token(f"{int(source[:-2])}th", start, end))
             case "thousands":
