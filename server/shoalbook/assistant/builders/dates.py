@@ -35,7 +35,7 @@ def is_bare_hour(number: Span, is_reminder: bool) -> bool:
         is_dated = bool(following.time.part_of_day) or (
             follows_time and following.kind is not Kind.RATE
         )
-        return is_marked and is_dated
+        return is_dated and number.get_preposition() == "at" and number.value < 24
     is_count = (
         following.kind in (*FISH_NOUNS, Kind.EQUIPMENT, Kind.WATER_CHANGE, Kind.TANK_NOUN)
         or number.previous.text == "to"

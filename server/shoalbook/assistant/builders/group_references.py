@@ -28,12 +28,16 @@ def filter_by_age(group_ids: list[str], clause: Clause, state: SentenceState) ->
 
 
 def has_stated_genders(group_id: str, clause: Clause, state: SentenceState) -> bool:
-    """Return whether the group could supply the clause: a pair never comes from unsexed young."""
+    """Return whether the group has fish of each gender that the clause takes from it."""
     counts = state.get_counts(group_id)
+    labels = [span.label for span in clause.find(Kind.SEX)]
     if clause.intent is Intent.GENDER:
-        return bool(counts["unsexed"]) or len(clause.find(Kind.SEX)) > 1
-    is_sexed = clause.has(Kind.SET) or clause.has(Kind.SEX, "male", "female")
-    return not is_sexed or bool(counts["male"] or counts["female"])
+        labels = (
+            labels[:1] if len(labels) == 2 and len(clause.find(Kind.NUMBER)) < 2 else ["unsexed"]
+        )
+    elif clause.has(Kind.SET):
+        labels += ["male", "female"]
+    return all(count for gender, count in counts.items() if gender in labels)
 
 
 def filter_by_context(group_ids: list[str], clause: Clause, state: SentenceState) -> list[str]:

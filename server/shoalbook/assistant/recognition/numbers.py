@@ -124,16 +124,14 @@ def merge_number_words(tokens: list[Token]) -> list[Token]:
             and words[1] not in ("", ",", ".")
         ):
             words[0] = TANK_NUMBER_HOMOPHONES[token.text]
-        # "Two couples" and "a breeding couple" are pairs.
-        is_pair = token.text == "couple" and (previous == "breeding" or previous.isdecimal())
+        if token.text == "couple" and (previous == "breeding" or previous.isdecimal()):
+            words[0] = token.text = "pair"
         is_rate = token.text in ("a", "dozen") and previous in ("per", "/")
         length = 1
         if ordinal := parse_ordinal(words):
             length = ordinal[1]
             token = Token(f"{ordinal[0]}th", token.start, tokens[index + length - 1].end)
-        elif not (is_pronoun or is_rate or is_pair) and (
-            number := parse_number(words, token.value)
-        ):
+        elif not (is_pronoun or is_rate) and (number := parse_number(words, token.value)):
             length = number[1]
             end = tokens[index + length - 1].end
             token = create_number_token(number[0], token.start, end, token.value is None)

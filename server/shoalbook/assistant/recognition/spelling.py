@@ -11,7 +11,7 @@ from spellchecker import SpellChecker
 
 from shoalbook.assistant.catalog import TANK_NOUN_KEYS, Catalog, get_name_key
 from shoalbook.assistant.recognition.lexicon import PHRASES, UNITS, get_word_kind
-from shoalbook.assistant.recognition.tokens import Token, create_number_token
+from shoalbook.assistant.recognition.tokens import Token, create_number_token, normalize_word
 from shoalbook.assistant.spans import Kind
 from shoalbook.assistant.vocabulary import (
     CARDINALS,
@@ -52,6 +52,7 @@ PREFERRED_KINDS = frozenset(
 # After a number, these letters are units or genders and never initials.
 UNIT_LETTERS = frozenset("mfcxuwhp")
 NUMBER_PREFIXES = frozenset({"ph", "wc", "x", "m", "f"})
+SPELLED_ABBREVIATIONS = ("ph", "wc", "qt", "ob", "gh", "kh", "pm")
 MIN_ABBREVIATION_LENGTH = 4
 NICKNAMES = sorted(name + suffix for name in (*NAME_KEYS, *SPECIES_WORDS) for suffix in ("", "s"))
 
@@ -115,8 +116,9 @@ class SpellingCorrector:
                 corrected += self.split_at_comma(token)
             elif not token.text.isalpha():
                 corrected.append(token)
-            elif previous and self.is_split_name_word(previous.text, token.text):
-                corrected[-1] = Token(previous.text + token.text, previous.start, token.end)
+            elif previous and self.is_split_word(previous.text, token.text):
+                word = " ".join(normalize_word(previous.text + token.text))
+                corrected[-1] = Token(word, previous.start, token.end)
             else:
                 following = tokens[index + 1] if index + 1 < len(tokens) else None
                 words = self.expand_initial(previous, token, following) or self.correct_word(token)
@@ -140,8 +142,11 @@ class SpellingCorrector:
             create_number_token(int(right), comma + 1, token.end),
         ]
 
-    def is_split_name_word(self, left: str, right: str) -> bool:
+    def is_split_word(self, left: str, right: str) -> bool:
         joined = left + right
+        if len(left) == len(right) == 1:
+            # Dictation spells out "pH" and "QT".
+            return joined in SPELLED_ABBREVIATIONS
         is_name_word = (
             joined in self.catalog.name_words or joined.removesuffix("s") in self.catalog.name_words
         )

@@ -116,6 +116,8 @@ def is_in_tank_position(
     previous, preposition = span.previous, span.get_preposition()
     if previous.kind is Kind.TANK_NOUN and not match.is_exact:
         return False
+    if span.label in VOLUME_UNITS and previous.text == "both":
+        return not has_span(earlier, Kind.TANK)
     is_after_setting = has_any_kind(earlier[-6:], *VALUE_SETTING_KINDS)
     is_located = preposition in ("in", "on") or (
         preposition in ("to", "from") and not is_after_setting
