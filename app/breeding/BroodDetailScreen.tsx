@@ -23,6 +23,7 @@ import {
   formatSurvival,
   getBroodAgeDays,
   getBroodName,
+  NO_VALUE,
 } from '@/hooks/breeding/wording';
 import { useToday } from '@/hooks/logs/useToday';
 import { getTankName } from '@/hooks/stock/wording';
@@ -39,8 +40,6 @@ import { findTank } from '@/lib/domain/tanks/selectors';
 import type { Formatter } from '@/lib/utils/formatter';
 import { joinDetails } from '@/lib/utils/text';
 
-const NO_VALUE = '–';
-
 function listStats(records: Records, brood: Brood, today: Date, format: Formatter): HeaderStat[] {
   const { bornAt, latestCount, peakCount, survival } = getTimeline(records, brood.id);
   const dayCount = getBroodAgeDays(records, brood, today);
@@ -49,7 +48,7 @@ function listStats(records: Records, brood: Brood, today: Date, format: Formatte
   const isEggCount = latestCount ? isEggStage(latestCount.breedingEvent) : !bornAt;
   const openAge = bornAt
     ? { label: dayCount === 1 ? 'Day old' : 'Days old', value: dayCount }
-    : { label: 'Since spawning', value: `Day ${format.formatNumber(dayCount + 1)}` };
+    : { label: 'Incubation', value: `Day ${format.formatNumber(dayCount + 1)}` };
   const startDate = getStartDate(records, brood);
   return [
     brood.closed
@@ -116,13 +115,13 @@ function BroodDetail({ brood }: { brood: Brood }) {
         <SectionHeader title="Timeline" />
         <BroodStages
           timeline={getTimeline(records, brood.id)}
-          isOpen={isOpen}
+          brood={brood}
           onLogEvent={isOpen && hasTank ? logEvent : undefined}
         />
         <KinshipNote groupId={groupId} secondGroupId={secondGroupId} />
         <BroodActions brood={brood} hasOffspring={hasOffspring} />
       </ScreenScrollView>
-      <BroodFooter brood={brood} />
+      {isOpen && <BroodFooter brood={brood} />}
     </Screen>
   );
 }

@@ -14,13 +14,10 @@ function NextStepButtons({ brood }: { brood: Brood }) {
   const navigation = useNavigation();
   const format = useFormat();
   const records = useAllRecords();
-  const { logEvent, addFry, reopenClosed } = useBroodActions(brood);
+  const { logEvent, addFry } = useBroodActions(brood);
   const fryCount = countUnstockedFry(records, brood.id);
   const countFry = () => logEvent('fryCount');
 
-  if (brood.closed) {
-    return <Button variant="secondary" label="Reopen brood" onPress={reopenClosed} />;
-  }
   if (!findTank(records, brood.tankId)) {
     const openMoveSheet = () => navigation.navigate('MoveBrood', { broodId: brood.id });
     return <Button label="Choose a tank" onPress={openMoveSheet} />;
@@ -47,6 +44,7 @@ function NextStepButtons({ brood }: { brood: Brood }) {
   );
 }
 
+/** The next step of an open brood. */
 export function BroodFooter({ brood }: { brood: Brood }) {
   return (
     <FooterBar>

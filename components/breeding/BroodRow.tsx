@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import EggOff from 'lucide-react-native/icons/egg-off';
 import { memo } from 'react';
 
 import { CountLabel } from '@/components/ui/CountLabel';
@@ -22,10 +20,7 @@ import { getStartDate, getTimeline } from '@/lib/domain/breeding/timeline';
 import type { Brood } from '@/lib/domain/schemas';
 import { joinDetails } from '@/lib/utils/text';
 
-import { STAGE_APPEARANCES } from './appearance';
-
-const CLOSED_APPEARANCE = { icon: Check, tone: 'green' } as const;
-const FAILED_APPEARANCE = { icon: EggOff, tone: 'red' } as const;
+import { getBroodAppearance } from './appearance';
 
 /** Opens Brood Detail. */
 export const BroodRow = memo(function BroodRow({
@@ -40,7 +35,6 @@ export const BroodRow = memo(function BroodRow({
   const today = useToday();
   const records = useAllRecords();
   const { stage = 'spawn', latestCount, survival } = getTimeline(records, brood.id);
-  const closedAppearance = brood.failed ? FAILED_APPEARANCE : CLOSED_APPEARANCE;
   const title = getBroodName(records, brood);
   const subtitle = joinDetails(
     getTankName(records, brood.tankId),
@@ -55,7 +49,7 @@ export const BroodRow = memo(function BroodRow({
 
   return (
     <ListRow
-      {...(brood.closed ? closedAppearance : STAGE_APPEARANCES[stage])}
+      {...getBroodAppearance(brood, stage)}
       title={title}
       subtitle={subtitle}
       position={position}

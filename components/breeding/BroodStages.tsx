@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -17,13 +16,11 @@ import {
   type TimelineStep,
 } from '@/lib/domain/breeding/timeline';
 import { BREEDING_EVENT_LABELS } from '@/lib/domain/logs/entryFields';
-import { BREEDING_EVENTS, type BreedingEvent } from '@/lib/domain/schemas';
+import { BREEDING_EVENTS, type Brood, type BreedingEvent } from '@/lib/domain/schemas';
 import type { Formatter } from '@/lib/utils/formatter';
 import { joinDetails } from '@/lib/utils/text';
 
-import { STAGE_APPEARANCES } from './appearance';
-
-const DONE_APPEARANCE = { icon: Check, tone: 'green' } as const;
+import { DONE_APPEARANCE, getBroodAppearance } from './appearance';
 
 interface StageRowProps {
   marker: ReactNode;
@@ -70,13 +67,13 @@ function describeStep(step: TimelineStep, timeline: BroodTimeline, format: Forma
 
 interface BroodStagesProps {
   timeline: BroodTimeline;
-  isOpen: boolean;
+  brood: Brood;
   /** Without it, the stages still to come are not listed. */
   onLogEvent?: (event: BreedingEvent) => void;
 }
 
 /** The entries of a brood, followed by the stages still to come. Skipped stages are omitted. */
-export function BroodStages({ timeline, isOpen, onLogEvent }: BroodStagesProps) {
+export function BroodStages({ timeline, brood, onLogEvent }: BroodStagesProps) {
   const navigation = useNavigation();
   const format = useFormat();
   const { steps, stage } = timeline;
@@ -97,7 +94,7 @@ export function BroodStages({ timeline, isOpen, onLogEvent }: BroodStagesProps) 
       survivalText && `${survivalText} survival`,
       text,
     ];
-    const appearance = isOpen && isLatest ? STAGE_APPEARANCES[breedingEvent] : DONE_APPEARANCE;
+    const appearance = isLatest ? getBroodAppearance(brood, breedingEvent) : DONE_APPEARANCE;
     return (
       <StageRow
         key={entryId}

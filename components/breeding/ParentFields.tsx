@@ -30,6 +30,7 @@ export function SecondParentField({
           label="Other parent"
           options={[NO_SECOND_PARENT, ...choices]}
           value={secondGroupId}
+          hint={choices.find((choice) => choice.value === secondGroupId)?.detail}
           onChange={onChange}
         />
       )}
@@ -48,13 +49,15 @@ interface ParentFieldsProps {
 
 export function ParentFields({ value, onChange, broodId, error }: ParentFieldsProps) {
   const { groupId, secondGroupId } = value;
+  const choices = useParentChoices({ broodId });
   return (
     <>
       <SelectField
         label="Pair or group"
         placeholder="Choose the parents"
         emptyMessage="Add the parents to your stock first"
-        options={useParentChoices({ broodId })}
+        options={choices}
+        hint={choices.find((choice) => choice.value === groupId)?.detail}
         value={groupId}
         error={error}
         onChange={(id) =>

@@ -1,6 +1,5 @@
 import type { Kinship } from '@/lib/domain/breeding/ancestry';
 import { getBroodSpecies } from '@/lib/domain/breeding/fry';
-import type { BroodStatistics } from '@/lib/domain/breeding/statistics';
 import {
   countDaysBetween,
   getStartDate,
@@ -14,6 +13,8 @@ import type { Brood } from '@/lib/domain/schemas';
 import { getGroupName } from '@/lib/domain/stock/selectors';
 import type { Formatter } from '@/lib/utils/formatter';
 import { joinDetails } from '@/lib/utils/text';
+
+export const NO_VALUE = '–';
 
 const ORDINAL_SUFFIXES: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd' };
 
@@ -84,27 +85,6 @@ export function describeKinship(kinship: Kinship): { title: string; message: str
     case 'sharedGrandparent':
       return { title: 'These groups share an ancestor', message: `Both descend from ${name}.` };
   }
-}
-
-/** The figures that have a value: size, survival and interval. */
-export function listAverages(
-  { averageSize, averageSurvival, averageIntervalDays }: BroodStatistics,
-  format: Formatter
-): { label: string; value: string }[] {
-  return [
-    averageSize !== undefined && {
-      label: 'Average size',
-      value: format.formatNumber(averageSize, 0),
-    },
-    averageSurvival !== undefined && {
-      label: 'Survival',
-      value: formatSurvival(averageSurvival, format),
-    },
-    averageIntervalDays !== undefined && {
-      label: 'Days apart',
-      value: format.formatNumber(averageIntervalDays, 0),
-    },
-  ].filter((figure) => figure !== false);
 }
 
 /** "F2 · Rack A1". The generation is omitted for founders. */

@@ -45,6 +45,15 @@ it('names a cross after both variants', () => {
   });
 });
 
+it('names each variant once in a backcross', () => {
+  const partnerId = fixture.addGroup(fixture.tankId, { male: 1 }, { variant: 'Red Dragon' });
+  const crossId = fixture.raiseFry(fixture.groupId, partnerId);
+
+  expect(fixture.getGroup(fixture.raiseFry(crossId, partnerId)).variant).toBe(
+    'Moscow Blue × Red Dragon'
+  );
+});
+
 it('gives a hybrid both names and no scientific name', () => {
   const partnerId = fixture.addGroup(fixture.tankId, { male: 1 }, { commonName: 'Endler' });
 

@@ -16,10 +16,16 @@ import { getTimeline } from './timeline';
 
 type Species = Pick<GroupFields, 'commonName' | 'scientificName' | 'speciesRef' | 'variant'>;
 
-/** One name when the parents agree, otherwise both, as in "Moscow Blue × Red Dragon". */
+const CROSS_SEPARATOR = ' × ';
+
+/** The distinct names of both parents, as in "Moscow Blue × Red Dragon". */
 function crossNames(first: string, second: string): string {
-  const names = normalizeText(first) === normalizeText(second) ? [first] : [first, second];
-  return names.filter(Boolean).join(' × ').slice(0, MAX_LABEL_LENGTH);
+  const names = [first, second].flatMap((name) => name.split(CROSS_SEPARATOR)).filter(Boolean);
+  const keys = names.map(normalizeText);
+  return names
+    .filter((name, index) => keys.indexOf(normalizeText(name)) === index)
+    .join(CROSS_SEPARATOR)
+    .slice(0, MAX_LABEL_LENGTH);
 }
 
 export function isSameSpecies(left: Species, right: Species): boolean {

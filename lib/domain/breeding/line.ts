@@ -8,7 +8,7 @@ import { roundMoney, sumMoney, type Money } from '@/lib/utils/money';
 import { compareStrings } from '@/lib/utils/text';
 
 import { listLineageParents } from './ancestry';
-import { listGroupsByBrood, selectBroods } from './selectors';
+import { listGroupsByBrood, selectUnsortedBroods, sortByStartDate } from './selectors';
 import { collectSplitIds, findTransferPartner, listSplitChain } from './splits';
 
 export interface LineEarnings {
@@ -24,8 +24,8 @@ export interface LineEarnings {
   balance: Money[];
 }
 
-const selectLinksByParent = memoizeSelector(['brood', 'stockGroup', 'logEntry'], (records) => {
-  const links = selectBroods(records).flatMap((brood) =>
+const selectLinksByParent = memoizeSelector(['brood', 'stockGroup'], (records) => {
+  const links = selectUnsortedBroods(records).flatMap((brood) =>
     listLineageParents(records, brood.id).map((parent) => ({ brood, parentId: parent.id }))
   );
   return groupBy(links, (link) => link.parentId);
@@ -33,7 +33,11 @@ const selectLinksByParent = memoizeSelector(['brood', 'stockGroup', 'logEntry'],
 
 /** The broods that name the group as a parent, oldest first. */
 export function listBroodsByParent(records: Records, groupId: string): Brood[] {
-  return (selectLinksByParent(records).get(groupId) ?? []).map((link) => link.brood);
+  const links = selectLinksByParent(records).get(groupId) ?? [];
+  return sortByStartDate(
+    records,
+    links.map((link) => link.brood)
+  );
 }
 
 /**
@@ -50,7 +54,7 @@ export function listBroodsOfGroup(records: Records, group: StoredStockGroup): Br
     }
     split = source;
   }
-  return selectBroods(records).filter((brood) => broods.has(brood));
+  return sortByStartDate(records, broods);
 }
 
 /** The groups of the broods' fry: active before archived, and otherwise in the order of `broods`. */

@@ -33,19 +33,32 @@ export function requireOpenBrood(records: Records, broodId: string): Brood {
   return brood;
 }
 
-/** Open and closed broods, by start date, oldest first. */
-export const selectBroods = memoizeSelector(['brood', 'stockGroup', 'logEntry'], (records) =>
-  records.brood
-    .listAll()
-    .flatMap(({ id }) => findBrood(records, id) ?? [])
-    .map((brood) => ({ brood, sortKey: getStartDate(records, brood) + brood.id }))
+/** Oldest first. Returns a new list. */
+export function sortByStartDate(records: Records, broods: Iterable<Brood>): Brood[] {
+  return Array.from(broods, (brood) => ({
+    brood,
+    sortKey: getStartDate(records, brood) + brood.id,
+  }))
     .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
-    .map(({ brood }) => brood)
+    .map(({ brood }) => brood);
+}
+
+/** Open and closed broods, in no defined order. Unlike `selectBroods`, it reads no log entries. */
+export const selectUnsortedBroods = memoizeSelector(['brood', 'stockGroup'], (records) =>
+  records.brood.listAll().flatMap(({ id }) => findBrood(records, id) ?? [])
+);
+
+/** Open and closed broods, oldest first. */
+export const selectBroods = memoizeSelector(['brood', 'stockGroup', 'logEntry'], (records) =>
+  sortByStartDate(records, selectUnsortedBroods(records))
 );
 
 /** Oldest first. */
-export const selectOpenBroods = memoizeSelector(['brood', 'stockGroup', 'logEntry'], (records) =>
-  selectBroods(records).filter((brood) => !brood.closed)
+export const selectOpenBroods = memoizeSelector(['brood', 'logEntry'], (records) =>
+  sortByStartDate(
+    records,
+    records.brood.listUndeleted().filter((brood) => !brood.closed)
+  )
 );
 
 const filterOpenBroods = memoizeByIdentity((broods: readonly Brood[]) =>
