@@ -69,7 +69,7 @@ export function SheetFrame({
   children,
 }: SheetProps & { onClose: () => void; ref: Ref<SheetHandle> }) {
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const [frame, setFrame] = useState(useSafeAreaFrame());
   const sheetRef = useRef<BottomSheet>(null);
   const hasClosed = useRef(false);
   const closeTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -115,7 +115,12 @@ export function SheetFrame({
   }, []);
 
   return (
-    <View className="flex-1" accessibilityViewIsModal onAccessibilityEscape={requestClose}>
+    <View
+      className="flex-1"
+      accessibilityViewIsModal
+      onAccessibilityEscape={requestClose}
+      onLayout={(event) => setFrame(event.nativeEvent.layout)}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           aria-hidden
