@@ -1,6 +1,8 @@
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
+import { createCounts, StockFixture } from '@/dev/testing/stockFixtures';
 
 import { expect, test, type AppDriver } from './support/app';
+import { waitForTransitions } from './support/scenes';
 import {
   buildGuppyTank,
   expectCounts,
@@ -8,6 +10,8 @@ import {
   openGroup,
   waitForSheetToClose,
 } from './support/stock';
+
+const DOUBLE_TAP_INTERVAL_MS = 100;
 
 /** Launches with a group of 2 males and 2 females, and sells all four for 20. */
 async function sellWholeGroup(app: AppDriver): Promise<void> {
@@ -106,4 +110,24 @@ test('Mark sold keeps the buyer note and its button in the space above a keyboar
 
   await expect(app.getField('Buyer note')).toBeInViewport({ ratio: 0.9 });
   await expect(app.getButton('Sell 1 fish')).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap on a sale’s Undo leaves the next sale alone', async ({ app, page }) => {
+  const fixture = new StockFixture(createCounts(0, 0, 10));
+  fixture.addSale(createCounts(0, 0, 2));
+  fixture.addSale(createCounts(0, 0, 3));
+  await app.launch(fixture.records);
+  await app.openFromMore('Sales history');
+  const undoButtons = app.getButton(/^Undo sale of/);
+
+  await undoButtons.first().hover();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(app.getText(/^Sale undone/)).toBeVisible();
+  await waitForTransitions(app);
+  await expect(undoButtons).toHaveCount(1);
 });

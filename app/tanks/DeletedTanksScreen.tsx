@@ -8,6 +8,7 @@ import { MessageView } from '@/components/ui/MessageView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TankIllustration } from '@/components/ui/TankIllustration';
+import { waitForDoubleTapWindow } from '@/hooks/doubleTap';
 import { useRestoreTank } from '@/hooks/tanks/useRestoreTank';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
@@ -43,7 +44,7 @@ export function DeletedTanksScreen() {
                 size="compact"
                 label="Restore"
                 accessibilityLabel={`Restore ${tank.name}`}
-                onPress={() => restoreTank(tank)}
+                onPress={() => waitForDoubleTapWindow().then(() => restoreTank(tank))}
               />
             }
           />

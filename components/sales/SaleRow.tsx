@@ -7,6 +7,7 @@ import { AppText, TABULAR_FIGURES } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { RowPosition } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { waitForDoubleTapWindow } from '@/hooks/doubleTap';
 import { useUndoSale } from '@/hooks/sales/useUndoSale';
 import { describeSoldFish } from '@/hooks/sales/wording';
 import { describeCounts } from '@/hooks/stock/wording';
@@ -62,7 +63,7 @@ export const SaleRow = memo(function SaleRow({
               label="Undo"
               accessibilityLabel={`Undo sale of ${title}`}
               className="-mr-1.5 -mt-2.5"
-              onPress={() => undoSale(sale)}
+              onPress={() => waitForDoubleTapWindow().then(() => undoSale(sale))}
             />
           </View>
         )
