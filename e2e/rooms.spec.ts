@@ -99,3 +99,17 @@ test('a deleted tank can be found and restored', async ({ app }) => {
 
   await expect(app.getButton(/^Quarantine,/)).toBeVisible();
 });
+
+test('tanks can be moved to a room that is created on the way', async ({ app }) => {
+  const builder = new FishRoomBuilder();
+  builder.addTank('Hospital');
+  await app.launch(builder.records);
+  await app.longPress(/^Hospital,/);
+  await app.tap('Move');
+  await app.tap('New room');
+  await app.getField(/^Name/).fill('Garage');
+  await app.tap('Save room');
+  await app.tap(app.getByRole('radio', /^Garage/));
+
+  await expect(app.getButton(/^Garage, 1 tank/)).toBeVisible();
+});

@@ -1,4 +1,7 @@
+import Plus from 'lucide-react-native/icons/plus';
+
 import type { ScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/ui/Button';
 import { OptionList } from '@/components/ui/OptionList';
 import { SheetScreen } from '@/components/ui/SheetScreen';
 import { useRoomOptions } from '@/hooks/rooms/useRoomOptions';
@@ -20,7 +23,19 @@ export function MoveTanksSheet({ route, navigation }: ScreenProps<'MoveTanks'>) 
   }
 
   return (
-    <SheetScreen title="Move to room" subtitle={tankCountText} isList>
+    <SheetScreen
+      title="Move to room"
+      subtitle={tankCountText}
+      isList
+      footer={
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="New room"
+          onPress={() => navigation.navigate('RoomForm')}
+        />
+      }
+    >
       <OptionList options={options} onSelect={moveTanks} />
     </SheetScreen>
   );
