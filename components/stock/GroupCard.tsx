@@ -59,7 +59,7 @@ export function GroupCard({
         />
       )}
       <CountedContent count={group.total}>
-        <AppText variant="cardTitle" numberOfLines={3}>
+        <AppText variant="cardTitle" numberOfLines={isSummary ? undefined : 3}>
           {title ?? getGroupName(group)}
         </AppText>
         <AppText variant="meta">

@@ -23,7 +23,7 @@ function GroupListHeading({ groupCount, selection }: { groupCount: number; selec
   const { formatCount } = useFormat();
   const { isActive, isAllSelected, selectedIds } = selection;
   return (
-    <View className="-mb-3 -mr-2.5 -mt-1.5 min-h-11 flex-row flex-wrap items-center pl-0.5">
+    <View className="-mb-3 -mr-2.5 -mt-1.5 min-h-11 flex-row flex-wrap content-center items-center pl-0.5">
       <AppText role="heading" variant="overline" className="grow font-bold">
         {isActive ? `${selectedIds.length} selected` : formatCount(groupCount, 'group')}
       </AppText>

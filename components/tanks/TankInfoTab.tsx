@@ -44,6 +44,7 @@ export function TankInfoTab({ tank, roomName }: { tank: Tank; roomName: string }
   return (
     <ScreenScrollView>
       <RowGroup>
+        <DetailRow label="Name" value={tank.name} />
         <DetailRow label="Room" value={roomName} />
         <DetailRow label="Capacity" value={describeCapacity(format, tank)} />
         <DetailRow label="Min temperature" value={describeTemperature(format, tank.tempMinC)} />

@@ -37,7 +37,7 @@ export function ActionTile({ label, icon, tone, onPress, isDisabled = false }: A
         variant="caption"
         color="foreground"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="text-center font-semibold"
+        className="px-0.5 text-center font-semibold"
       >
         {label}
       </AppText>

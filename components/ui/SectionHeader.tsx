@@ -16,7 +16,7 @@ export function SectionHeader({ title, detail, className = '' }: SectionHeaderPr
         {title}
       </AppText>
       {!!detail && (
-        <AppText variant="overline" className="font-bold">
+        <AppText variant="overline" className="shrink-0 font-bold">
           {detail}
         </AppText>
       )}

@@ -259,7 +259,7 @@ const ROCK_SCENE: TankScene = {
   ),
 };
 
-export const TANK_SCENES = [
+const TANK_SCENES = [
   LAGOON_SCENE,
   PLANTED_SCENE,
   DUSK_SCENE,

@@ -24,7 +24,7 @@ import { describeAmounts } from './wording';
 
 export type NewSaleForm = ReturnType<typeof useNewSaleForm>;
 
-export function createBag(group: StockGroup): Bag {
+function createBag(group: StockGroup): Bag {
   return { groupId: group.id, counts: pickOneFish(group), price: null };
 }
 
