@@ -10,6 +10,7 @@ import {
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 import { EMPTY_RECORDS, isEmpty, type Records } from '@/lib/domain/records';
+import { createRoom } from '@/lib/domain/rooms/commands';
 import { createSnapshotStore } from '@/lib/transfer/backup/snapshots';
 
 const builder = buildBackupRoom();
@@ -50,6 +51,19 @@ it('brings deleted logs back when the keeper goes back to the backup', async () 
   await pressButton('Go back to backup');
   await screen.findByText('Your records are restored');
   expect(getRecords().logEntry.listUndeleted()).toHaveLength(2);
+});
+
+it('shows a new preview instead of going back over a change that it did not list', async () => {
+  const { runtime, getRecords } = await chooseBackup(recordsWithoutLogs);
+  fireEvent.press(await screen.findByRole('radio', { name: /^Go back to this backup/ }));
+  await act(() => runtime.recordStore.commit(createRoom, { name: 'Basement' }));
+  await pressButton('Go back to backup');
+  await screen.findByText('Your records have just changed');
+  expect(screen.getByText('1 removed')).toBeOnTheScreen();
+  expect(getRecords().room.listUndeleted()).toHaveLength(2);
+
+  await pressButton('Go back to backup');
+  await screen.findByText('Your records are restored');
 });
 
 it('names the cause when the file is damaged', async () => {

@@ -32,7 +32,7 @@ export function RestorePreviewView({ flow, preview, onRestored }: RestorePreview
   useHardwareBack(true, flow.discardPreview);
 
   async function restoreBackup() {
-    if (await flow.confirmRestore(backup, mode)) onRestored?.();
+    if (await flow.confirmRestore(preview)) onRestored?.();
   }
 
   return (

@@ -26,7 +26,8 @@ export function RestoreSources({ flow }: { flow: RestoreFlow }) {
       <SnapshotList onChoose={flow.chooseSnapshot} />
       <AppText variant="meta" className="px-1">
         Shoalbook takes a snapshot each day that you use it and keeps the last three. It also takes
-        one before an import or a restore. Snapshots hold no photo files.
+        one after your latest change, and before an import or a restore. Snapshots hold no photo
+        files.
       </AppText>
     </>
   );

@@ -14,6 +14,7 @@ import { describeContents, formatMoment } from './backupText';
 
 const REASON_LABELS: Record<SnapshotReason, string> = {
   daily: 'Daily',
+  change: 'After a change',
   import: 'Before an import',
   restore: 'Before a restore',
   migration: 'Before an app update',
@@ -25,9 +26,9 @@ interface SnapshotListProps {
 
 function SnapshotRow({ snapshot, onChoose }: SnapshotListProps & { snapshot: SnapshotInfo }) {
   const format = useFormat();
-  const { fileName, createdAt, reason, recordCounts } = snapshot;
+  const { fileName, createdAt, reason, summary } = snapshot;
   const title = formatMoment(format, createdAt);
-  if (!recordCounts) {
+  if (!summary) {
     return (
       <ListRow
         title={title}
@@ -37,14 +38,15 @@ function SnapshotRow({ snapshot, onChoose }: SnapshotListProps & { snapshot: Sna
       />
     );
   }
-  const contents = describeContents(format, recordCounts);
-  const tone = reason === 'daily' ? 'cyan' : 'violet';
+  const contents = describeContents(format, summary.recordCounts);
+  const isScheduled = reason === 'daily' || reason === 'change';
+  const tone = isScheduled ? 'cyan' : 'violet';
   return (
     <ListRow
       title={title}
       subtitle={contents}
       accessibilityLabel={`${REASON_LABELS[reason]}, ${title}, ${contents}`}
-      icon={reason === 'daily' ? CalendarClock : ShieldCheck}
+      icon={isScheduled ? CalendarClock : ShieldCheck}
       tone={tone}
       hasChevron
       onPress={() => onChoose(fileName)}

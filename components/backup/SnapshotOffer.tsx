@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { useSnapshots } from '@/hooks/backup/useSnapshots';
+import { Button } from '@/components/ui/Button';
+import { useSnapshotOffer } from '@/hooks/backup/useSnapshotOffer';
 import { useFormat } from '@/hooks/useFormat';
-import { useRecords } from '@/hooks/useRecords';
-import { isEmpty } from '@/lib/domain/records';
 
 import { describeContents, formatMoment } from './backupText';
 
@@ -13,16 +13,20 @@ import { describeContents, formatMoment } from './backupText';
 export function SnapshotOffer() {
   const navigation = useNavigation();
   const format = useFormat();
-  const isDatabaseEmpty = useRecords(isEmpty);
-  const snapshot = useSnapshots().data?.find(({ recordCounts }) => recordCounts !== null);
-  if (!isDatabaseEmpty || !snapshot?.recordCounts) return null;
+  const { snapshot, isDatabaseEmpty, dismissOffer } = useSnapshotOffer();
+  if (!snapshot?.summary) return null;
   return (
-    <Banner
-      tone="green"
-      icon={ArchiveRestore}
-      title="Bring back your records"
-      message={`${describeContents(format, snapshot.recordCounts)}\nSaved: ${formatMoment(format, snapshot.createdAt)}`}
-      onPress={() => navigation.navigate('Restore', { snapshotFileName: snapshot.fileName })}
-    />
+    <View>
+      <Banner
+        tone="green"
+        icon={ArchiveRestore}
+        title="Bring back your records"
+        message={`${describeContents(format, snapshot.summary.recordCounts)}\nSaved: ${formatMoment(format, snapshot.createdAt)}`}
+        onPress={() => navigation.navigate('Restore', { snapshotFileName: snapshot.fileName })}
+      />
+      {!isDatabaseEmpty && (
+        <Button variant="text" label="Don’t offer this again" onPress={dismissOffer} />
+      )}
+    </View>
   );
 }

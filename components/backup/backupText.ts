@@ -1,4 +1,4 @@
-import type { RecordCounts } from '@/lib/transfer/backup/snapshotFile';
+import type { RecordCounts } from '@/lib/transfer/backup/snapshotSummary';
 import type { Formatter } from '@/lib/utils/formatter';
 import { joinDetails } from '@/lib/utils/text';
 

@@ -151,7 +151,7 @@ export async function openDevice<Services extends DeviceOptions>(services: Servi
   ) {
     const knownRecords = await store.readAllRecords();
     const backup = await readBackup(createReadableFile('backup', bytes), { knownRecords });
-    await target.restoreBackup(backup, mode, onProgress);
+    await target.restoreBackup({ backup, mode, previewedRecords: knownRecords }, onProgress);
   }
 
   const readRecords = async () => listRecords(await store.readAllRecords());

@@ -1,5 +1,5 @@
 import { describeError } from '@/hooks/errorMessages';
-import { BackupError } from '@/lib/transfer/backup/errors';
+import { BackupError, OutdatedPreviewError } from '@/lib/transfer/backup/errors';
 import { MAX_ARCHIVE_BYTES, MAX_JSON_BYTES } from '@/lib/transfer/backup/limits';
 
 const LIMITS_TEXT = `A backup holds up to ${MAX_JSON_BYTES / 1e6} MB of records, and ${MAX_ARCHIVE_BYTES / 1e9} GB with its photos.`;
@@ -53,6 +53,12 @@ function describeBackupError({ reason, location }: BackupError): ErrorText {
 }
 
 export function describeRestoreError(error: unknown): ErrorText {
+  if (error instanceof OutdatedPreviewError) {
+    return {
+      title: 'Your records have just changed',
+      message: 'Nothing was restored. Check the new list below, then confirm again.',
+    };
+  }
   if (!(error instanceof BackupError)) {
     return { title: 'Couldn’t restore', message: describeError(error) };
   }

@@ -38,10 +38,8 @@ export function useRecovery() {
     });
     if (!isConfirmed) return;
     const createdAt = new Date().toISOString();
-    await flow.confirmRestore(
-      { createdAt, records: EMPTY_RECORDS, photoSources: new Map() },
-      'merge'
-    );
+    const backup = { createdAt, records: EMPTY_RECORDS, photoSources: new Map() };
+    await flow.confirmRestore({ backup, mode: 'merge', previewedRecords: EMPTY_RECORDS });
   }
 
   return { status, flow, retryOpen, exportStoredData, keepReadableRecords };

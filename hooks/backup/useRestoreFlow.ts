@@ -6,27 +6,26 @@ import { isEmpty } from '@/lib/domain/records';
 import type { RestoreMode } from '@/lib/domain/restore';
 import { showToast } from '@/lib/store/feedback';
 import type { Backup, ReadOptions } from '@/lib/transfer/backup/backup';
+import { OutdatedPreviewError } from '@/lib/transfer/backup/errors';
 import { readBackup } from '@/lib/transfer/backup/readBackup';
 import {
   listStoredPhotoPaths,
   planRestore,
   type RestorePlan,
 } from '@/lib/transfer/backup/restorePlan';
-import type { RestoreTarget } from '@/lib/transfer/backup/restoreTarget';
-import { countUndeleted, type RecordCounts } from '@/lib/transfer/backup/snapshotFile';
+import type { RestoreRequest, RestoreTarget } from '@/lib/transfer/backup/restoreTarget';
+import { summarizeRecords, type RecordCounts } from '@/lib/transfer/backup/snapshotSummary';
 
 import { describeRestoreError, type ErrorText } from './backupMessages';
 import { useCancellableTask } from './useCancellableTask';
 import { useSnapshotStore } from './useSnapshotStore';
 
-export interface RestorePreview {
-  backup: Backup;
+export interface RestorePreview extends RestoreRequest {
   /** Null for a snapshot. */
   fileName: string | null;
   recordCounts: RecordCounts;
   /** The plan of each mode that the keeper can choose. */
   plans: ReadonlyMap<RestoreMode, RestorePlan>;
-  mode: RestoreMode;
 }
 
 export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
@@ -49,11 +48,15 @@ export function useRestoreFlow(target: RestoreTarget) {
     }
   }
 
-  function loadPreview(fileName: string | null, read: (options: ReadOptions) => Promise<Backup>) {
+  function loadPreview(
+    fileName: string | null,
+    read: (options: ReadOptions) => Promise<Backup>,
+    initialMode: RestoreMode = 'merge'
+  ) {
     return runTask('Checking the backup', async (onProgress) => {
       const records = await target.readRecords();
       const backup = await read({ knownRecords: records, onProgress });
-      const recordCounts = await countUndeleted(backup.records);
+      const { recordCounts } = await summarizeRecords(backup.records);
       const current = { records, storedPhotoPaths: await listStoredPhotoPaths(documents) };
       const context = { now: new Date(), generateId };
       // Both modes do the same to an empty database.
@@ -63,18 +66,34 @@ export function useRestoreFlow(target: RestoreTarget) {
         modes.map((mode) => [mode, planRestore(current, backup, mode, context)])
       );
       onProgress(1);
-      setPreview({ backup, fileName, recordCounts, plans, mode: 'merge' });
+      setPreview({
+        backup,
+        fileName,
+        recordCounts,
+        plans,
+        mode: initialMode,
+        previewedRecords: records,
+      });
     });
   }
 
+  async function runRestore(request: RestoreRequest): Promise<true | null> {
+    try {
+      return await runTask('Restoring', async (onProgress) => {
+        await target.restoreBackup(request, onProgress);
+        return true as const;
+      });
+    } catch (cause) {
+      if (cause instanceof OutdatedPreviewError) {
+        await loadPreview(preview?.fileName ?? null, async () => request.backup, request.mode);
+      }
+      throw cause;
+    }
+  }
+
   /** Resolves with whether the backup was restored. */
-  async function confirmRestore(backup: Backup, mode: RestoreMode): Promise<boolean> {
-    const isRestored = await reportFailure(() =>
-      runTask('Restoring', async (onProgress) => {
-        await target.restoreBackup(backup, mode, onProgress);
-        return true;
-      })
-    );
+  async function confirmRestore(request: RestoreRequest): Promise<boolean> {
+    const isRestored = await reportFailure(() => runRestore(request));
     if (!isRestored) return false;
     notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
     showToast({ message: 'Your records are restored', tone: 'success' });

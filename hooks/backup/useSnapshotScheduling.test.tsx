@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -6,10 +7,12 @@ import { createTestServices } from '@/dev/testing/testServices';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { EMPTY_RECORDS } from '@/lib/domain/records';
 import { mergeBackup } from '@/lib/domain/restore';
+import { createRoom } from '@/lib/domain/rooms/commands';
 import { createRuntime } from '@/lib/store/runtime';
 import { createSnapshotStore } from '@/lib/transfer/backup/snapshots';
+import { SNAPSHOT_DELAY_MS } from '@/lib/transfer/backup/snapshotScheduler';
 
-import { SNAPSHOT_DELAY_MS, useSnapshotScheduling } from './useSnapshotScheduling';
+import { useSnapshotScheduling } from './useSnapshotScheduling';
 
 const { records } = buildBackupRoom();
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -18,8 +21,13 @@ async function startScheduling(initialRecords = records) {
   const runtime = createRuntime(createTestServices());
   await runtime.recordStore.open();
   await runtime.recordStore.commit(mergeBackup, initialRecords);
+  const queryClient = new QueryClient();
   renderHook(useSnapshotScheduling, {
-    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
+    wrapper: ({ children }) => (
+      <RuntimeContext value={runtime}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </RuntimeContext>
+    ),
   });
   return { ...runtime, ...createSnapshotStore(runtime.services.documents) };
 }
@@ -50,4 +58,13 @@ it('writes another when the app returns to the foreground on the next day', asyn
   addListener.mock.lastCall?.[1]('active');
   await advanceTime(SNAPSHOT_DELAY_MS);
   expect(await listSnapshots()).toHaveLength(2);
+});
+
+it('puts a commit that follows the daily snapshot into the latest snapshot', async () => {
+  const { recordStore, listSnapshots } = await startScheduling();
+  await advanceTime(SNAPSHOT_DELAY_MS);
+  await recordStore.commit(createRoom, { name: 'Basement' });
+  await advanceTime(SNAPSHOT_DELAY_MS);
+  const [latest] = await listSnapshots();
+  expect(latest.summary?.recordCounts.room).toBe(2);
 });

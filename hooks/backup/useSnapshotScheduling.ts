@@ -1,43 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useRuntime } from '@/hooks/useRuntime';
+import { startSnapshotScheduler } from '@/lib/transfer/backup/snapshotScheduler';
 
+import { SNAPSHOTS_QUERY_KEY } from './useSnapshots';
 import { useSnapshotStore } from './useSnapshotStore';
 
-/** Keeps the snapshot off launch's critical path, yet within a short visit to the app. */
-export const SNAPSHOT_DELAY_MS = 8000;
-
-/** Writes the day's snapshot shortly after a launch, a return to the foreground or a commit. */
+/** Keeps the latest snapshot current, because it is all that the OS backs up of the records. */
 export function useSnapshotScheduling(): void {
   const { recordStore } = useRuntime();
   const snapshotStore = useSnapshotStore();
+  const queryClient = useQueryClient();
 
   useEffect(() => {
-    let timeout: ReturnType<typeof setTimeout> | undefined;
-
-    function writeDailySnapshot(): void {
-      timeout = undefined;
-      // The next trigger retries a failure, and a commit reports a full disk to the keeper.
-      recordStore
-        .readAllRecords()
-        .then(snapshotStore.writeDailySnapshot)
-        .catch(() => undefined);
+    async function writeSnapshots(): Promise<void> {
+      const records = await recordStore.readAllRecords();
+      await snapshotStore.writeDailySnapshot(records);
+      await snapshotStore.writeChangeSnapshot(records);
+      void queryClient.invalidateQueries({ queryKey: SNAPSHOTS_QUERY_KEY });
     }
 
-    function scheduleSnapshot(): void {
-      timeout ??= setTimeout(writeDailySnapshot, SNAPSHOT_DELAY_MS);
-    }
-
-    scheduleSnapshot();
-    const unsubscribe = recordStore.subscribeToCommits(scheduleSnapshot);
+    // The next event retries a failure, and a commit reports a full disk to the keeper.
+    const scheduler = startSnapshotScheduler(() => writeSnapshots().catch(() => undefined));
+    const unsubscribe = recordStore.subscribeToCommits(scheduler.scheduleWrite);
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') scheduleSnapshot();
+      if (state === 'active') scheduler.scheduleWrite();
+      if (state === 'background') scheduler.handleBackground();
     });
     return () => {
-      clearTimeout(timeout);
+      scheduler.stop();
       unsubscribe();
       subscription.remove();
     };
-  }, [recordStore, snapshotStore]);
+  }, [queryClient, recordStore, snapshotStore]);
 }

@@ -8,6 +8,7 @@ import {
   type RecordOf,
   type RecordType,
 } from '@/lib/domain/schemas';
+import { SCHEMA_VERSION } from '@/lib/store/migrations';
 import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 /*
@@ -19,7 +20,7 @@ import { createTimeSlicer } from '@/lib/utils/scheduling';
  *   {"id":…}
  *   ]}
  */
-export const RECORD_FILE_VERSION = 1;
+const RECORD_FILE_VERSION = SCHEMA_VERSION;
 
 const FORMAT_NAME = 'shoalbook-records';
 const FOOTER = ']}';

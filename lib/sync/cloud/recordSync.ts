@@ -4,11 +4,11 @@ import { RECORD_TYPES, type BaseRecord, type RecordType } from '@/lib/domain/sch
 import type { CloudFiles } from '@/lib/services/cloudFiles';
 import type { DeviceStore } from '@/lib/store/deviceStore';
 import type { RecordStore } from '@/lib/store/recordStore';
+import { computeRevision } from '@/lib/store/revision';
 import { parseRecordFile, RecordFileError, serializeRecordFile } from '@/lib/transfer/recordFile';
 import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import { getDeviceDirectory, type SyncCursor } from './cursor';
-import { computeRevision } from './revision';
 
 export interface RecordSyncContext {
   cloudFiles: CloudFiles;

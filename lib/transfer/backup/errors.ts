@@ -24,6 +24,11 @@ export class BackupError extends Error {
   }
 }
 
+/** The records changed after the preview, so going back would remove more than it showed. */
+export class OutdatedPreviewError extends Error {
+  override name = 'OutdatedPreviewError';
+}
+
 /** Runs a file write, and reports its failure as a `StorageWriteError`. */
 export async function guardWrite<Result>(path: string, write: () => Promise<Result>) {
   try {

@@ -12,7 +12,7 @@ import {
 import type { Records } from '@/lib/domain/records';
 import { selectActiveGroups } from '@/lib/domain/stock/selectors';
 
-import { readSnapshotFile } from './snapshotFile';
+import { readSnapshotFile, readSnapshotSummary } from './snapshotFile';
 
 // The fixtures are frozen: every later release must open them as they are.
 const readFixture = (name: string) => readFileSync(path.join(__dirname, name));
@@ -51,6 +51,7 @@ it('opens a version 1 snapshot', async () => {
     new Uint8Array(readFixture('fixtures/snapshot-v1.zip'))
   );
   expectVersion1Room((await readSnapshotFile(file, {})).records);
+  expect((await readSnapshotSummary(file)).recordCounts).toMatchObject({ tank: 1, logEntry: 2 });
 });
 
 it.each([

@@ -8,6 +8,7 @@ import {
   openDevice,
 } from '@/dev/testing/backupTesting';
 import { failEachWrite, FAULT_KINDS } from '@/dev/testing/writeFaults';
+import { EMPTY_RECORDS } from '@/lib/domain/records';
 import type { Services } from '@/lib/services/services';
 import { createRecordStore } from '@/lib/store/recordStore';
 import { getShardKey } from '@/lib/store/shards';
@@ -39,7 +40,10 @@ async function recoverFromBackup(
 ) {
   const store = createRecordStore(services);
   await store.open();
-  await createRecoveryTarget(services, store).restoreBackup(backup, 'merge', ignoreProgress);
+  await createRecoveryTarget(services, store).restoreBackup(
+    { backup, mode: 'merge', previewedRecords: EMPTY_RECORDS },
+    ignoreProgress
+  );
 }
 
 function readRawCopy(files: Map<string, Uint8Array>, directory: string): Record<string, string> {

@@ -91,7 +91,7 @@ export function createRecoveryTarget(
   return {
     isRecovery: true,
     readRecords,
-    async restoreBackup(backup, _mode, onProgress) {
+    async restoreBackup({ backup }, onProgress) {
       const now = new Date();
       const records = await readRecords();
       const changes = mergeBackup(records, backup.records, { now, generateId });

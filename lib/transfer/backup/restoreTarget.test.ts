@@ -12,7 +12,9 @@ import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { failEachWrite, FAULT_KINDS } from '@/dev/testing/writeFaults';
 import { EMPTY_RECORDS } from '@/lib/domain/records';
 import { revertToBackup } from '@/lib/domain/restore';
+import { createRoom } from '@/lib/domain/rooms/commands';
 
+import { OutdatedPreviewError } from './errors';
 import { readBackup } from './readBackup';
 import { planRestore } from './restorePlan';
 
@@ -75,6 +77,17 @@ it('changes nothing when the last photo is damaged', async () => {
   });
   expect(await device.readRecords()).toEqual(listRecords(EMPTY_RECORDS));
   expect(device.documents.files.size).toBe(0);
+});
+
+it('does not go back over a commit that happens during the restore', async () => {
+  const device = await createDevice(records);
+  const commitRoom = (progress: number) => {
+    if (progress === 1) void device.store.commit(createRoom, { name: 'Basement' });
+  };
+  await expect(device.restoreBytes(zip, 'revert', commitRoom)).rejects.toThrow(
+    OutdatedPreviewError
+  );
+  expect((await device.store.readAllRecords()).room.listUndeleted()).toHaveLength(2);
 });
 
 it('changes nothing when it is cancelled', async () => {

@@ -1,9 +1,6 @@
-import { z } from 'zod';
-
 import type { Records } from '@/lib/domain/records';
 import { RECORD_TYPES, type RecordType } from '@/lib/domain/schemas';
 import type { ReadableFile } from '@/lib/services/files';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import {
   COLLECTION_NAMES,
@@ -14,6 +11,7 @@ import {
 } from './backup';
 import { BackupError } from './errors';
 import { createJsonArraySource, createTextSource, readJson } from './json';
+import { summarySchema, type SnapshotSummary } from './snapshotSummary';
 import { ignoreProgress, scaleProgress, type ByteSource } from './streams';
 import { openZip, type ZipEntry } from './zipReader';
 import { createZipSource } from './zipWriter';
@@ -21,28 +19,9 @@ import { createZipSource } from './zipWriter';
 const SNAPSHOT_FORMAT = 'shoalbook-snapshot';
 const MANIFEST_NAME = 'manifest.json';
 
-export type RecordCounts = Partial<Record<RecordType, number>>;
-
-const countsSchema = z.object({ recordCounts: z.record(z.string(), z.int()) });
-
-/** The number of records of each type that are not tombstones. */
-export async function countUndeleted(records: Records): Promise<RecordCounts> {
-  const yieldIfDue = createTimeSlicer();
-  const counts: RecordCounts = {};
-  for (const type of RECORD_TYPES) {
-    let count = 0;
-    for (const shard of records[type].shards) {
-      shard.forEach((record) => (count += record.deleted ? 0 : 1));
-      await yieldIfDue();
-    }
-    counts[type] = count;
-  }
-  return counts;
-}
-
 export function createSnapshotSource(
   records: Records,
-  manifest: { version: number; createdAt: string; recordCounts: RecordCounts }
+  manifest: SnapshotSummary & { version: number; createdAt: string }
 ): ByteSource {
   const manifestText = JSON.stringify({ format: SNAPSHOT_FORMAT, ...manifest });
   return createZipSource([
@@ -60,8 +39,8 @@ function readManifest(entries: ZipEntry[]): Promise<unknown> {
   return readJson(entry);
 }
 
-export async function readSnapshotCounts(file: ReadableFile): Promise<RecordCounts> {
-  return countsSchema.parse(await readManifest(await openZip(file))).recordCounts;
+export async function readSnapshotSummary(file: ReadableFile): Promise<SnapshotSummary> {
+  return summarySchema.parse(await readManifest(await openZip(file)));
 }
 
 export async function readSnapshotFile(file: ReadableFile, options: ReadOptions): Promise<Backup> {

@@ -1,9 +1,14 @@
 import { createMemoryFileStore } from '@/dev/fakes/memoryFiles';
-import { buildBackupRoom, createDeviceServices, listRecords } from '@/dev/testing/backupTesting';
+import {
+  buildBackupRoom,
+  createDeviceServices,
+  deleteAllLogEntries,
+  listRecords,
+} from '@/dev/testing/backupTesting';
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { failEachWrite, FAULT_KINDS } from '@/dev/testing/writeFaults';
 import { EMPTY_RECORDS } from '@/lib/domain/records';
-import { revertToBackup } from '@/lib/domain/restore';
+import { mergeBackup, revertToBackup } from '@/lib/domain/restore';
 import { StorageWriteError } from '@/lib/store/errors';
 
 import { createSnapshotStore, LATEST_DIRECTORY } from './snapshots';
@@ -23,8 +28,8 @@ function createScenario(documents = createMemoryFileStore()) {
 it('reads back the records that it wrote', async () => {
   const store = createScenario().openOnDay(1);
   await store.writeDailySnapshot(records);
-  const [{ fileName, recordCounts }] = await store.listSnapshots();
-  expect(recordCounts).toMatchObject({ tank: 1, logEntry: 2, photo: 2 });
+  const [{ fileName, summary }] = await store.listSnapshots();
+  expect(summary?.recordCounts).toMatchObject({ tank: 1, logEntry: 2, photo: 2 });
   expect(listRecords((await store.readSnapshot(fileName)).records)).toEqual(listRecords(records));
 });
 
@@ -52,6 +57,52 @@ it('keeps the snapshot just written when the clock has gone back', async () => {
   expect(await listDays()).toEqual(['daily 1', 'daily 12', 'daily 11']);
 });
 
+it('keeps the latest change beside the daily snapshot, and no earlier change', async () => {
+  const { openOnDay, listDays } = createScenario();
+  const builder = buildBackupRoom();
+  await openOnDay(1).writeDailySnapshot(builder.records);
+  builder.addTank('Hospital');
+  await openOnDay(1, 10).writeChangeSnapshot(builder.records);
+  builder.runCommand(deleteAllLogEntries, null);
+  await openOnDay(1, 11).writeChangeSnapshot(builder.records);
+  expect(await listDays()).toEqual(['change 1', 'daily 1']);
+  const [{ summary }] = await openOnDay(1).listSnapshots();
+  expect(summary?.recordCounts).toMatchObject({ tank: 2, logEntry: 0 });
+});
+
+it('writes no change snapshot while the latest snapshot holds the records', async () => {
+  const { openOnDay, listDays } = createScenario();
+  await openOnDay(1).writeDailySnapshot(records);
+  await openOnDay(1, 10).writeChangeSnapshot(buildBackupRoom().records);
+  expect(await listDays()).toEqual(['daily 1']);
+});
+
+describe('a snapshot of the previous phone', () => {
+  async function createNewPhone() {
+    const scenario = createScenario();
+    const oldPhone = new FishRoomBuilder(new Date(2027, 0, 1), 1);
+    oldPhone.addTank('Rack A1');
+    await scenario.openOnDay(1).writeDailySnapshot(oldPhone.records);
+    const builder = new FishRoomBuilder(new Date(2027, 0, 2), 2);
+    builder.addTank('Hospital');
+    builder.addTank('Quarantine');
+    return { ...scenario, builder, oldRecords: oldPhone.records };
+  }
+
+  it('is not evicted while the database lacks its records', async () => {
+    const { openOnDay, listDays, builder } = await createNewPhone();
+    for (const day of [2, 3, 4, 5]) await openOnDay(day).writeDailySnapshot(builder.records);
+    expect(await listDays()).toEqual(['daily 5', 'daily 4', 'daily 3', 'daily 1']);
+  });
+
+  it('is evicted once its records are restored', async () => {
+    const { openOnDay, listDays, builder, oldRecords } = await createNewPhone();
+    builder.runCommand(mergeBackup, oldRecords);
+    for (const day of [2, 3, 4]) await openOnDay(day).writeDailySnapshot(builder.records);
+    expect(await listDays()).toEqual(['daily 4', 'daily 3', 'daily 2']);
+  });
+});
+
 it('writes nothing for a database that is empty or holds only tombstones', async () => {
   const { documents, openOnDay } = createScenario();
   const builder = new FishRoomBuilder();
@@ -73,7 +124,7 @@ it('lists a truncated snapshot as damaged', async () => {
   await openOnDay(1).writeDailySnapshot(records);
   const [[path, bytes]] = documents.files;
   documents.files.set(path, bytes.slice(0, 500));
-  expect(await openOnDay(1).listSnapshots()).toMatchObject([{ recordCounts: null }]);
+  expect(await openOnDay(1).listSnapshots()).toMatchObject([{ summary: null }]);
 });
 
 it.each(FAULT_KINDS)(

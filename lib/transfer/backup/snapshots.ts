@@ -5,13 +5,13 @@ import { toCalendarDate } from '@/lib/utils/dates';
 import { createTaskQueue } from '@/lib/utils/scheduling';
 
 import type { Backup, ReadOptions } from './backup';
+import { createSnapshotSource, readSnapshotFile, readSnapshotSummary } from './snapshotFile';
 import {
-  countUndeleted,
-  createSnapshotSource,
-  readSnapshotCounts,
-  readSnapshotFile,
-  type RecordCounts,
-} from './snapshotFile';
+  computeRecordsRevision,
+  isAheadOfRecords,
+  summarizeRecords,
+  type SnapshotSummary,
+} from './snapshotSummary';
 import { writeFileAtomically } from './streams';
 
 /** Android's backup rules name this directory, so it must not change. */
@@ -19,10 +19,10 @@ export const LATEST_DIRECTORY = 'snapshots/latest';
 const OLDER_DIRECTORY = 'snapshots/older';
 const TEMPORARY_PATH = 'snapshots/partial.tmp';
 /** Kept of each reason, so that several imports in a row evict no daily snapshot. */
-const RETAINED_COUNT = 3;
-const FILE_NAME_PATTERN = /^(\d+)-(daily|import|restore|migration)\.zip$/;
+const RETAINED_COUNTS = { daily: 3, change: 1, import: 3, restore: 3, migration: 3 };
+const FILE_NAME_PATTERN = /^(\d+)-(daily|change|import|restore|migration)\.zip$/;
 
-export type SnapshotReason = 'daily' | 'import' | 'restore' | 'migration';
+export type SnapshotReason = keyof typeof RETAINED_COUNTS;
 
 interface SnapshotLocation {
   /** Unlike `path`, it stays the same when a newer snapshot is written. */
@@ -34,7 +34,7 @@ interface SnapshotLocation {
 
 export interface SnapshotInfo extends SnapshotLocation {
   /** Null when the file is damaged. */
-  recordCounts: RecordCounts | null;
+  summary: SnapshotSummary | null;
 }
 
 export interface SnapshotStore {
@@ -42,6 +42,8 @@ export interface SnapshotStore {
   writeSnapshot(records: Records, reason: SnapshotReason, schemaVersion?: number): Promise<void>;
   /** Writes a snapshot unless the local calendar day has one. */
   writeDailySnapshot(records: Records): Promise<void>;
+  /** Writes a snapshot unless the latest one holds exactly `records`. */
+  writeChangeSnapshot(records: Records): Promise<void>;
   /** Newest first. */
   listSnapshots(): Promise<SnapshotInfo[]>;
   readSnapshot(fileName: string, options?: ReadOptions): Promise<Backup>;
@@ -68,34 +70,37 @@ export function createSnapshotStore(
     return [...(await listDirectory(LATEST_DIRECTORY)), ...(await listDirectory(OLDER_DIRECTORY))];
   }
 
-  async function rotateSnapshots(latestFileName: string, reason: SnapshotReason): Promise<void> {
+  async function rotateSnapshots(latestFileName: string, reason: SnapshotReason, records: Records) {
     for (const { fileName, path } of await listDirectory(LATEST_DIRECTORY)) {
       if (fileName !== latestFileName) await documents.move(path, `${OLDER_DIRECTORY}/${fileName}`);
     }
     const locations = (await listLocations()).filter((location) => location.reason === reason);
-    for (const { path } of locations.slice(RETAINED_COUNT)) await documents.remove(path);
+    for (const location of locations.slice(RETAINED_COUNTS[reason])) {
+      const { path, summary } = await readInfo(location);
+      if (!summary || !isAheadOfRecords(summary, records)) await documents.remove(path);
+    }
   }
 
   async function write(records: Records, reason: SnapshotReason, version = SCHEMA_VERSION) {
-    const recordCounts = await countUndeleted(records);
-    if (Object.values(recordCounts).every((count) => count === 0)) return;
+    const summary = await summarizeRecords(records);
+    if (Object.values(summary.recordCounts).every((count) => count === 0)) return;
     const now = getNow();
     const fileName = `${now.getTime()}-${reason}.zip`;
     await writeFileAtomically(
       documents,
       { path: `${LATEST_DIRECTORY}/${fileName}`, temporaryPath: TEMPORARY_PATH },
-      createSnapshotSource(records, { version, createdAt: now.toISOString(), recordCounts })
+      createSnapshotSource(records, { version, createdAt: now.toISOString(), ...summary })
     );
     // The snapshot is complete, and the next one repeats a rotation that fails.
-    await rotateSnapshots(fileName, reason).catch(() => undefined);
+    await rotateSnapshots(fileName, reason, records).catch(() => undefined);
   }
 
   async function readInfo(location: SnapshotLocation): Promise<SnapshotInfo> {
-    const recordCounts = await documents
+    const summary = await documents
       .openReader(location.path)
-      .then(readSnapshotCounts)
+      .then(readSnapshotSummary)
       .catch(() => null);
-    return { ...location, recordCounts };
+    return { ...location, summary };
   }
 
   return {
@@ -108,6 +113,13 @@ export function createSnapshotStore(
           ({ reason, createdAt }) => reason === 'daily' && toCalendarDate(createdAt) === today
         );
         if (!isWritten) await write(records, 'daily');
+      }),
+    writeChangeSnapshot: (records) =>
+      enqueue(async () => {
+        const [latest] = await listLocations();
+        const latestRevision = latest && (await readInfo(latest)).summary?.revision;
+        if (latestRevision !== (await computeRecordsRevision(records)))
+          await write(records, 'change');
       }),
     listSnapshots: () => enqueue(async () => Promise.all((await listLocations()).map(readInfo))),
     readSnapshot: (fileName, options = {}) =>
