@@ -24,12 +24,11 @@ import { getFieldBoxClass } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { MessageView } from '@/components/ui/MessageView';
 import { SheetScreen } from '@/components/ui/SheetScreen';
+import { useChosenTank } from '@/hooks/logs/useChosenTank';
 import { useLogMaintenance } from '@/hooks/logs/useLogMaintenance';
 import { useAllRecords } from '@/hooks/useRecords';
-import { useSetting } from '@/hooks/useSettings';
 import type { LogEntryType } from '@/lib/domain/logs/entryFields';
 import { listActiveGroupsInTank } from '@/lib/domain/stock/selectors';
-import { findTank, selectTanks } from '@/lib/domain/tanks/selectors';
 
 const GROUP_CHOICE_TITLES = {
   MarkSold: 'Which fish did you sell?',
@@ -40,11 +39,8 @@ type GroupRoute = keyof typeof GROUP_CHOICE_TITLES;
 export function QuickLogScreen({ route, navigation }: ScreenProps<'QuickLog'>) {
   const records = useAllRecords();
   const logMaintenance = useLogMaintenance();
-  const lastTankId = useSetting('lastTankId');
-  const [chosenTankId, setChosenTankId] = useState(route.params?.tankId ?? lastTankId);
+  const { tank, chooseTank } = useChosenTank(route.params?.tankId);
   const [pendingRoute, setPendingRoute] = useState<GroupRoute | null>(null);
-  const tank =
-    (chosenTankId ? findTank(records, chosenTankId) : undefined) ?? selectTanks(records)[0];
 
   if (!tank) {
     return (
@@ -95,7 +91,7 @@ export function QuickLogScreen({ route, navigation }: ScreenProps<'QuickLog'>) {
     <SheetScreen title="Quick log">
       <TankPicker
         tankId={tankId}
-        onChange={setChosenTankId}
+        onChange={chooseTank}
         accessory={
           <IconButton
             variant="field"

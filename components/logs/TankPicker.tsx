@@ -13,7 +13,7 @@ import { joinDetails } from '@/lib/utils/text';
 interface TankPickerProps {
   tankId: string;
   onChange: (tankId: string) => void;
-  accessory: ReactNode;
+  accessory?: ReactNode;
 }
 
 export function TankPicker({ tankId, onChange, accessory }: TankPickerProps) {

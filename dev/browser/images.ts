@@ -28,6 +28,12 @@ export function createBrowserImages(): BrowserImages {
         .slice(0, maxCount)
         .map((file) => ({ uri: URL.createObjectURL(file), takenAt: null }));
     },
+    // Set `sessionStorage.pendingImageUri` to a data URI and reload to simulate a pending result.
+    async takePendingImages() {
+      const uri = sessionStorage.getItem('pendingImageUri');
+      sessionStorage.removeItem('pendingImageUri');
+      return uri === null ? [] : [{ uri, takenAt: null }];
+    },
     async resizeImage(uri, maxSide) {
       const bitmap = await decodeImage(uri);
       const scale = Math.min(1, maxSide / Math.max(bitmap.width, bitmap.height));

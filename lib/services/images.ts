@@ -26,6 +26,11 @@ export interface ImageService {
   /** Requests permission if `source` needs it. Resolves with no images when the keeper cancels. */
   pickImages(source: ImageSource, maxCount: number): Promise<TemporaryImage[]>;
   /**
+   * The result of a `pickImages` call during which Android destroyed the app to free memory. Each
+   * result is returned once.
+   */
+  takePendingImages(): Promise<TemporaryImage[]>;
+  /**
    * Writes an upright JPEG with no location data and no side longer than `maxSide` pixels to a
    * temporary file, and resolves with that file's URI.
    */

@@ -26,12 +26,11 @@ export async function discardImages(
   for (const { uri } of temporaryImages) await images.removeTemporaryFile(uri);
 }
 
-/** Opens the camera or the library, and resizes the result. Rejects with an `ImageError`. */
-export async function selectImages(
+/** Resizes `originals` and removes their files. Rejects with an `ImageError`. */
+async function resizeOriginals(
   services: Pick<Services, 'images'>,
-  source: ImageSource
+  originals: readonly TemporaryImage[]
 ): Promise<ImageSelection> {
-  const originals = await services.images.pickImages(source, MAX_PHOTOS_PER_PICK);
   const images: TemporaryImage[] = [];
   try {
     // Sequential, so that only one original is decoded in memory at a time.
@@ -52,6 +51,19 @@ export async function selectImages(
     throw new ImageError('unreadable', `none of ${originals.length} images could be decoded`);
   }
   return { images, unreadableCount: originals.length - images.length };
+}
+
+/** Opens the camera or the library, and resizes the result. Rejects with an `ImageError`. */
+export async function selectImages(
+  services: Pick<Services, 'images'>,
+  source: ImageSource
+): Promise<ImageSelection> {
+  return resizeOriginals(services, await services.images.pickImages(source, MAX_PHOTOS_PER_PICK));
+}
+
+/** As `selectImages`, for a selection during which the OS destroyed the app. Usually empty. */
+export async function recoverImages(services: Pick<Services, 'images'>): Promise<ImageSelection> {
+  return resizeOriginals(services, await services.images.takePendingImages());
 }
 
 /** Derives the thumbnail from the photo's file. Does nothing when that file is missing. */

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -11,7 +12,12 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
-import { ImageError, type ImageService, type ImageSource } from '@/lib/services/images';
+import {
+  ImageError,
+  type ImageService,
+  type ImageSource,
+  type TemporaryImage,
+} from '@/lib/services/images';
 
 const JPEG_QUALITY = 0.82;
 /** On Android, `saveAsync` ignores a failed write and resolves with a truncated file. */
@@ -25,6 +31,10 @@ const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', quality: 1, e
 function readCaptureTimestamp({ exif }: ImagePickerAsset): string | null {
   const date = parseISO(String(exif?.DateTimeOriginal).replace(/^(\d{4}):(\d\d):/, '$1-$2-'));
   return isValid(date) ? date.toISOString() : null;
+}
+
+function listResultImages({ assets }: ImagePickerResult): TemporaryImage[] {
+  return (assets ?? []).map((asset) => ({ uri: asset.uri, takenAt: readCaptureTimestamp(asset) }));
 }
 
 /** The system's photo picker runs outside the app and needs no permission. */
@@ -66,12 +76,11 @@ async function renderWithinSize(uri: string, maxSide: number): Promise<ImageRef>
 
 export function createImageService(): ImageService {
   return {
-    async pickImages(source, maxCount) {
-      const { assets } = await launchPicker(source, maxCount);
-      return (assets ?? []).map((asset) => ({
-        uri: asset.uri,
-        takenAt: readCaptureTimestamp(asset),
-      }));
+    pickImages: async (source, maxCount) => listResultImages(await launchPicker(source, maxCount)),
+
+    async takePendingImages() {
+      const result = await getPendingResultAsync();
+      return result && 'assets' in result ? listResultImages(result) : [];
     },
 
     // `saveAsync` encodes the bitmap alone, so the original's metadata is not carried over.
