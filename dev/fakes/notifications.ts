@@ -12,6 +12,9 @@ export interface FakeNotifications extends NotificationService {
   promptResult: NotificationPermission;
   promptCount: number;
   scheduled: Map<string, ReminderNotification>;
+  delivered: Map<string, ReminderNotification>;
+  /** Moves the scheduled notifications whose time has come to `delivered`. */
+  deliverDueNotifications(): void;
   /** A tap with no subscriber is delivered on subscription, as after a cold start. */
   tapNotification(reminderId: string | null): void;
 }
@@ -26,6 +29,7 @@ export function createFakeNotifications(): FakeNotifications {
     promptResult: 'granted',
     promptCount: 0,
     scheduled: new Map(),
+    delivered: new Map(),
     getPermission: async () => fake.permission,
     async requestPermission() {
       if (fake.permission === 'requestable') {
@@ -42,6 +46,15 @@ export function createFakeNotifications(): FakeNotifications {
       fake.scheduled.set(notification.id, notification);
     },
     cancelNotification: async (id) => void fake.scheduled.delete(id),
+    listDelivered: async () => [...fake.delivered.values()],
+    dismissNotification: async (id) => void fake.delivered.delete(id),
+    deliverDueNotifications() {
+      for (const [id, notification] of fake.scheduled) {
+        if (notification.date > new Date()) continue;
+        fake.scheduled.delete(id);
+        fake.delivered.set(id, notification);
+      }
+    },
     tapNotification(reminderId) {
       if (tapListener) tapListener(reminderId);
       else pendingTaps.push(reminderId);

@@ -10,6 +10,8 @@ export interface ReminderNotification {
   reminderId: string | null;
 }
 
+export type DeliveredNotification = Pick<ReminderNotification, 'id' | 'date' | 'reminderId'>;
+
 /** Local notifications. */
 export interface NotificationService {
   getPermission(): Promise<NotificationPermission>;
@@ -17,6 +19,9 @@ export interface NotificationService {
   listScheduledIds(): Promise<string[]>;
   scheduleNotification(notification: ReminderNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
+  /** The notifications in the OS's notification center. `date` is the scheduled time. */
+  listDelivered(): Promise<DeliveredNotification[]>;
+  dismissNotification(id: string): Promise<void>;
   /** Reports each tap once, including the one that launched the app. Returns the unsubscriber. */
   subscribeToTaps(listener: (reminderId: string | null) => void): () => void;
 }

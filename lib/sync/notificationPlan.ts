@@ -3,9 +3,9 @@ import { v5 as createUuidV5 } from 'uuid';
 import type { Records } from '@/lib/domain/records';
 import { describeRepeat, findTargetName, summarizeReminders } from '@/lib/domain/reminders/labels';
 import { iterateOccurrences } from '@/lib/domain/reminders/occurrences';
-import { selectOpenReminders } from '@/lib/domain/reminders/selectors';
+import { getEffectiveDueAt, selectOpenReminders } from '@/lib/domain/reminders/selectors';
 import type { Reminder } from '@/lib/domain/schemas';
-import type { ReminderNotification } from '@/lib/services/notifications';
+import type { DeliveredNotification, ReminderNotification } from '@/lib/services/notifications';
 import { joinDetails } from '@/lib/utils/text';
 
 /** iOS keeps only the 64 soonest pending notifications of an app. */
@@ -73,4 +73,16 @@ export function planNotifications(records: Records, now: Date): ReminderNotifica
     notifications.push({ id, date: new Date(time), ...content });
   }
   return notifications;
+}
+
+/** True once no occurrence that was due when the notification fired is still open. */
+export function isNotificationStale(
+  records: Records,
+  { reminderId, date }: DeliveredNotification
+): boolean {
+  return !selectOpenReminders(records).some(
+    (reminder) =>
+      (reminderId === null || reminder.id === reminderId) &&
+      new Date(getEffectiveDueAt(reminder)) <= date
+  );
 }

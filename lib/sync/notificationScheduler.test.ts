@@ -4,7 +4,7 @@ import { createRandom } from '@/dev/sampleData/random';
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { US_LOCALE } from '@/dev/testing/locales';
 import { createStorageWithRecords } from '@/dev/testing/testStore';
-import { createReminder, deleteReminder } from '@/lib/domain/reminders/commands';
+import { completeReminder, createReminder, deleteReminder } from '@/lib/domain/reminders/commands';
 import { createTank, deleteTanks } from '@/lib/domain/tanks/commands';
 import { createRuntime } from '@/lib/store/runtime';
 
@@ -159,4 +159,35 @@ test('a rejection by the OS is reported', async () => {
   const { scheduler } = await launchWithHourlyReminders(1);
 
   expect(scheduler.state.getState().hasFailed).toBe(true);
+});
+
+describe('a delivered notification', () => {
+  async function deliverReminders(...titles) {
+    const { addReminder, commit } = await launch();
+    const occurrences = [];
+    for (const title of titles) {
+      const [{ id, dueAt }] = (await addReminder({ title, repeat: 'daily' })).reminder;
+      occurrences.push({ reminderId: id, dueAt });
+    }
+    jest.setSystemTime(getFutureDate(2));
+    notifications.deliverDueNotifications();
+    return (index) => commit(completeReminder, occurrences[index]);
+  }
+
+  it('is dismissed when its reminder is completed', async () => {
+    const completeAtIndex = await deliverReminders('Feed');
+    expect(notifications.delivered.size).toBe(1);
+
+    await completeAtIndex(0);
+
+    expect(notifications.delivered.size).toBe(0);
+  });
+
+  it('stays while one of the reminders that share it is open', async () => {
+    const completeAtIndex = await deliverReminders('Feed', 'Dose');
+
+    await completeAtIndex(0);
+
+    expect(notifications.delivered.size).toBe(1);
+  });
 });

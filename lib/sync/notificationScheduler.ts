@@ -6,7 +6,7 @@ import { createDeviceStore } from '@/lib/store/deviceStore';
 import type { Runtime } from '@/lib/store/runtime';
 import { createTaskQueue, yieldToEventLoop } from '@/lib/utils/scheduling';
 
-import { planNotifications } from './notificationPlan';
+import { isNotificationStale, planNotifications } from './notificationPlan';
 
 /** A new record older than this was not made on this device: it came from a sync or a restore. */
 const LOCAL_CREATION_WINDOW_MS = 5000;
@@ -26,7 +26,7 @@ function hasLocallyCreatedReminder({ changes, previousRecords }: CommitResult): 
   );
 }
 
-/** Keeps the OS's pending notifications equal to `planNotifications`. */
+/** Keeps the OS's pending notifications equal to `planNotifications`, and dismisses stale ones. */
 export function createNotificationScheduler({ services, recordStore, settingsStore }: Runtime) {
   const { notifications } = services;
   const state = createStore<NotificationState>(() => ({ permission: null, hasFailed: false }));
@@ -60,6 +60,11 @@ export function createNotificationScheduler({ services, recordStore, settingsSto
       // iOS rejects a date that has passed since the plan was made.
       if (scheduledIds.has(notification.id) || notification.date <= new Date()) continue;
       await notifications.scheduleNotification(notification);
+    }
+    for (const notification of await notifications.listDelivered()) {
+      if (isNotificationStale(records, notification)) {
+        await notifications.dismissNotification(notification.id);
+      }
     }
   }
 
