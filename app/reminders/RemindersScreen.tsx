@@ -16,12 +16,17 @@ import { useAgenda } from '@/hooks/reminders/useAgenda';
 import { useFormat } from '@/hooks/useFormat';
 
 const DEFAULT_DUE_HOUR = 9;
-const SECTION_TITLES = { overdue: 'Overdue', today: 'Today', upcoming: 'Upcoming' };
+const SECTION_TITLES = {
+  overdue: 'Overdue',
+  today: 'Today',
+  upcoming: 'Upcoming',
+  done: 'Recently done',
+};
 
 export function RemindersScreen() {
   const navigation = useNavigation();
   const format = useFormat();
-  const { today, openItems, futureDays, days } = useAgenda();
+  const { today, openItems, doneItems, futureDays, days } = useAgenda();
   const [selectedDate, setSelectedDate] = useState<Date | null>(null);
   const futureDay = futureDays.find((day) => day.date.getTime() === selectedDate?.getTime());
   const date = futureDay?.date ?? today;
@@ -36,7 +41,7 @@ export function RemindersScreen() {
     ? [{ title: formatLongDay(format, date), items: futureDay.items }]
     : Object.entries(SECTION_TITLES).map(([status, title]) => ({
         title,
-        items: openItems.filter((item) => item.status === status),
+        items: [...openItems, ...doneItems].filter((item) => item.status === status),
       }));
 
   const openNewReminder = () =>

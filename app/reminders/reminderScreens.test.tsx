@@ -52,6 +52,29 @@ test('a double tap on Complete logs one entry', async () => {
   expect(getRecords().logEntry.size).toBe(1);
 });
 
+test('unticking a done reminder reopens it', async () => {
+  const doneId = builder.addReminder('Order food', dueAt, { done: true });
+  const { openScreen, getRecords } = await renderApp(builder.records);
+  await openScreen('Tabs', { screen: 'Reminders' });
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Complete Order food', checked: true }));
+
+  await screen.findByText('Reopened', {}, { timeout: 10_000 });
+  expect(getRecords().reminder.get(doneId).done).toBe(false);
+});
+
+test('the toast names the next day of the completed reminder, not of one that it satisfies', async () => {
+  const { tankId } = builder.records.reminder.get(reminderId);
+  const fields = { tankId, repeat: 'daily', createsMaintenance: true, waterChangePct: 10 };
+  const dailyId = builder.addReminder('Small change', builder.now, fields);
+  const { openScreen } = await renderApp(builder.records);
+  await openScreen('ReminderForm', { reminderId: dailyId });
+
+  await pressButton('Complete');
+
+  expect(await screen.findByText('Done and logged · Next: Tomorrow')).toBeOnTheScreen();
+});
+
 test('a room reminder is saved with its room and its water change', async () => {
   const roomId = builder.addRoom('Garage');
   const { openScreen, getRecords } = await renderApp(builder.records);

@@ -23,15 +23,22 @@ import { describeRepeat, findTargetName } from '@/lib/domain/reminders/labels';
 import type { Reminder } from '@/lib/domain/schemas';
 import { joinDetails } from '@/lib/utils/text';
 
-function CompletionCheckbox({ label, onComplete }: { label: string; onComplete: () => unknown }) {
-  const [isChecked, setIsChecked] = useState(false);
-  async function handleChange() {
-    setIsChecked(true);
+interface CompletionCheckboxProps {
+  label: string;
+  isDone: boolean;
+  onToggle: () => unknown;
+}
+
+/** Toggling moves the row, so it is deferred until a second tap can no longer hit another row. */
+function CompletionCheckbox({ label, isDone, onToggle }: CompletionCheckboxProps) {
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+  async function handleChange(isChecked: boolean) {
+    setPendingValue(isChecked);
     await waitForDoubleTapWindow();
-    await onComplete();
-    setIsChecked(false);
+    await onToggle();
+    setPendingValue(null);
   }
-  return <Checkbox label={label} isChecked={isChecked} onChange={handleChange} />;
+  return <Checkbox label={label} isChecked={pendingValue ?? isDone} onChange={handleChange} />;
 }
 
 interface ReminderRowProps extends Pick<AgendaItem, 'reminder' | 'status'> {
@@ -54,6 +61,7 @@ export const ReminderRow = memo(function ReminderRow({
   const targetName = useRecords((records) => findTargetName(records, reminder));
   const isOverdue = status === 'overdue';
   const isRepetition = status === 'repetition';
+  const isDone = status === 'done';
   const isSnoozed = reminder.snoozedUntil !== null && !isOverdue && !isRepetition;
   const details = [targetName, describeRepeat(reminder), isSnoozed && 'Snoozed'];
   const openForm = () => navigation.navigate('ReminderForm', { reminderId: reminder.id });
@@ -68,7 +76,7 @@ export const ReminderRow = memo(function ReminderRow({
     },
   ];
   const swipeActions: SwipeAction[] = [
-    ...(isRepetition ? [] : occurrenceActions),
+    ...(isRepetition || isDone ? [] : occurrenceActions),
     { label: 'Edit', icon: Pencil, tone: 'gray', onPress: openForm },
     { label: 'Delete', icon: Trash, tone: 'red', onPress: () => actions.deleteReminder(reminder) },
   ];
@@ -80,7 +88,7 @@ export const ReminderRow = memo(function ReminderRow({
         title={title}
         subtitle={joinDetails(...details, isOverdue && dueText)}
         trailing={isOverdue ? <Pill tone="red" label="Overdue" /> : dueText}
-        accessibilityLabel={[title, ...details, dueText, isOverdue && 'Overdue']
+        accessibilityLabel={[title, ...details, dueText, isOverdue && 'Overdue', isDone && 'Done']
           .filter(Boolean)
           .join(', ')}
         onPress={openForm}
@@ -92,7 +100,10 @@ export const ReminderRow = memo(function ReminderRow({
           ) : (
             <CompletionCheckbox
               label={`Complete ${title}${targetName ? ` in ${targetName}` : ''}`}
-              onComplete={() => actions.completeReminder(reminder)}
+              isDone={isDone}
+              onToggle={() =>
+                isDone ? actions.reopenReminder(reminder) : actions.completeReminder(reminder)
+              }
             />
           )
         }

@@ -39,6 +39,16 @@ export const scenes: Record<string, Scene> = {
     await capture('reminders-day');
   },
 
+  async done(app, capture) {
+    const builder = new FishRoomBuilder();
+    builder.addReminder('Feed the fry', builder.now, { repeat: 'daily' });
+    builder.addReminder('Order brine shrimp eggs', builder.now, { done: true });
+    await app.launch(builder.records);
+    await app.openTab('Reminders');
+    await answerNotificationPrompt(app, 'granted');
+    await capture('reminders-done');
+  },
+
   async 'long names and blocked notifications'(app, capture) {
     const builder = new FishRoomBuilder();
     const tankId = builder.addTank('Grow-out for the second generation of long-finned super reds');

@@ -3,8 +3,12 @@ import { useMemo } from 'react';
 
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
-import { listFutureDays, listOpenOccurrences } from '@/lib/domain/reminders/agenda';
-import { selectOpenReminders } from '@/lib/domain/reminders/selectors';
+import {
+  listFutureDays,
+  listOpenOccurrences,
+  listRecentlyDone,
+} from '@/lib/domain/reminders/agenda';
+import { selectDoneReminders, selectOpenReminders } from '@/lib/domain/reminders/selectors';
 
 const FUTURE_DAY_COUNT = 13;
 
@@ -12,6 +16,7 @@ const FUTURE_DAY_COUNT = 13;
 export function useAgenda() {
   const now = useNow();
   const reminders = useRecords(selectOpenReminders);
+  const doneReminders = useRecords(selectDoneReminders);
   const todayTime = startOfDay(now).getTime();
   const today = useMemo(() => new Date(todayTime), [todayTime]);
 
@@ -20,10 +25,12 @@ export function useAgenda() {
     () => listFutureDays(reminders, today, FUTURE_DAY_COUNT),
     [reminders, today]
   );
+  const doneItems = useMemo(() => listRecentlyDone(doneReminders, today), [doneReminders, today]);
   const todayItems = openItems.filter((item) => item.status !== 'upcoming');
   return {
     today,
     openItems,
+    doneItems,
     futureDays,
     days: [{ date: today, items: todayItems }, ...futureDays],
   };

@@ -6,6 +6,7 @@ import type { RecordChanges } from '@/lib/domain/records';
 import {
   completeReminder,
   deleteReminder,
+  reopenReminder,
   skipReminder,
   snoozeReminder,
 } from '@/lib/domain/reminders/commands';
@@ -17,12 +18,16 @@ import { formatDueAt } from './reminderText';
 
 export type ReminderActions = ReturnType<typeof useReminderActions>;
 
-function describeNextOccurrence(format: Formatter, changes: RecordChanges): string | null {
-  const reminder = changes.reminder?.[0];
+function describeNextOccurrence(
+  format: Formatter,
+  changes: RecordChanges,
+  reminderId: string
+): string | null {
+  const reminder = changes.reminder?.find(({ id }) => id === reminderId);
   return !reminder || reminder.done ? null : `Next: ${format.formatDay(reminder.dueAt)}`;
 }
 
-function describeCompletion(format: Formatter, changes: RecordChanges): string {
+function describeCompletion(format: Formatter, changes: RecordChanges, reminderId: string): string {
   const entryCount = changes.logEntry?.length ?? 0;
   const outcome =
     entryCount > 1
@@ -30,7 +35,7 @@ function describeCompletion(format: Formatter, changes: RecordChanges): string {
       : entryCount === 1
         ? 'Done and logged'
         : 'Done';
-  return joinDetails(outcome, describeNextOccurrence(format, changes));
+  return joinDetails(outcome, describeNextOccurrence(format, changes, reminderId));
 }
 
 /** Each action offers Undo, and resolves with null when it fails. */
@@ -43,19 +48,28 @@ export function useReminderActions(options?: { isSingleUse: boolean }) {
         runCommand(
           completeReminder,
           { reminderId: id, dueAt },
-          { message: (changes) => describeCompletion(format, changes) }
+          { message: (changes) => describeCompletion(format, changes, id) }
         ),
       skipReminder: ({ id, dueAt }: Reminder) =>
         runCommand(
           skipReminder,
           { reminderId: id, dueAt },
-          { message: (changes) => joinDetails('Skipped', describeNextOccurrence(format, changes)) }
+          {
+            message: (changes) =>
+              joinDetails('Skipped', describeNextOccurrence(format, changes, id)),
+          }
         ),
       snoozeReminder: ({ id }: Reminder, snoozedUntil: string) =>
         runCommand(
           snoozeReminder,
           { reminderId: id, snoozedUntil },
           { message: joinDetails('Snoozed', formatDueAt(format, snoozedUntil)) }
+        ),
+      reopenReminder: ({ id, createsMaintenance }: Reminder) =>
+        runCommand(
+          reopenReminder,
+          { reminderId: id },
+          { message: joinDetails('Reopened', createsMaintenance && 'The log is unchanged') }
         ),
       deleteReminder: ({ id }: Reminder) =>
         runCommand(deleteReminder, { reminderId: id }, { message: 'Reminder deleted' }),

@@ -1,16 +1,19 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 
 import type { Reminder } from '@/lib/domain/schemas';
 
 import { iterateOccurrences } from './occurrences';
 import { getEffectiveDueAt, isOverdue } from './selectors';
 
+const DONE_DAY_COUNT = 14;
+
 export interface AgendaItem {
   reminder: Reminder;
   dueDate: Date;
   /** A `repetition` follows an occurrence that is still open, so it cannot be completed yet. */
-  status: 'overdue' | 'today' | 'upcoming' | 'repetition';
+  status: 'overdue' | 'today' | 'upcoming' | 'repetition' | 'done';
 }
 
 export interface AgendaDay {
@@ -27,6 +30,14 @@ export function listOpenOccurrences(reminders: readonly Reminder[], now: Date): 
     const status = isOverdue(reminder, now) ? 'overdue' : dueDate < tomorrow ? 'today' : 'upcoming';
     return { reminder, dueDate, status };
   });
+}
+
+/** Those of `doneReminders` that were finished within the last `DONE_DAY_COUNT` days. */
+export function listRecentlyDone(doneReminders: readonly Reminder[], today: Date): AgendaItem[] {
+  const start = subDays(today, DONE_DAY_COUNT).toISOString();
+  return doneReminders
+    .filter((reminder) => reminder.updatedAt >= start)
+    .map((reminder) => ({ reminder, dueDate: new Date(reminder.dueAt), status: 'done' }));
 }
 
 /** `dayCount` days from tomorrow, each with its occurrences in time order, repetitions included. */

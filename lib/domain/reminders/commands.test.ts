@@ -12,6 +12,7 @@ import {
   completeReminder,
   createReminder,
   deleteReminder,
+  reopenReminder,
   skipReminder,
   snoozeReminder,
   updateReminder,
@@ -226,5 +227,15 @@ describe('other commands', () => {
     expect(selectOpenReminders(builder.records)).toHaveLength(0);
     builder.runCommand(restoreTank, { tankId });
     expect(selectOpenReminders(builder.records)).toHaveLength(1);
+  });
+});
+
+describe('reopenReminder', () => {
+  it('lets the reminder be completed again without a second entry', () => {
+    const { builder, reminderId, occurrence, listPercentages } = setUp({ repeat: 'none' });
+    builder.runCommand(completeReminder, occurrence);
+    builder.runCommand(reopenReminder, { reminderId });
+    builder.runCommand(completeReminder, occurrence);
+    expect(listPercentages()).toEqual([30]);
   });
 });

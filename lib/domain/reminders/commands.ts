@@ -164,6 +164,16 @@ export const skipReminder: Command<ReminderOccurrence> = (
   context
 ) => ({ reminder: [advanceReminder(requireOpenReminder(records, reminderId, dueAt), context)] });
 
+/** Reopens a one-time reminder. The entries that it logged stay, and are not logged again. */
+export const reopenReminder: Command<{ reminderId: string }> = (
+  records,
+  { reminderId },
+  context
+) => {
+  const reminder = requireRecord(records, 'reminder', reminderId);
+  return { reminder: [updateRecord('reminder', reminder, { done: false }, context)] };
+};
+
 /** Defers the current occurrence; later ones keep their schedule. */
 export const snoozeReminder: Command<{ reminderId: string; snoozedUntil: string }> = (
   records,

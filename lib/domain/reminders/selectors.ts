@@ -46,6 +46,14 @@ export const selectOpenReminders = memoizeSelector(REMINDER_SOURCE_TYPES, (recor
     )
 );
 
+/** Visible one-time reminders that were completed or skipped, the latest first. */
+export const selectDoneReminders = memoizeSelector(REMINDER_SOURCE_TYPES, (records) =>
+  records.reminder
+    .listAll()
+    .filter((reminder) => reminder.done && isReminderVisible(records, reminder))
+    .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt))
+);
+
 /** Returns a new list on each call. */
 export function listOverdueReminders(records: Records, now: Date): Reminder[] {
   return selectOpenReminders(records).filter((reminder) => isOverdue(reminder, now));
