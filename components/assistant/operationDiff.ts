@@ -148,8 +148,9 @@ function diffLogEntry(format: Formatter, { before, changes }: ValidPreview): Ope
       Parents: entry.breedingGroupId && getGroupName(requireGroup(before, entry.breedingGroupId)),
       Event: entry.breedingEvent && BREEDING_EVENT_LABELS[entry.breedingEvent],
       Count: entry.count !== null && format.formatNumber(entry.count),
+      Brood: entry.broodId && (changes.brood?.length ? 'Starts a new one' : 'Joins the open one'),
       Note: entry.text,
-      'Completes reminder': changes.reminder?.[0]?.title,
+      'Completes reminder': changes.reminder?.map(({ title }) => title).join(', '),
     }),
   };
 }
@@ -157,6 +158,11 @@ function diffLogEntry(format: Formatter, { before, changes }: ValidPreview): Ope
 function diffReminder(format: Formatter, { before, changes }: ValidPreview): OperationDiff {
   const reminder = changes.reminder?.[0];
   if (!reminder) return { lines: [] };
+  const { waterChangePct } = reminder;
+  const loggedWork =
+    waterChangePct === null
+      ? 'maintenance'
+      : `${formatPercentage(format, waterChangePct)} water change`;
   return {
     subtitle: joinDetails(
       reminder.title,
@@ -165,7 +171,7 @@ function diffReminder(format: Formatter, { before, changes }: ValidPreview): Ope
     lines: listNewValues({
       Due: formatDueAt(format, reminder.dueAt),
       Repeats: describeRepeat(reminder),
-      'When done': reminder.createsMaintenance && 'Logs maintenance',
+      'When done': reminder.createsMaintenance && `Logs ${loggedWork}`,
     }),
   };
 }

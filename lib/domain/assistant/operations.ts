@@ -1,4 +1,5 @@
 import type { AssistantResponse } from '@/lib/api/backendClient';
+import { addBreedingEntry } from '@/lib/domain/breeding/commands';
 import { createBulkCommand, type Command, type CommandContext } from '@/lib/domain/command';
 import { DomainError } from '@/lib/domain/errors';
 import { addLogEntry } from '@/lib/domain/logs/commands';
@@ -13,6 +14,8 @@ import { moveStock } from '@/lib/domain/stock/moves';
 import { requireGroup } from '@/lib/domain/stock/selectors';
 import { updateTank } from '@/lib/domain/tanks/commands';
 import { requireTank } from '@/lib/domain/tanks/selectors';
+
+import { inferWaterChangePct } from './reminderTitle';
 
 export type Operation = AssistantResponse['proposedOps'][number];
 export type OperationOf<Name extends Operation['op']> = Extract<Operation, { op: Name }>;
@@ -78,14 +81,17 @@ export const runOperation: Command<OperationInput> = (records, input, context) =
       return addLogEntry(records, { ...fields, date: toTimestamp('date', date) }, context);
     }
     case 'addReminder': {
-      const { op: _op, dueAt, ...fields } = operation;
-      return createReminder(records, { ...fields, dueAt: toTimestamp('dueAt', dueAt) }, context);
+      const { op: _op, ...fields } = operation;
+      const { tankId, title } = fields;
+      const dueAt = toTimestamp('dueAt', fields.dueAt);
+      const waterChangePct = tankId ? inferWaterChangePct(records, tankId, title) : null;
+      return createReminder(records, { ...fields, dueAt, waterChangePct }, context);
     }
     case 'addBreeding': {
       const { tankId, groupId: breedingGroupId, event: breedingEvent, count } = operation;
       const date = toTimestamp('date', operation.date);
       const entry = { tankId, breedingGroupId, breedingEvent, count, date };
-      return addLogEntry(records, { ...entry, type: 'breeding' }, context);
+      return addBreedingEntry(records, entry, context);
     }
     case 'attachPhoto': {
       const { ownerType, ownerId } = operation;

@@ -81,6 +81,56 @@ test('a tank update appends its notes and keeps the fields that it does not stat
   });
 });
 
+test.each([
+  ['Do a 50% wc', 50],
+  ['Change 12,5 percent of the water', 12.5],
+  ['Water change', 40],
+  ['Change the filter floss and test the water', null],
+])(
+  'a reminder titled "%s" has a waterChangePct of %s after a 40 percent change',
+  (title, expected) => {
+    const { builder, tankId, confirm } = buildFishRoom();
+    builder.addLogEntry(tankId, { waterChangePct: 40 });
+    const dueAt = '2027-01-17T09:00:00Z';
+
+    const changes = confirm([
+      { op: 'addReminder', tankId, title, dueAt, createsMaintenance: true },
+    ]);
+
+    expect(changes.reminder).toMatchObject([{ waterChangePct: expected }]);
+  }
+);
+
+describe('a breeding operation', () => {
+  const createOperation = ({ tankId, groupId }, event, date) => ({
+    op: 'addBreeding',
+    tankId,
+    groupId,
+    event,
+    count: 40,
+    date,
+  });
+
+  it('starts a brood of its group', () => {
+    const fishRoom = buildFishRoom();
+
+    const changes = fishRoom.confirm([createOperation(fishRoom, 'eggs', '2027-01-07T12:00:00Z')]);
+
+    expect(changes.brood).toMatchObject([
+      { id: changes.logEntry[0].broodId, parentGroupIds: [fishRoom.groupId] },
+    ]);
+  });
+
+  it('joins the open brood of its group', () => {
+    const fishRoom = buildFishRoom();
+    const { brood } = fishRoom.confirm([createOperation(fishRoom, 'eggs', '2027-01-07T12:00:00Z')]);
+
+    const changes = fishRoom.confirm([createOperation(fishRoom, 'hatch', '2027-01-10T12:00:00Z')]);
+
+    expect(changes.logEntry).toMatchObject([{ broodId: brood[0].id }]);
+  });
+});
+
 test('the context holds no price, cost, source or note', () => {
   const { builder, tankId, groupId } = buildFishRoom();
   const units = { temperatureUnit: 'C', capacityUnit: 'L' };
