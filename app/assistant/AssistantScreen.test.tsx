@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -10,7 +10,11 @@ const createRoomOperation = (name) => ({ op: 'createRoom', name });
 async function sendPrompt(prompt, response) {
   const builder = new FishRoomBuilder();
   builder.addTank('A1');
-  const proposeOperations = jest.fn(async () => ({ proposedOps: [], question: null, ...response }));
+  const proposeOperations = jest.fn(async () => ({
+    proposedOps: [],
+    question: null,
+    ...(await response),
+  }));
   const app = await renderApp(builder.records, createTestServices({ proposeOperations }));
   await app.openScreen('Assistant');
   await userEvent.paste(screen.getByLabelText('What happened in the fish room?'), prompt);
@@ -73,4 +77,15 @@ test('a sentence over the limit is not sent', async () => {
 
   expect(screen.getByText(/^Use at most 1,000 characters/)).toBeOnTheScreen();
   expect(proposeOperations).not.toHaveBeenCalled();
+});
+
+test('text typed while the server answers is kept', async () => {
+  let resolveResponse;
+  await sendPrompt('add a room', new Promise((resolve) => (resolveResponse = resolve)));
+  await userEvent.paste(screen.getByLabelText('What happened in the fish room?'), 'sold a pair');
+
+  await act(async () => resolveResponse({ proposedOps: [createRoomOperation('Garage')] }));
+
+  await screen.findByText('1 proposed change');
+  expect(screen.getByDisplayValue('sold a pair')).toBeOnTheScreen();
 });

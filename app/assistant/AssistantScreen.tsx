@@ -2,6 +2,8 @@ import History from 'lucide-react-native/icons/history';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AssistantHistorySheet } from '@/components/assistant/AssistantHistorySheet';
 import { AssistantIntro } from '@/components/assistant/AssistantIntro';
@@ -17,6 +19,7 @@ import { useAssistantRequest } from '@/hooks/assistant/useAssistantRequest';
 
 export function AssistantScreen() {
   const request = useAssistantRequest();
+  const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const proposedCommand = request.data?.command.status === 'proposed' && request.data.command;
@@ -25,7 +28,10 @@ export function AssistantScreen() {
     Keyboard.dismiss();
     // After a question or a failure the sentence stays in the field, to be corrected or sent again.
     request.mutate(prompt, {
-      onSuccess: ({ command }) => command.status === 'proposed' && setText(''),
+      onSuccess: ({ command }) => {
+        if (command.status === 'proposed')
+          setText((current) => (current.trim() === prompt ? '' : current));
+      },
     });
   }
 
@@ -53,44 +59,51 @@ export function AssistantScreen() {
           <HeaderButton icon={History} label="History" onPress={() => setIsHistoryOpen(true)} />
         }
       />
-      {proposedCommand ? (
-        <ProposalView
-          key={proposedCommand.id}
-          command={proposedCommand}
-          composer={composer}
-          onFinish={finishProposal}
-        />
-      ) : (
-        <>
-          <ScreenScrollView>
-            {request.isIdle ? (
-              <AssistantIntro onChoose={setText} />
-            ) : (
-              <PromptBubble prompt={request.variables} />
-            )}
-            {request.isPending && (
-              <MessageView kind="loading" title="Reading your sentence" isPlain />
-            )}
-            {request.isSuccess && (
-              <Banner
-                icon={MessageCircleQuestionMark}
-                tone="blue"
-                title={request.data.question ?? 'What would you like to record?'}
-                message="Nothing has changed. Edit your sentence below and send it again."
-              />
-            )}
-            {request.isError && (
-              <MessageView
-                kind="offline"
-                title="Assistant needs a connection"
-                message="Nothing has changed. Try again when you’re online, or use Quick log, which works offline."
-                action={{ label: 'Try again', onPress: () => sendPrompt(request.variables) }}
-              />
-            )}
-          </ScreenScrollView>
-          <FooterBar isSticky>{composer}</FooterBar>
-        </>
-      )}
+      {/* The offset cancels the footer's bottom inset, which the keyboard covers. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
+        {proposedCommand ? (
+          <ProposalView
+            key={proposedCommand.id}
+            command={proposedCommand}
+            composer={composer}
+            onFinish={finishProposal}
+          />
+        ) : (
+          <>
+            <ScreenScrollView>
+              {request.isIdle ? (
+                <AssistantIntro onChoose={setText} />
+              ) : (
+                <PromptBubble prompt={request.variables} />
+              )}
+              {request.isPending && (
+                <MessageView kind="loading" title="Reading your sentence" isPlain />
+              )}
+              {request.isSuccess && (
+                <Banner
+                  icon={MessageCircleQuestionMark}
+                  tone="blue"
+                  title={request.data.question ?? 'What would you like to record?'}
+                  message="Nothing has changed. Edit your sentence below and send it again."
+                />
+              )}
+              {request.isError && (
+                <MessageView
+                  kind="offline"
+                  title="Assistant needs a connection"
+                  message="Nothing has changed. Try again when you’re online, or use Quick log, which works offline."
+                  action={{ label: 'Try again', onPress: () => sendPrompt(request.variables) }}
+                />
+              )}
+            </ScreenScrollView>
+            <FooterBar>{composer}</FooterBar>
+          </>
+        )}
+      </KeyboardAvoidingView>
       <AssistantHistorySheet
         isVisible={isHistoryOpen}
         onChoose={setText}

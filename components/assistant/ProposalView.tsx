@@ -1,6 +1,7 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { usePhotoRequest } from '@/components/photos/usePhotoRequest';
 import { Banner } from '@/components/ui/Banner';
@@ -27,6 +28,7 @@ export function ProposalView({ command, composer, onFinish }: ProposalViewProps)
   const { formatCount } = useFormat();
   const { requestPhotos, photoSheet } = usePhotoRequest();
   const proposal = useProposal(command, requestPhotos);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   async function handleConfirm() {
     if (await proposal.confirmProposal()) onFinish('applied');
@@ -45,6 +47,7 @@ export function ProposalView({ command, composer, onFinish }: ProposalViewProps)
         initialNumToRender={6}
         contentContainerStyle={useListContentStyle()}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View className="gap-3">
             <PromptBubble prompt={command.prompt} />
@@ -63,16 +66,19 @@ export function ProposalView({ command, composer, onFinish }: ProposalViewProps)
           <OperationCard preview={item} onToggle={() => proposal.toggleOperation(item.index)} />
         )}
       />
-      <FooterBar isSticky>
-        <ButtonRow>
-          <Button variant="secondary" label="Reject" onPress={handleReject} />
-          <Button
-            label={`Confirm ${formatCount(proposal.includedCount, 'change')}`}
-            className="flex-1"
-            isDisabled={proposal.includedCount === 0}
-            onPress={handleConfirm}
-          />
-        </ButtonRow>
+      <FooterBar>
+        {/* Above the keyboard, a small phone has room for either these buttons or the cards. */}
+        {!isKeyboardVisible && (
+          <ButtonRow>
+            <Button variant="secondary" label="Reject" onPress={handleReject} />
+            <Button
+              label={`Confirm ${formatCount(proposal.includedCount, 'change')}`}
+              className="flex-1"
+              isDisabled={proposal.includedCount === 0}
+              onPress={handleConfirm}
+            />
+          </ButtonRow>
+        )}
         {composer}
       </FooterBar>
       {photoSheet}
