@@ -121,7 +121,7 @@ def is_unknown_fish(word: Span) -> bool:
 
 def find_implied_group_id(clause: Clause, state: SentenceState, tank_ids: list[str]) -> str | None:
     """Return the last clause's group if a clause that names none continues with it."""
-    for word in clause.find(Kind.WORD):
+    for word in clause.find(Kind.WORD) + clause.find(Kind.EQUIPMENT):
         if is_unknown_fish(word):
             raise ClarificationError("unknown_group", text=state.get_source_text([word]))
     if state.last_group_id is None or (

@@ -79,9 +79,6 @@ def take_destination_id(clause: Clause, state: SentenceState) -> str:
         tank_ids = set(state.last_tank_ids)
     if len(tank_ids) == 1 and tank_ids <= state.catalog.tanks.keys():
         return tank_ids.pop()
-    tanks = clause.find(Kind.TANK)
-    if len(tanks) == 1 and not tanks[0].get_preposition() and not has_fish(clause.spans):
-        raise ClarificationError("missing_room", tank=state.get_source_text(tanks))
     raise ClarificationError("missing_destination")
 
 

@@ -82,10 +82,25 @@ def get_start_days(times: list[Span], repeat_days: int, today: date) -> list[dat
     ]
 
 
+def find_schedule_spans(clause: Clause) -> list[Span]:
+    """Return the times of the reminder. In "Friday to pack for Sunday", Sunday is the task's."""
+    times = select_spans(clause.spans, Kind.TIME)
+    if any(span.previous.label == "through" for span in times):
+        raise ClarificationError("unsupported_end_date")
+    days = select_spans(times, Kind.TIME, "day")
+    links = (Kind.PREPOSITION, Kind.COMMA, Kind.CONJUNCTION, Kind.ARTICLE)
+    if not days or days[0].find_previous(*links).kind is not Kind.REMIND:
+        return times
+    return [
+        span
+        for span in times
+        if span not in days[1:] or span.find_previous(*links).kind is Kind.TIME
+    ]
+
+
 def take_due_times(clause: Clause, repeat_days: int, now: datetime) -> list[datetime]:
     clocks = take_clocks(clause)
-    clause.take(Kind.TIME)
-    times = select_spans(clause.spans, Kind.TIME)
+    times = clause.consume(find_schedule_spans(clause))
     if not (clocks or times) or clause.has(Kind.TIME, "vague"):
         raise ClarificationError("missing_due_date")
     if instants := [span.time.instant for span in times if span.time.instant]:
@@ -202,7 +217,16 @@ def build_reminder(clause: Clause, state: SentenceState) -> list[Operation]:
     task = find_task_clause(clause, state)
     if task is clause:
         state.last_title = build_title(clause, state)
-    elif task.intent is not Intent.REMINDER:
+    elif task.intent is Intent.REMINDER:
+        old_name, new_name = (
+            state.get_source_text(select_spans(item.spans, Kind.TANK)) for item in (task, clause)
+        )
+        state.last_title = (
+            state.last_title.replace(old_name, new_name)
+            if old_name and new_name
+            else state.last_title
+        )
+    else:
         state.last_title = capitalize_first(state.get_source_text(task.spans))
     state.last_tank_ids = take_reminder_tank_ids(clause, state) or (
         [] if task is clause else state.last_tank_ids

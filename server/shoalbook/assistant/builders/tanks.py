@@ -198,5 +198,6 @@ def build_tank_update(clause: Clause, state: SentenceState) -> list[Operation]:
     for reading in clause.find(Kind.READING, "ph", *NITROGEN_READINGS):
         raise state.create_unclear_error(reading)
     if not fields:
-        raise ClarificationError("missing_setting", tank=tank_name)
+        code = "missing_room" if clause.has(Kind.MOVE) else "missing_setting"
+        raise ClarificationError(code, tank=tank_name)
     return [UpdateTankOp.model_validate(fields | {"tank_id": tank_id}) for tank_id in tank_ids]

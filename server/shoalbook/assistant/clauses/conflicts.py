@@ -39,10 +39,17 @@ def continues_tank_list(clause: Clause, segment: Segment) -> bool:
     )
     if not all(has_any_kind(edge, Kind.TANK, Kind.ROOM) for edge in (old[-1:], new[:1])):
         return False
+    if old[-1].kind is Kind.ROOM and has_span(old, Kind.TANK) and has_span(new, Kind.ROOM):
+        return False
     if not all(
         has_any_kind(spans, *AMOUNT_KINDS, *ACTIVITY_KINDS, Kind.TEXT) for spans in (old, new)
     ):
         return True
+    # In "30% on A1 and A2 water change", the segment brings the activity for the whole list.
+    if not has_any_kind(old, *ACTIVITY_KINDS) and not has_any_kind(
+        new, *AMOUNT_KINDS, Kind.CARE, Kind.TEXT
+    ):
+        return bool(segment.delimiters)
     # In "water changes on A1 and A2 of 30%", the segment brings the amount for the whole list.
     lacks_amount = bool(segment.delimiters) and not has_any_kind(old, *AMOUNT_KINDS)
     return lacks_amount and (

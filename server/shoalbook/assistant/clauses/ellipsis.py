@@ -6,7 +6,7 @@ from shoalbook.assistant.clauses.clause import Clause, Intent
 from shoalbook.assistant.clauses.intents import is_birth
 from shoalbook.assistant.clauses.roles import find_destinations, find_prices
 from shoalbook.assistant.questions import ClarificationError
-from shoalbook.assistant.spans import Kind, Span, has_any_kind, has_word
+from shoalbook.assistant.spans import NAMES, Kind, Span, has_any_kind, has_word
 from shoalbook.assistant.vocabulary import FOREIGN_COMMANDS
 
 ACTIVITY_KINDS = (
@@ -38,19 +38,25 @@ def is_bare(clause: Clause) -> bool:
 def complete_tank_clause(clause: Clause, source: Clause) -> None:
     """Complete "…and 10 in A2" with the reading's label, or "same for A2" with the values too."""
     has_amount = has_any_kind(clause.spans, *AMOUNT_KINDS)
-    if has_any_kind(clause.spans, *ACTIVITY_KINDS):
+    numbers, source_numbers = clause.find(Kind.NUMBER), source.find(Kind.NUMBER)
+    if has_any_kind(clause.spans, *ACTIVITY_KINDS, Kind.TEXT):
         if not has_amount and clause.has(Kind.WATER_CHANGE) and has_word(clause.spans, "same"):
             clause.spans += source.find(Kind.NUMBER, "percent")
     elif not has_amount:
         has_verb = has_any_kind(clause.spans, Kind.COPULA, Kind.WORD, Kind.ADD, Kind.DELETE)
         if clause.has(Kind.DITTO) or not has_verb:
             clause.spans += select_kinds(source, *ACTIVITY_KINDS, *AMOUNT_KINDS)
+    elif len(source.find(Kind.TANK)) > 1 and not has_any_kind(clause.spans, *NAMES, Kind.TIME):
+        # "A1 and A2 got 30% and 40%" pairs its lists in an order that it does not state.
+        raise ClarificationError("missing_tank")
     elif clause.has(Kind.NUMBER, "percent") or clause.has(Kind.FRACTION):
         clause.spans += source.find(Kind.WATER_CHANGE)
-    elif len(source.find(Kind.NUMBER)) == len(clause.find(Kind.NUMBER)):
+    elif len(source_numbers) == len(numbers):
         clause.spans[:0] = select_kinds(source, Kind.READING, Kind.SETTING) or source.find(
             Kind.WATER_CHANGE
         )
+        for number, source_number in zip(numbers, source_numbers, strict=True):
+            number.label = number.label or source_number.label
 
 
 def lacks_event(clause: Clause) -> bool:

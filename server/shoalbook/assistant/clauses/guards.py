@@ -38,6 +38,7 @@ AUXILIARIES = (
     "will",
     "shall",
 )
+DANGLING_WORDS = ("and", "then", "the", "my", "for", "to", "into", "from", "at", "of", "about", "$")
 # These intents are requests by nature, so "I want to…" is no plan.
 REQUEST_INTENTS = (Intent.CREATE_ROOM, Intent.UPDATE_TANK, Intent.PHOTO, Intent.NOTE)
 REMINDER_EDIT_VERBS = (
@@ -111,6 +112,18 @@ def has_question_mark(segment: Segment) -> bool:
 def check_mood(segment: Segment) -> None:
     if is_interrogative(segment) or has_question_mark(segment):
         raise ClarificationError("is_question")
+
+
+def check_complete(last: Span) -> None:
+    """Refuse a sentence that breaks off: "sold 3 rams for", "tested A1, the pH was"."""
+    while last.kind in (Kind.STOP, Kind.COMMA):
+        last = last.previous
+    is_task = has_span(last.iterate_previous(), Kind.REMIND)
+    awaits_value = last.kind is Kind.COPULA and has_any_kind(
+        get_segment_before(last), Kind.READING, Kind.SETTING
+    )
+    if awaits_value or (last.text in DANGLING_WORDS and last.kind is not Kind.TEXT and not is_task):
+        raise ClarificationError("incomplete_sentence")
 
 
 def check_unsupported(spans: list[Span]) -> None:

@@ -65,6 +65,15 @@ def is_tank_relocation(spans: list[Span]) -> bool:
     )
 
 
+def is_tank_object(spans: list[Span]) -> bool:
+    """Return whether a tank itself is moved, as in "move A1 and…"."""
+    tanks = select_spans(spans, Kind.TANK)
+    has_contents = has_fish(spans) or has_any_kind(
+        spans, Kind.NUMBER, Kind.QUANTIFIER, Kind.EQUIPMENT
+    )
+    return len(tanks) == 1 and not tanks[0].get_preposition() and not has_contents
+
+
 def is_tank_update(spans: list[Span]) -> bool:
     if has_span(spans, Kind.TEXT, "tank") or has_span(spans, Kind.RENAME, "verb"):
         return True
@@ -192,6 +201,8 @@ def detect_verbal_intent(spans: list[Span]) -> Intent | None:
     if is_tank_update(spans):
         return Intent.UPDATE_TANK
     if has_span(spans, Kind.MOVE, "verb"):
+        if is_tank_object(spans):
+            return Intent.UPDATE_TANK
         return Intent.GENDER if is_gender_statement(spans) else Intent.MOVE
     if is_birth(spans) or (has_span(spans, Kind.EVENT) and not has_span(spans, Kind.CARE)):
         return Intent.BREEDING

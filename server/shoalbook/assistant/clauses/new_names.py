@@ -143,4 +143,11 @@ def find_tank_names(keyword: Span, prompt: str) -> list[list[Span]]:
     if subject is None or has_span(preceding, Kind.ADD):
         return []
     links = select_spans(get_segment_after(subject)[:5], Kind.PREPOSITION, "to", "as")
-    return [find_name(links[0] if links else subject, prompt)]
+    names = [find_name(links[0] if links else subject, prompt)]
+    # "…and A2 to Growout" renames a further tank.
+    while names[-1] and names[-1][-1].following.text in ("and", ","):
+        tank = names[-1][-1].find_following(Kind.CONJUNCTION, Kind.COMMA, Kind.ARTICLE)
+        if tank.kind is not Kind.TANK or not tank.following.matches(Kind.PREPOSITION, "to", "as"):
+            break
+        names.append(find_name(tank.following, prompt))
+    return names

@@ -21,6 +21,9 @@ def is_placement(tank: Span, spans: list[Span]) -> bool:
     ]
     if all(verb.text.startswith(CAPTURE_VERB_STEMS) for verb in verbs):
         return False
+    # "Switch 2 males in A1 to female" changes a gender.
+    if any(span.get_preposition() in ("to", "as") for span in select_spans(spans, Kind.SEX)):
+        return False
     before = tank.find_previous(Kind.ARTICLE, Kind.PREPOSITION, Kind.FILLER)
     is_only_tank = len(select_spans(spans, Kind.TANK)) == 1
     if is_only_tank and before.kind is Kind.GROUP and has_span(verbs, Kind.MOVE, "verb"):

@@ -10,7 +10,12 @@ from shoalbook.assistant.clauses.attachment import (
 from shoalbook.assistant.clauses.chatter import check_chatter, is_chatter
 from shoalbook.assistant.clauses.clause import Clause, Intent, Segment
 from shoalbook.assistant.clauses.conflicts import has_conflict, is_bare_tank_list
-from shoalbook.assistant.clauses.guards import check_mood, check_unsupported, get_refusal_code
+from shoalbook.assistant.clauses.guards import (
+    check_complete,
+    check_mood,
+    check_unsupported,
+    get_refusal_code,
+)
 from shoalbook.assistant.clauses.intents import detect_intent, detect_verbal_intent, is_tank_update
 from shoalbook.assistant.clauses.segments import split_segments
 from shoalbook.assistant.questions import ClarificationError
@@ -128,6 +133,8 @@ class ClauseSplitter:
 
 
 def split_clauses(spans: list[Span]) -> list[Clause]:
+    if spans:
+        check_complete(spans[-1])
     segments = split_segments(spans)
     splitter = ClauseSplitter()
     for index, segment in enumerate(segments):

@@ -104,10 +104,25 @@ def is_implied_temperature(span: Span) -> bool:
     )
 
 
+def is_exception_marker(span: Span) -> bool:
+    """Return whether "but" means "except": "every tank but the hospital"."""
+    if span.text != "but" or not has_span(get_segment_before(span), Kind.QUANTIFIER, "all"):
+        return False
+    has_verb = has_any_kind(
+        get_segment_after(span), Kind.COPULA, Kind.NEGATION, Kind.PLAN, Kind.WORD
+    )
+    return (
+        span.find_following(Kind.ARTICLE).kind in (Kind.TANK, Kind.NUMBER, Kind.SEX)
+        and not has_verb
+    )
+
+
 def relabel_span(span: Span) -> Span:
     following = span.following
     if span.text == "or" and following.kind is Kind.READING:
         return replace(span, kind=Kind.CONJUNCTION, label="and")
+    if is_exception_marker(span):
+        return replace(span, kind=Kind.QUANTIFIER, label="except")
     if span.matches(Kind.NUMBER, "C") and following.kind is Kind.RATE:
         return replace(span, label="cents")
     if is_implied_temperature(span):
