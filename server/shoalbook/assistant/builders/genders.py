@@ -145,6 +145,11 @@ def build_gender_change(clause: Clause, state: SentenceState) -> list[Operation]
     group_id = take_group_id(clause, state)
     group_name = state.catalog.get_group_name(group_id)
     genders = clause.take(Kind.SEX)
+    # "From male to female" is complete, whatever genders an explanation mentions.
+    explicit = [span for span in genders if span.get_preposition() in ("from", "to")]
+    genders = (
+        explicit if [span.get_preposition() for span in explicit] == ["from", "to"] else genders
+    )
     sources = [span for span in genders if span.label != "each" and is_source(span, genders)]
     targets = [span for span in genders if span not in sources] or clause.take(Kind.SET)
     if not targets or len({span.label for span in sources}) > 1:

@@ -93,6 +93,9 @@ def introduces_action(keyword: Span) -> bool:
         Kind.NUMBER,
     )
     text = find_note_text(keyword)
+    # In "pH 7 in A1, please note", nothing follows to be noted.
+    if is_verb and all(span.kind in (Kind.FILLER, Kind.PRONOUN, Kind.DITTO) for span in text):
+        return detect_intent(list(keyword.iterate_previous())[::-1]) is not None
     has_value = has_span(text, Kind.NUMBER) and has_any_kind(text, *ACTION_KINDS, Kind.READING)
     return is_verb and is_direct and (has_value or has_past_tense(select_spans(text, Kind.EVENT)))
 

@@ -121,6 +121,17 @@ def relabel_span(span: Span) -> Span:
     following = span.following
     if span.text == "or" and following.kind is Kind.READING:
         return replace(span, kind=Kind.CONJUNCTION, label="and")
+    is_record_noun = span.find_following(Kind.ADD, Kind.FILLER).kind in (
+        Kind.NOTE,
+        Kind.PHOTO,
+        Kind.REMIND,
+    )
+    if (
+        span.text == "1"
+        and is_record_noun
+        and span.previous.kind in (Kind.ADD, Kind.SETTING, Kind.MOVE, Kind.LOG)
+    ):
+        return replace(span, kind=Kind.ARTICLE, label="a")
     if is_exception_marker(span):
         return replace(span, kind=Kind.QUANTIFIER, label="except")
     if span.matches(Kind.NUMBER, "C") and following.kind is Kind.RATE:
