@@ -2,7 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/server/', '<rootDir>/e2e/'];
 const modulePathIgnorePatterns = ['<rootDir>/server/', '<rootDir>/dist/', '<rootDir>/dev/dist/'];
 const esModulePackages =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nativewind|lucide-react-native|d3-|internmap|uuid|iconv-lite';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nativewind|lucide-react-native|d3-|internmap|uuid';
 const transformIgnorePatterns = [
   `/node_modules/(?!(${esModulePackages}))`,
   '/node_modules/react-native-reanimated/plugin/',
