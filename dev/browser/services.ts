@@ -48,7 +48,11 @@ export async function createBrowserServices(apiUrl: string, deviceName: string) 
     printing: createBrowserPrinting(),
     links: createFakeLinks(),
     network: networkMonitor,
-    backend: createBackendClient({ apiUrl, secureStorage }),
+    backend: createBackendClient({
+      apiUrl,
+      secureStorage,
+      createFilePart: async (fileUri) => (await fetch(fileUri)).blob(),
+    }),
     locale: { ...locale, currency: REGION_CURRENCIES[region] ?? locale.currency },
     generateId: randomUUID,
     openSystemSettings: async () => window.alert('A phone opens its system settings here.'),

@@ -4,6 +4,7 @@ import { Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 
 import { createBackendClient } from '@/lib/api/backendClient';
+import { createNativeFilePart } from '@/lib/api/nativeFilePart';
 import type { SheetTextInputComponent } from '@/lib/services/inputComponents';
 import type { Services } from '@/lib/services/services';
 
@@ -33,7 +34,7 @@ export function createDeviceServices(apiUrl: string): Omit<Services, 'storage' |
     printing: createPrinting(),
     links: linkSource,
     network: networkMonitor,
-    backend: createBackendClient({ apiUrl, secureStorage }),
+    backend: createBackendClient({ apiUrl, secureStorage, createFilePart: createNativeFilePart }),
     locale: readDeviceLocale(),
     generateId: randomUUID,
     openSystemSettings: openSettings,

@@ -1,0 +1,97 @@
+import { isRejection, type ApiError } from '@/lib/api/apiError';
+import type { Listing, ListingInput } from '@/lib/api/types';
+import {
+  invalidateAcknowledgement,
+  type Acknowledgement,
+} from '@/lib/domain/listings/accountState';
+import { getDesiredListing, type ListingContext } from '@/lib/domain/listings/desiredListing';
+
+import { patchRemoteListings, saveAcknowledgements, type AccountScope } from './accountScope';
+
+/** Groups per storage write. */
+export const BATCH_SIZE = 40;
+const CONCURRENT_REQUEST_COUNT = 4;
+
+/** Stops after the first failure, and rejects once the requests in flight have settled. */
+async function runConcurrently<Item>(items: Item[], run: (item: Item) => Promise<void>) {
+  for (let index = 0; index < items.length; index += CONCURRENT_REQUEST_COUNT) {
+    const chunk = items.slice(index, index + CONCURRENT_REQUEST_COUNT);
+    const results = await Promise.allSettled(chunk.map(run));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+}
+
+export function acknowledgeListing(fingerprint: string, listing: Listing): Acknowledgement {
+  const { remoteListingId } = listing;
+  return { fingerprint, error: null, remoteListingId, lastSyncedAt: new Date().toISOString() };
+}
+
+function toListingError({ code, message, invalidFields }: ApiError) {
+  return { code, message, field: invalidFields[0] ?? null };
+}
+
+/** Stored before any request, so that a crash or a timeout leaves the groups pending. */
+export function invalidateGroups(scope: AccountScope, groupIds: string[]): Promise<void> {
+  const { acknowledgements } = scope.store.state.getState();
+  return saveAcknowledgements(
+    scope,
+    groupIds
+      .filter((groupId) => acknowledgements[groupId]?.fingerprint !== null)
+      .map((groupId) => [groupId, invalidateAcknowledgement(acknowledgements[groupId])])
+  );
+}
+
+/** A null `input` unlists, which requires freshly fetched remote listings. */
+async function writeListing(scope: AccountScope, groupId: string, input: ListingInput | null) {
+  scope.throwIfCancelled();
+  const remoteListingId = scope.getRemoteListings()?.get(groupId)?.remoteListingId;
+  if (input || remoteListingId) scope.ownChangeGroupIds.add(groupId);
+  if (input) return scope.backend.putListing(groupId, input);
+  if (remoteListingId) await scope.backend.deleteListing(remoteListingId);
+  return null;
+}
+
+/** Sends the desired listings of invalidated groups and stores the responses, rejections included. */
+export async function sendListings(
+  scope: AccountScope,
+  groupIds: string[],
+  context: ListingContext
+): Promise<void> {
+  const acknowledgements = new Map<string, Acknowledgement | null>();
+  const listings = new Map<string, Listing | null>();
+  try {
+    await runConcurrently(groupIds, async (groupId) => {
+      const { input, fingerprint } = getDesiredListing(context, groupId);
+      try {
+        const listing = await writeListing(scope, groupId, input);
+        listings.set(groupId, listing);
+        acknowledgements.set(groupId, listing && acknowledgeListing(fingerprint, listing));
+        scope.hasProgress = true;
+      } catch (error) {
+        scope.ownChangeGroupIds.delete(groupId);
+        if (!isRejection(error)) throw error;
+        const previous = invalidateAcknowledgement(context.accountState.acknowledgements[groupId]);
+        acknowledgements.set(groupId, { ...previous, fingerprint, error: toListingError(error) });
+      }
+    });
+  } finally {
+    patchRemoteListings(scope, listings);
+    await saveAcknowledgements(scope, [...acknowledgements]);
+  }
+}
+
+/** Unlists at the keeper's request, whatever the records say. */
+export async function removeListings(scope: AccountScope, groupIds: string[]): Promise<void> {
+  await invalidateGroups(scope, groupIds);
+  const removals = new Map<string, null>();
+  try {
+    await runConcurrently(groupIds, async (groupId) => {
+      await writeListing(scope, groupId, null);
+      removals.set(groupId, null);
+    });
+  } finally {
+    patchRemoteListings(scope, removals);
+    await saveAcknowledgements(scope, [...removals]);
+  }
+}

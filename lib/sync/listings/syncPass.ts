@@ -1,0 +1,142 @@
+import type { RemotePhoto } from '@/lib/api/types';
+import { invalidateAcknowledgement, NOT_UPLOADED } from '@/lib/domain/listings/accountState';
+import {
+  getDesiredListing,
+  listListingPhotos,
+  type ListingContext,
+} from '@/lib/domain/listings/desiredListing';
+import {
+  listPendingGroupIds,
+  listTrackedGroupIds,
+  matchesServer,
+} from '@/lib/domain/listings/status';
+import type { Photo } from '@/lib/domain/schemas';
+
+import {
+  fetchRemoteListings,
+  saveAcknowledgements,
+  saveUploads,
+  type AccountScope,
+} from './accountScope';
+import { acknowledgeListing, BATCH_SIZE, invalidateGroups, sendListings } from './listingRequests';
+import {
+  deleteExpiredPhotos,
+  fetchRemotePhotos,
+  listExpiredPhotoIds,
+  listWaitingPhotos,
+  toUpload,
+  uploadPhoto,
+} from './photoRequests';
+
+/** Identifies what a pass would send. Empty when there is nothing. */
+export function getWorkSignature(context: ListingContext): string {
+  return [
+    ...listPendingGroupIds(context).map((id) => id + getDesiredListing(context, id).fingerprint),
+    ...listWaitingPhotos(context).map((photo) => photo.id),
+    ...listExpiredPhotoIds(context),
+  ]
+    .sort()
+    .join();
+}
+
+/** Sends until nothing is pending: listings first, and again after each photo. */
+export async function sendPendingChanges(scope: AccountScope): Promise<void> {
+  let remotePhotos: Map<string, RemotePhoto> | undefined;
+  let hasFetchedListings = false;
+  const repairedGroupIds = new Set<string>();
+  const visitedPhotoIds = new Set<string>();
+
+  /** Without the keys of another device's uploads, a `PUT` would drop them from the listing. */
+  async function adoptRemoteKeys(groupIds: string[]): Promise<void> {
+    const { records, accountState } = scope.getContext();
+    const photos = groupIds
+      .flatMap((groupId) => listListingPhotos(records, groupId))
+      .filter((photo) => !accountState.uploads[photo.id]);
+    if (photos.length === 0) return;
+    remotePhotos ??= await fetchRemotePhotos(scope);
+    const matches = photos.flatMap((photo) => remotePhotos?.get(photo.id) ?? []);
+    await saveUploads(
+      scope,
+      matches.map((photo) => [photo.photoId, toUpload(photo)])
+    );
+  }
+
+  /** The server lacks a stored key, so the group's photos are uploaded again, once per pass. */
+  async function dropUnknownKeys(groupIds: string[]): Promise<void> {
+    const { records, accountState } = scope.getContext();
+    const affectedIds = groupIds.filter(
+      (id) =>
+        accountState.acknowledgements[id]?.error?.code === 'photo_key_unknown' &&
+        !repairedGroupIds.has(id)
+    );
+    const photos = affectedIds.flatMap((groupId) => listListingPhotos(records, groupId));
+    affectedIds.forEach((groupId) => repairedGroupIds.add(groupId));
+    photos.forEach((photo) => visitedPhotoIds.delete(photo.id));
+    await saveUploads(
+      scope,
+      photos.map((photo) => [photo.id, NOT_UPLOADED])
+    );
+  }
+
+  async function sendBatch(groupIds: string[]): Promise<void> {
+    await invalidateGroups(scope, groupIds);
+    await adoptRemoteKeys(groupIds);
+    const context = scope.getContext();
+    // A stored `remoteListingId` is missing after a timeout, and stale after another device relists.
+    if (!hasFetchedListings && groupIds.some((id) => !getDesiredListing(context, id).input)) {
+      await fetchRemoteListings(scope);
+      hasFetchedListings = true;
+    }
+    await sendListings(scope, groupIds, context);
+    await dropUnknownKeys(groupIds);
+  }
+
+  /** Skips photos whose file iCloud has not delivered yet. */
+  async function findNextPhoto(): Promise<Photo | undefined> {
+    for (const photo of listWaitingPhotos(scope.getContext())) {
+      if (visitedPhotoIds.has(photo.id)) continue;
+      visitedPhotoIds.add(photo.id);
+      if (await scope.documents.exists(photo.localPath)) return photo;
+    }
+    return undefined;
+  }
+
+  for (;;) {
+    const groupIds = listPendingGroupIds(scope.getContext());
+    if (groupIds.length > 0) {
+      await sendBatch(groupIds.slice(0, BATCH_SIZE));
+      continue;
+    }
+    const photo = await findNextPhoto();
+    if (!photo) return deleteExpiredPhotos(scope);
+    await uploadPhoto(scope, photo);
+  }
+}
+
+/** Replaces the account state with the server's, so that every difference becomes pending. */
+export async function compareWithServer(scope: AccountScope): Promise<void> {
+  const remoteListings = await fetchRemoteListings(scope);
+  const remotePhotos = [...(await fetchRemotePhotos(scope)).values()];
+  const uploads = Object.fromEntries(
+    remotePhotos.map((photo) => [
+      photo.photoId,
+      photo.state === 'failed' ? NOT_UPLOADED : toUpload(photo),
+    ])
+  );
+  await scope.store.update({ uploads });
+
+  const context = scope.getContext();
+  const groupIds = new Set([...listTrackedGroupIds(context), ...remoteListings.keys()]);
+  await saveAcknowledgements(
+    scope,
+    [...groupIds].map((groupId) => {
+      const listing = remoteListings.get(groupId);
+      if (!context.records.stockGroup.get(groupId)) return [groupId, null];
+      if (!matchesServer(context, remoteListings, groupId)) {
+        return [groupId, invalidateAcknowledgement(context.accountState.acknowledgements[groupId])];
+      }
+      const { fingerprint } = getDesiredListing(context, groupId);
+      return [groupId, listing ? acknowledgeListing(fingerprint, listing) : null];
+    })
+  );
+}
