@@ -58,8 +58,8 @@ export function PublishReview({ account }: { account: Account }) {
             A listing has the group’s names, counts, age, asking price and photos. Costs, sources,
             notes and buyers are never sent.{' '}
             {account.shopEnabled
-              ? 'Your public page is on, so anyone with its link will see them.'
-              : 'Only you can see them until you turn on your public page.'}
+              ? 'Your public page is on, so anyone with its link will see your listings.'
+              : 'Only you can see your listings until you turn on your public page.'}
           </AppText>
         </Card>
         {additions.length === 0 && (

@@ -64,7 +64,9 @@ export const scenes: Record<string, Scene> = {
     await app.tap(getListingRow(app, 'Guppy · Moscow Blue', 'Synced'));
     await stubApiError(app, '/photos', 503, { code: 'redis_unavailable' });
     await addPhotos(app, [createImageFile(1)]);
-    await app.getButton('Retry photo upload').scrollIntoViewIfNeeded();
+    await app
+      .getButton('Retry photo upload')
+      .evaluate((button) => button.scrollIntoView({ block: 'center' }));
     await capture('listings-photo-failed');
     await app.tap('Back');
 

@@ -11,6 +11,7 @@ export function useAccountActions() {
   const { mutateAsync, isPending } = useMutation({
     mutationFn: (action: () => Promise<void>) => action(),
     onError: showRequestError,
+    gcTime: 0,
   });
 
   async function runAction(action: () => Promise<void>, message?: string): Promise<boolean> {

@@ -52,6 +52,7 @@ export function useCodeForm(email: string, onSignedIn: () => void) {
   const resend = useMutation({
     mutationFn: () => sync.requestCode(email),
     onError: showRequestError,
+    gcTime: 0,
     onSuccess() {
       reset();
       setCanResend(false);
