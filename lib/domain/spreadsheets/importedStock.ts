@@ -1,0 +1,30 @@
+import type { Counts } from '@/lib/domain/schemas';
+import type { GroupFields } from '@/lib/domain/stock/groups';
+import type { TankFields } from '@/lib/domain/tanks/commands';
+
+import { getNameKey } from './tankKeys';
+
+export type ImportedTankFields = Partial<Omit<TankFields, 'name' | 'roomId' | 'targetRanges'>>;
+
+export type ImportedGroup = Pick<GroupFields, 'commonName' | 'variant' | 'ageClass'> &
+  Partial<Omit<GroupFields, 'tankId' | 'broodId' | 'speciesRef'>> & { counts: Counts };
+
+export interface ImportedTank {
+  /** Empty for an unassigned tank. */
+  roomName: string;
+  name: string;
+  /** Distinguishes tanks that have the same room and name; 1 for the first. */
+  ordinal: number;
+  fields: ImportedTankFields;
+  groups: ImportedGroup[];
+}
+
+export interface ImportedStock {
+  /** Rooms that have a row of their own, with no tank. */
+  emptyRoomNames: string[];
+  tanks: ImportedTank[];
+}
+
+export function getTankKey(tank: Pick<ImportedTank, 'roomName' | 'name' | 'ordinal'>): string {
+  return getNameKey(tank.roomName, tank.name, tank.ordinal);
+}

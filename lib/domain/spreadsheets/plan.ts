@@ -1,0 +1,151 @@
+import { listAdjustmentsByGroup } from '@/lib/domain/indexes';
+import type { Records } from '@/lib/domain/records';
+import { selectRooms } from '@/lib/domain/rooms/selectors';
+import { groupBy } from '@/lib/domain/selectors';
+import { findGroup, selectGroups, type StockGroup } from '@/lib/domain/stock/selectors';
+import { findTank, selectTanks } from '@/lib/domain/tanks/selectors';
+import { createTimeSlicer } from '@/lib/utils/scheduling';
+
+import {
+  getTankKey,
+  type ImportedGroup,
+  type ImportedStock,
+  type ImportedTank,
+} from './importedStock';
+import { deriveImportId, resolveImportId } from './importIds';
+import { createOccurrenceCounter, getNameKey, getRoomName, selectTankOrdinals } from './tankKeys';
+
+export interface PlannedGroup {
+  id: string;
+  adjustmentId: string;
+  tankId: string;
+  source: ImportedGroup;
+  /** The recorded group that the row stands for. Such a row is not imported. */
+  recordedGroup: StockGroup | undefined;
+}
+
+export interface PlannedTank {
+  id: string;
+  roomId: string | null;
+  source: ImportedTank;
+  isNew: boolean;
+  groups: PlannedGroup[];
+}
+
+export interface ImportPlan {
+  newRooms: { id: string; name: string }[];
+  tanks: PlannedTank[];
+}
+
+/** A tank with no room in the spreadsheet also matches the only recorded tank of its name. */
+function createTankIdResolver(records: Records): (tank: ImportedTank) => string {
+  const ordinals = selectTankOrdinals(records);
+  const tanksByName = groupBy(selectTanks(records), (tank) => getNameKey(tank.name));
+  const tanksByKey = groupBy(selectTanks(records), (tank) => {
+    const ordinal = ordinals.get(tank.id) ?? 1;
+    return getTankKey({ roomName: getRoomName(records, tank), name: tank.name, ordinal });
+  });
+  return (tank) => {
+    const key = getTankKey(tank);
+    const namesakes =
+      tank.roomName || tank.ordinal > 1 ? [] : tanksByName.get(getNameKey(tank.name));
+    const match = tanksByKey.get(key)?.[0] ?? (namesakes?.length === 1 ? namesakes[0] : undefined);
+    return match?.id ?? resolveImportId(records, 'tank', key, (id) => !!findTank(records, id));
+  };
+}
+
+type GroupIdentity = Pick<ImportedGroup, 'commonName' | 'variant' | 'ageClass' | 'bornAt'>;
+
+function getSpeciesKey({ commonName, variant }: GroupIdentity): string {
+  return getNameKey(commonName, variant);
+}
+
+function getCohortKey(group: GroupIdentity): string {
+  return `${getSpeciesKey(group)}\n${group.ageClass}\n${group.bornAt ?? ''}`;
+}
+
+/**
+ * Pairs each row that no earlier import created with a group of its species that is or was in its
+ * tank. Groups of the same age pair first, and a group pairs with one row per tank.
+ */
+function matchRecordedGroups(records: Records, plannedGroups: PlannedGroup[]): void {
+  const placements = selectGroups(records).flatMap((group) => {
+    const pastTankIds = listAdjustmentsByGroup(records, group.id).map(({ tankId }) => tankId);
+    return Array.from(new Set([group.tankId, ...pastTankIds]), (tankId) => ({ tankId, group }));
+  });
+  if (placements.length === 0) return;
+
+  for (const getKey of [getCohortKey, getSpeciesKey]) {
+    const unmatchedGroups = plannedGroups.filter(({ recordedGroup }) => !recordedGroup);
+    if (unmatchedGroups.length === 0) return;
+    const matchedKeys = new Set(plannedGroups.map((row) => row.tankId + row.recordedGroup?.id));
+    const candidates = groupBy(
+      placements.filter(({ tankId, group }) => !matchedKeys.has(tankId + group.id)),
+      ({ tankId, group }) => tankId + getKey(group)
+    );
+    for (const row of unmatchedGroups) {
+      row.recordedGroup = candidates.get(row.tankId + getKey(row.source))?.pop()?.group;
+    }
+  }
+}
+
+/** Assigns each new tank its room, and returns the rooms that do not exist yet. */
+function planRooms(records: Records, tanks: PlannedTank[], emptyRoomNames: string[]) {
+  const newRooms: ImportPlan['newRooms'] = [];
+  const roomIds = new Map(selectRooms(records).map((room) => [getNameKey(room.name), room.id]));
+  const isVisible = (id: string) => records.room.get(id)?.deleted === false;
+  function resolveRoomId(name: string): string {
+    const key = getNameKey(name);
+    const id = roomIds.get(key) ?? resolveImportId(records, 'room', key, isVisible);
+    if (!roomIds.has(key) && !isVisible(id)) newRooms.push({ id, name });
+    roomIds.set(key, id);
+    return id;
+  }
+
+  for (const tank of tanks) {
+    if (tank.isNew && tank.source.roomName) tank.roomId = resolveRoomId(tank.source.roomName);
+  }
+  emptyRoomNames.forEach(resolveRoomId);
+  return newRooms;
+}
+
+/** Decides which rooms, tanks and groups are new. Yields to the event loop as it goes. */
+export async function planImport(records: Records, stock: ImportedStock): Promise<ImportPlan> {
+  const yieldIfDue = createTimeSlicer();
+  const resolveTankId = createTankIdResolver(records);
+  const countOccurrence = createOccurrenceCounter();
+  const isGroupVisible = (id: string) => !!findGroup(records, id);
+  const tanks: PlannedTank[] = [];
+
+  for (const tank of stock.tanks) {
+    const tankId = resolveTankId(tank);
+    const tankKey = getTankKey(tank);
+    const groups: PlannedGroup[] = [];
+    for (const source of tank.groups) {
+      const key = `${tankKey}\n${getCohortKey(source)}`;
+      const uniqueKey = `${key}\n${countOccurrence(key)}`;
+      const id = resolveImportId(records, 'stockGroup', uniqueKey, isGroupVisible);
+      // Two devices that import one file before they sync then write one adjustment, not two.
+      const adjustmentId = deriveImportId('stockAdjustment', id);
+      groups.push({ id, adjustmentId, tankId, source, recordedGroup: findGroup(records, id) });
+      await yieldIfDue();
+    }
+    tanks.push({ id: tankId, roomId: null, source: tank, isNew: false, groups });
+    await yieldIfDue();
+  }
+
+  matchRecordedGroups(
+    records,
+    tanks.flatMap((tank) => tank.groups)
+  );
+  for (const tank of tanks) {
+    // A tank that was deleted after its fish left stays deleted.
+    const isNeeded = tank.groups.length === 0 || tank.groups.some((row) => !row.recordedGroup);
+    tank.isNew = isNeeded && !findTank(records, tank.id);
+  }
+  return { newRooms: planRooms(records, tanks, stock.emptyRoomNames), tanks };
+}
+
+export function listNewGroups(plan: ImportPlan): PlannedGroup[] {
+  return plan.tanks.flatMap((tank) => tank.groups.filter((group) => !group.recordedGroup));
+}

@@ -1,0 +1,96 @@
+import type { Formatter } from '@/lib/utils/formatter';
+import type { DecimalMark } from '@/lib/utils/numbers';
+import type { TemperatureUnit } from '@/lib/utils/units';
+
+import { findDateOrder, type DateOrder } from './dates';
+import type { Field } from './headers';
+import type { Layout } from './layout';
+import {
+  findDecimalMark,
+  findTemperatureUnit,
+  findVolumeUnit,
+  parseCapacity,
+  parseTemperature,
+  type VolumeUnit,
+} from './measures';
+import type { Table } from './parseTable';
+import { isBreederNotation } from './quantities';
+
+const TEMPERATURE_FIELDS = ['temperature', 'temperatureMin', 'temperatureMax'] as const;
+const DECIMAL_FIELDS = [
+  ...['askingPrice', 'costEach', 'capacity', 'lightingWatts', 'photoperiodH'],
+  ...TEMPERATURE_FIELDS,
+] as const satisfies Field[];
+/** No tank is above 40 °C or below 32 °F, so only a value between them can be in either unit. */
+const FREEZING_FAHRENHEIT = 32;
+const MAX_CELSIUS = 40;
+
+/** What the spreadsheet itself proves about its notation. Undefined where it proves nothing. */
+export interface Conventions {
+  /** From the field's own column, or else from all numeric columns. */
+  getDecimalMark: (field: Field) => DecimalMark | undefined;
+  fallbackDecimalMark: DecimalMark;
+  dateOrders: DateOrder[];
+  capacityHeaderUnit: VolumeUnit | undefined;
+  capacityCellUnit: VolumeUnit | undefined;
+  temperatureHeaderUnit: TemperatureUnit | undefined;
+  temperatureCellUnit: TemperatureUnit | undefined;
+  isBreederColumn: boolean;
+  /** True when a room is written only on its first row, so that a blank cell continues it. */
+  isRoomContinued: boolean;
+}
+
+function listDistinct<Value>(values: (Value | undefined)[]): Value[] {
+  return [...new Set(values)].filter((value) => value !== undefined);
+}
+
+function findUnanimous<Value>(values: (Value | undefined)[]): Value | undefined {
+  const distinctValues = listDistinct(values);
+  return distinctValues.length === 1 ? distinctValues[0] : undefined;
+}
+
+export function inferTemperatureUnit(value: number): TemperatureUnit | undefined {
+  return value > MAX_CELSIUS ? 'F' : value < FREEZING_FAHRENHEIT ? 'C' : undefined;
+}
+
+export function detectConventions(table: Table, layout: Layout, format: Formatter): Conventions {
+  const rows = table.rows.slice(layout.dataIndex);
+  const getHeader = (field: Field) =>
+    layout.columns.find(({ role }) => role === field)?.header ?? '';
+  function listCells(field: Field): string[] {
+    const index = layout.columns.findIndex(({ role }) => role === field);
+    return index < 0 ? [] : rows.map(({ cells }) => cells[index] ?? '');
+  }
+  const listValues = (field: Field) => listDistinct(listCells(field));
+
+  const columnMarks = new Map<Field, DecimalMark | undefined>(
+    DECIMAL_FIELDS.map((field) => [field, findUnanimous(listValues(field).map(findDecimalMark))])
+  );
+  const tableMark = findUnanimous([...columnMarks.values()]);
+  const temperatures = TEMPERATURE_FIELDS.flatMap(listValues).map((text) =>
+    parseTemperature(text, '.')
+  );
+  const rooms = listCells('room');
+  const tanks = listCells('tank');
+
+  return {
+    getDecimalMark: (field) => columnMarks.get(field) ?? tableMark,
+    fallbackDecimalMark: table.delimiter === ';' ? ',' : format.decimalMark,
+    dateOrders: listDistinct(listValues('bornAt').map(findDateOrder)),
+    capacityHeaderUnit: findVolumeUnit(getHeader('capacity')),
+    capacityCellUnit: findUnanimous(
+      listValues('capacity').map((text) => parseCapacity(text, '.')?.unit)
+    ),
+    temperatureHeaderUnit: findUnanimous(
+      TEMPERATURE_FIELDS.map(getHeader).map(findTemperatureUnit)
+    ),
+    temperatureCellUnit: findUnanimous(
+      temperatures.map((range) => range && (range.unit ?? inferTemperatureUnit(range.max)))
+    ),
+    isBreederColumn:
+      /m\.f/i.test(getHeader('quantity')) || listValues('quantity').some(isBreederNotation),
+    isRoomContinued: !rooms.some(
+      (room, index) => room && room === rooms[index - 1] && tanks[index] && tanks[index - 1]
+    ),
+  };
+}

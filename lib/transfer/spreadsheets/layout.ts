@@ -1,0 +1,150 @@
+import { BLANK_MARKER } from './cellText';
+import { SpreadsheetError } from './errors';
+import {
+  countKnownHeaders,
+  FIELDS,
+  findKnownHeader,
+  listFieldHeaders,
+  type Field,
+} from './headers';
+import { parseCapacity } from './measures';
+import { assertWithinRowLimit, MAX_PREAMBLE_ROWS, type Table, type TableRow } from './parseTable';
+import { parseAgeClass, parseQuantity } from './quantities';
+
+const SAMPLE_ROW_COUNT = 200;
+
+export const COUNT_FIELDS = [
+  ...['male', 'female', 'unsexed', 'fry', 'juveniles', 'adults'],
+  ...['pairs', 'trios', 'quantity'],
+] as const satisfies Field[];
+
+/** `extra` keeps the cell in the notes, after its header; `ignored` discards it. */
+export type ColumnRole = Field | 'extra' | 'ignored';
+
+export interface Column {
+  header: string;
+  role: ColumnRole;
+  /** The first non-blank cells. */
+  samples: string[];
+}
+
+export interface Layout {
+  /** The index in `Table.rows` of the header's first row, or null for a table without one. */
+  headerIndex: number | null;
+  dataIndex: number;
+  columns: Column[];
+}
+
+/** The row with the most known headers; failing that, the first full row if it has no digits. */
+export function findHeaderIndex({ rows }: Table): number | null {
+  const firstRows = rows.slice(0, MAX_PREAMBLE_ROWS);
+  const scores = firstRows.map(({ cells }) => countKnownHeaders(cells));
+  const bestScore = Math.max(...scores);
+  if (bestScore >= 2) return scores.findIndex((score) => score >= Math.max(2, bestScore / 2));
+  const index = Math.max(
+    0,
+    firstRows.findIndex(({ cells }) => cells.filter(Boolean).length > 1)
+  );
+  return scores[index] === 0 && /\d/.test(firstRows[index]?.cells.join() ?? '') ? null : index;
+}
+
+/** True for the second row of a header such as `Count` above `M`, `F` and `U`. */
+function isSubheader(row: TableRow | undefined): boolean {
+  const cells = row?.cells.filter(Boolean) ?? [];
+  return cells.length >= 2 && countKnownHeaders(cells) === cells.length;
+}
+
+function isMostly(samples: string[], predicate: (text: string) => unknown): boolean {
+  return samples.filter(predicate).length * 2 > samples.length;
+}
+
+/** Checks the cells of a column whose header has several meanings. */
+function isPlausible(field: Field, header: string, { samples }: Column, previous?: Column) {
+  const isQuantity = (text: string) => parseQuantity(text, null);
+  if (field === 'commonName') return !isMostly(samples, isQuantity);
+  if (field === 'ageClass' && header === 'size') return isMostly(samples, parseAgeClass);
+  if (field === 'capacityUnit') return isMostly(samples, (text) => parseCapacity(`1 ${text}`, '.'));
+  if (field === 'capacity' && header === 'size') {
+    return isMostly(samples, (text) => {
+      const capacity = parseCapacity(text, '.');
+      return capacity && (capacity.unit ?? previous?.role === 'tank');
+    });
+  }
+  if (field === 'quantity' && header === 'no') {
+    return !samples.every((text, index) => Number(text) === index + 1);
+  }
+  if (field === 'quantity' && header === 'm f') return isMostly(samples, isQuantity);
+  return true;
+}
+
+function guessRoles(columns: Column[]): void {
+  const headers = columns.map(({ header }) => findKnownHeader(header));
+  const findColumn = (field: Field) => columns.find((column) => column.role === field);
+  const hasCounts = [...COUNT_FIELDS, 'sex' as const].some((field) =>
+    listFieldHeaders(field).some((header) => headers.includes(header))
+  );
+  const hasGenderColumn = headers.includes('male') || headers.includes('female');
+
+  function claimColumn(field: Field, header: string): boolean {
+    // In a list of tanks, `Name` and `Type` describe the tank.
+    if (field === 'commonName' && !hasCounts && /^(?:name|type|description)$/.test(header)) {
+      return false;
+    }
+    if (field === 'quantity' && header === 'no' && hasGenderColumn) return false;
+    const column = columns.find(
+      (candidate, index) =>
+        candidate.role === 'extra' &&
+        headers[index] === header &&
+        isPlausible(field, header, candidate, columns[index - 1])
+    );
+    if (column) column.role = field;
+    return column !== undefined;
+  }
+  for (const field of FIELDS) listFieldHeaders(field).some((header) => claimColumn(field, header));
+
+  // A keeper of one species may list only strains.
+  const variantColumn = findColumn('variant');
+  if (variantColumn && hasCounts && !findColumn('commonName') && !findColumn('scientificName')) {
+    variantColumn.role = 'commonName';
+  }
+}
+
+/** Guesses each column's field from the header at `headerIndex`. */
+export function guessLayout(table: Table, headerIndex = findHeaderIndex(table)): Layout {
+  const { rows } = table;
+  const headerRowCount = headerIndex === null ? 0 : isSubheader(rows[headerIndex + 1]) ? 2 : 1;
+  const dataIndex = (headerIndex ?? 0) + headerRowCount;
+  const [headerRow, subheaderRow] = rows.slice(dataIndex - headerRowCount, dataIndex);
+  if (dataIndex >= rows.length) throw new SpreadsheetError('empty', 'no row follows the header');
+  assertWithinRowLimit(rows.length - dataIndex);
+
+  const sampleRows = rows.slice(dataIndex, dataIndex + SAMPLE_ROW_COUNT);
+  const columnCount =
+    headerRow?.cells.length ?? rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
+  const columns = Array.from({ length: columnCount }, (_, index): Column => ({
+    header: subheaderRow?.cells[index] || (headerRow?.cells[index] ?? ''),
+    role: 'extra',
+    samples: sampleRows
+      .map(({ cells }) => cells[index] ?? '')
+      .filter((text) => !BLANK_MARKER.test(text)),
+  }));
+  guessRoles(columns);
+  return { headerIndex, dataIndex, columns };
+}
+
+/** A field has one column, so the column that had `role` before is kept in the notes. */
+export function assignRole(layout: Layout, columnIndex: number, role: ColumnRole): Layout {
+  const columns = layout.columns.map((column, index): Column => {
+    if (index === columnIndex) return { ...column, role };
+    return column.role === role && role !== 'ignored' ? { ...column, role: 'extra' } : column;
+  });
+  return { ...layout, columns };
+}
+
+export function getColumnName({ header }: Column, index: number): string {
+  return header.replace(/\s+/g, ' ') || `Column ${index + 1}`;
+}
+
+export function hasNameColumn({ columns }: Layout): boolean {
+  return columns.some(({ role }) => ['tank', 'commonName', 'scientificName'].includes(role));
+}

@@ -1,0 +1,96 @@
+import { MAX_FISH_COUNT } from '@/lib/domain/limits';
+import { GENDERS, type Counts } from '@/lib/domain/schemas';
+import { addCounts, NO_FISH, sumCounts } from '@/lib/domain/stock/counts';
+
+import { RowError } from './errors';
+import type { Field } from './headers';
+import { multiplyCounts, PAIR, parseQuantity, parseUnit, TRIO, type Quantity } from './quantities';
+import type { RowReader } from './RowReader';
+
+function readQuantity(row: RowReader, field: Field): Quantity | undefined {
+  const text = row.getCell(field);
+  if (!text) return undefined;
+  const { getDecimalMark, isBreederColumn } = row.sheet.conventions;
+  const isNotationAllowed = isBreederColumn && field === 'quantity';
+  const quantity = parseQuantity(text, getDecimalMark(field) ?? null, isNotationAllowed);
+  if (!quantity) {
+    const isShortNotation = field === 'quantity' && /^\d\d?\.\d\d?$/.test(text);
+    const hint = isShortNotation ? `. For males and females, write ${text}.0` : '';
+    row.rejectCell(field, `isn’t a whole number of fish${hint}`);
+  }
+  if (quantity.isLossy) row.keepAsNote(field);
+  return quantity;
+}
+
+/** Reads a column whose header gives the unit, such as `Males` or `Pairs`. */
+function readNumber(row: RowReader, field: Field): number {
+  const quantity = readQuantity(row, field);
+  if (!quantity) return 0;
+  const count = sumCounts(quantity.counts);
+  const gender = field === 'male' || field === 'female' ? field : 'unsexed';
+  if (quantity.hasUnit && quantity.counts[gender] !== count) {
+    row.rejectCell(field, 'isn’t a plain number');
+  }
+  return count;
+}
+
+/** The counts that the sex column gives, together with a `total` that has no gender. */
+function readSex(row: RowReader, total: number | undefined): Counts | undefined {
+  const text = row.getCell('sex');
+  if (!text) return undefined;
+  const unit = parseUnit(text);
+  if (!unit) return readQuantity(row, 'sex')?.counts;
+  if (total === undefined) return parseQuantity(text, null)?.counts;
+  const unitSize = sumCounts(unit);
+  if (unitSize === 1 || total <= 1 || /s$/i.test(text)) return multiplyCounts(unit, total);
+  if (total === unitSize) return unit;
+  const cells = `${row.describeCell('quantity')} with ${row.describeCell('sex')}`;
+  throw new RowError(`${cells} could count fish or sets. Write the number of males and females.`);
+}
+
+/** The sum of the columns that count one kind of fish each. */
+function readParts(row: RowReader): Counts {
+  const sexedCounts = [
+    { male: readNumber(row, 'male'), female: readNumber(row, 'female'), unsexed: 0 },
+    multiplyCounts(PAIR, readNumber(row, 'pairs')),
+    multiplyCounts(TRIO, readNumber(row, 'trios')),
+  ].reduce(addCounts);
+  const unsexedAdultCount = Math.max(0, readNumber(row, 'adults') - sumCounts(sexedCounts));
+  const fryCount = readNumber(row, 'fry');
+  const juvenileCount = readNumber(row, 'juveniles');
+  const unsexed = readNumber(row, 'unsexed') + unsexedAdultCount + fryCount + juvenileCount;
+  if (fryCount > 0) row.keepAsNote('fry');
+  if (juvenileCount > 0) row.keepAsNote('juveniles');
+  return { ...sexedCounts, unsexed };
+}
+
+/** Fish that a total has beyond its parts are unsexed, unless the row counts those itself. */
+function reconcileTotal(row: RowReader, parts: Counts, total: number): Counts {
+  const remainder = total - sumCounts(parts);
+  if (remainder < 0 || (remainder > 0 && row.getCell('unsexed'))) {
+    row.rejectCell('quantity', `doesn’t match the ${sumCounts(parts)} fish in the other columns`);
+  }
+  return { ...parts, unsexed: parts.unsexed + remainder };
+}
+
+function combineCounts(row: RowReader): Counts {
+  const quantity = readQuantity(row, 'quantity');
+  const total = quantity && sumCounts(quantity.counts);
+  const parts = readParts(row);
+  if (sumCounts(parts) > 0) return total === undefined ? parts : reconcileTotal(row, parts, total);
+  if (quantity?.hasUnit && quantity.counts.unsexed !== total) return quantity.counts;
+
+  const sexCounts = readSex(row, total);
+  if (!sexCounts) return quantity?.counts ?? NO_FISH;
+  const hasOwnNumbers = total !== undefined && !parseUnit(row.getCell('sex'));
+  return hasOwnNumbers ? reconcileTotal(row, sexCounts, total) : sexCounts;
+}
+
+export function readCounts(row: RowReader): Counts {
+  const counts = combineCounts(row);
+  if (GENDERS.some((gender) => counts[gender] > MAX_FISH_COUNT)) {
+    const limit = row.sheet.format.formatNumber(MAX_FISH_COUNT);
+    throw new RowError(`A group holds at most ${limit} fish of each gender.`);
+  }
+  return counts;
+}
