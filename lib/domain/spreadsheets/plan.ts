@@ -2,6 +2,7 @@ import { listAdjustmentsByGroup } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
 import { selectRooms } from '@/lib/domain/rooms/selectors';
 import { groupBy } from '@/lib/domain/selectors';
+import { sumCounts } from '@/lib/domain/stock/counts';
 import { findGroup, selectGroups, type StockGroup } from '@/lib/domain/stock/selectors';
 import { findTank, selectTanks } from '@/lib/domain/tanks/selectors';
 import { createTimeSlicer } from '@/lib/utils/scheduling';
@@ -148,4 +149,18 @@ export async function planImport(records: Records, stock: ImportedStock): Promis
 
 export function listNewGroups(plan: ImportPlan): PlannedGroup[] {
   return plan.tanks.flatMap((tank) => tank.groups.filter((group) => !group.recordedGroup));
+}
+
+export type PlanSummary = ReturnType<typeof summarizePlan>;
+
+/** Counts what the plan adds, and the groups that it leaves out as already recorded. */
+export function summarizePlan(plan: ImportPlan) {
+  const newGroups = listNewGroups(plan);
+  return {
+    roomCount: plan.newRooms.length,
+    tankCount: plan.tanks.filter((tank) => tank.isNew).length,
+    groupCount: newGroups.length,
+    fishCount: newGroups.reduce((count, { source }) => count + sumCounts(source.counts), 0),
+    recordedGroupCount: plan.tanks.flatMap((tank) => tank.groups).length - newGroups.length,
+  };
 }

@@ -9,6 +9,8 @@ import { getFieldLabel, type Field } from './headers';
 import { getColumnName, type Layout } from './layout';
 import { isAmbiguousNumber } from './measures';
 
+const FULL_WIDTH_FORM = /[\uff00-\uffef]/;
+
 export interface SheetContext {
   layout: Layout;
   columnIndexes: ReadonlyMap<string, number>;
@@ -80,7 +82,7 @@ export class RowReader {
     const { conventions, addAssumption } = this.sheet;
     const provenMark = conventions.getDecimalMark(field);
     const decimalMark = provenMark ?? conventions.fallbackDecimalMark;
-    const value = parse(text, decimalMark);
+    const value = parse(FULL_WIDTH_FORM.test(text) ? text.normalize('NFKC') : text, decimalMark);
     if (value === undefined) {
       this.keepAsNote(field);
       this.warnings.push(

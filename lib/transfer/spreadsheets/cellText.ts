@@ -1,3 +1,5 @@
+/** Text that the importer would take for an escape, or for a stray quotation mark. */
+const MISREAD_PREFIX = /^(?:[',;]| +")/;
 const FORMULA_PREFIX = /^\s*[=+\-@]|^[\t\r]/;
 /** Text that Excel converts to a number or a date, such as `083`, `1-2`, `1.10` or `3E5`. */
 const CONVERTIBLE_TEXT = /^(?:0\d+|\d{12,}|\d+e\d+|\d+(?:[-/.,:]\d+)+)$/i;
@@ -24,8 +26,9 @@ const MARKERS = [
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate or convert. */
 export function escapeText(text: string): string {
-  const needsPrefix =
-    text.startsWith("'") || FORMULA_PREFIX.test(text) || CONVERTIBLE_TEXT.test(text);
+  const needsPrefix = [MISREAD_PREFIX, FORMULA_PREFIX, CONVERTIBLE_TEXT].some((pattern) =>
+    pattern.test(text)
+  );
   return needsPrefix ? `'${text}` : text;
 }
 

@@ -12,7 +12,7 @@ const FIELD_DEFINITIONS = {
   ],
   tank: [
     'Tank',
-    'tank|tank name|tank number|tank no|tank nr|tank num|tank id|tank label|tank code|tank ref|aquarium|aquarium name|aquarium number|aquarium no|tank jar|tank tub|jar|jar number|jar no|tub|pond|vat|container|enclosure|becken|bac|bak|acuario|location|name|rack|position|label|id|no',
+    'tank|tank name|tank number|tank no|tank nr|tank num|tank id|tank label|tank code|tank ref|aquarium|aquarium name|aquarium number|aquarium no|tank jar|tank tub|jar|jar number|jar no|tub|pond|vat|container|enclosure|becken|bac|bak|acuario|name|location|rack|position|label|id|no',
   ],
   room: [
     'Room',

@@ -12,6 +12,8 @@ import { assertWithinRowLimit, MAX_PREAMBLE_ROWS, type Table, type TableRow } fr
 import { parseAgeClass, parseQuantity } from './quantities';
 
 const SAMPLE_ROW_COUNT = 200;
+const UNIT_LABEL =
+  /^(?:[([].+[)\]]|[°º] ?[cf]|l|lit(?:er|re)s|(?:us )?gal(?:lons)?|[$€£]|usd|eur|gbp|each)$/i;
 
 export const COUNT_FIELDS = [
   ...['male', 'female', 'unsexed', 'fry', 'juveniles', 'adults'],
@@ -48,10 +50,17 @@ export function findHeaderIndex({ rows }: Table): number | null {
   return scores[index] === 0 && /\d/.test(firstRows[index]?.cells.join() ?? '') ? null : index;
 }
 
-/** True for the second row of a header such as `Count` above `M`, `F` and `U`. */
+/** True for a header's second row: `M`, `F` and `U` below `Count`, or units such as `(gal)`. */
 function isSubheader(row: TableRow | undefined): boolean {
   const cells = row?.cells.filter(Boolean) ?? [];
-  return cells.length >= 2 && countKnownHeaders(cells) === cells.length;
+  if (cells.length >= 2 && countKnownHeaders(cells) === cells.length) return true;
+  return row?.cells[0] === '' && cells.every((text) => UNIT_LABEL.test(text));
+}
+
+function joinHeaders(header: string, subheader: string): string {
+  if (!subheader) return header;
+  const isUnit = header && UNIT_LABEL.test(subheader);
+  return isUnit ? `${header} (${subheader.replace(/[()[\]]/g, '')})` : subheader;
 }
 
 function isMostly(samples: string[], predicate: (text: string) => unknown): boolean {
@@ -60,7 +69,7 @@ function isMostly(samples: string[], predicate: (text: string) => unknown): bool
 
 /** Checks the cells of a column whose header has several meanings. */
 function isPlausible(field: Field, header: string, { samples }: Column, previous?: Column) {
-  const isQuantity = (text: string) => parseQuantity(text, null);
+  const isQuantity = (text: string) => parseQuantity(text);
   if (field === 'commonName') return !isMostly(samples, isQuantity);
   if (field === 'ageClass' && header === 'size') return isMostly(samples, parseAgeClass);
   if (field === 'capacityUnit') return isMostly(samples, (text) => parseCapacity(`1 ${text}`, '.'));
@@ -90,6 +99,8 @@ function guessRoles(columns: Column[]): void {
     if (field === 'commonName' && !hasCounts && /^(?:name|type|description)$/.test(header)) {
       return false;
     }
+    if (field === 'tank' && header === 'name' && hasCounts && headers.includes('location'))
+      return false;
     if (field === 'quantity' && header === 'no' && hasGenderColumn) return false;
     const column = columns.find(
       (candidate, index) =>
@@ -122,7 +133,7 @@ export function guessLayout(table: Table, headerIndex = findHeaderIndex(table)):
   const columnCount =
     headerRow?.cells.length ?? rows.reduce((count, row) => Math.max(count, row.cells.length), 0);
   const columns = Array.from({ length: columnCount }, (_, index): Column => ({
-    header: subheaderRow?.cells[index] || (headerRow?.cells[index] ?? ''),
+    header: joinHeaders(headerRow?.cells[index] ?? '', subheaderRow?.cells[index] ?? ''),
     role: 'extra',
     samples: sampleRows
       .map(({ cells }) => cells[index] ?? '')

@@ -1,6 +1,6 @@
 import type { AgeClass, Counts } from '@/lib/domain/schemas';
 import { addCounts, mapCounts, NO_FISH } from '@/lib/domain/stock/counts';
-import { parseDecimal, type DecimalMark } from '@/lib/utils/numbers';
+import { parseDecimal } from '@/lib/utils/numbers';
 
 export const PAIR: Counts = { male: 1, female: 1, unsexed: 0 };
 export const TRIO: Counts = { male: 1, female: 2, unsexed: 0 };
@@ -57,18 +57,18 @@ export function parseAgeClass(text: string): AgeClass | undefined {
   return AGE_CLASS_PATTERNS.find(([pattern]) => pattern.test(text))?.[1];
 }
 
-/** With no `decimalMark` known, `1,200` and `1.200` are both 1200, because a count is whole. */
-export function parseCount(text: string, decimalMark: DecimalMark | null): number | undefined {
-  const value = parseDecimal(text, decimalMark ?? (text.includes(',') ? '.' : ','));
+/** `1,200` and `1.200` are both 1200, because a count is whole. */
+export function parseCount(text: string): number | undefined {
+  const value = parseDecimal(text, text.includes(',') ? '.' : ',');
   return value !== null && Number.isInteger(value) ? value : undefined;
 }
 
 export function isBreederNotation(text: string): boolean {
-  return BREEDER_NOTATION.test(text) && parseCount(text, null) === undefined;
+  return BREEDER_NOTATION.test(text) && parseCount(text) === undefined;
 }
 
 /** Reads terms such as `5M/7F`, `♂2 ♀3`, `2 pairs + 10 fry` or `trio`. */
-function parseTerms(text: string, decimalMark: DecimalMark | null): Counts | undefined {
+function parseTerms(text: string): Counts | undefined {
   const tokens = text
     .split(/(\d+(?:[.,]\d+)*)|[/+&,;()]|\band\b/)
     .map((token) => token?.replace(/^[\s:=]+|[\s:=]+$/g, '').replace(/^[x×] (?=\D)|^an? /, ''))
@@ -79,7 +79,7 @@ function parseTerms(text: string, decimalMark: DecimalMark | null): Counts | und
   let counts: Counts | undefined;
   for (let index = 0; index < tokens.length; index++) {
     const hasFactor = /^\d/.test(tokens[index] ?? '');
-    const factor = hasFactor ? parseCount(tokens[index++] ?? '', decimalMark) : 1;
+    const factor = hasFactor ? parseCount(tokens[index++] ?? '') : 1;
     const word = tokens[index] ?? '';
     const unit = parseUnit(word);
     // Without a number, `males`, `fry` and `mixed` give no count.
@@ -92,11 +92,7 @@ function parseTerms(text: string, decimalMark: DecimalMark | null): Counts | und
 }
 
 /** `2.3` is 2 males and 3 females only where `isBreederColumn` rules out a decimal number. */
-export function parseQuantity(
-  source: string,
-  decimalMark: DecimalMark | null,
-  isBreederColumn = false
-): Quantity | undefined {
+export function parseQuantity(source: string, isBreederColumn = false): Quantity | undefined {
   if (source.length > MAX_QUANTITY_LENGTH) return undefined;
   const lowerCaseText = source.toLowerCase().replace(/\s/g, ' ');
   const exactText = lowerCaseText.replace(APPROXIMATION, '');
@@ -111,9 +107,9 @@ export function parseQuantity(
     const [male = 0, female = 0, unsexed = 0] = notation.split(/[./]/).map(Number);
     return { counts: { male, female, unsexed }, hasUnit: true, isLossy };
   }
-  const count = parseCount(text, decimalMark);
+  const count = parseCount(text);
   if (count !== undefined)
     return { counts: { ...NO_FISH, unsexed: count }, hasUnit: false, isLossy };
-  const counts = parseTerms(text, decimalMark);
+  const counts = parseTerms(text);
   return counts && { counts, hasUnit: true, isLossy };
 }

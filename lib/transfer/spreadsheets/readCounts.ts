@@ -4,6 +4,7 @@ import { addCounts, NO_FISH, sumCounts } from '@/lib/domain/stock/counts';
 
 import { RowError } from './errors';
 import type { Field } from './headers';
+import { isAmbiguousNumber } from './measures';
 import { multiplyCounts, PAIR, parseQuantity, parseUnit, TRIO, type Quantity } from './quantities';
 import type { RowReader } from './RowReader';
 
@@ -12,7 +13,11 @@ function readQuantity(row: RowReader, field: Field): Quantity | undefined {
   if (!text) return undefined;
   const { getDecimalMark, isBreederColumn } = row.sheet.conventions;
   const isNotationAllowed = isBreederColumn && field === 'quantity';
-  const quantity = parseQuantity(text, getDecimalMark(field) ?? null, isNotationAllowed);
+  const decimalMark = getDecimalMark(field);
+  if (decimalMark && isAmbiguousNumber(text) && text.includes(`${decimalMark}000`)) {
+    row.rejectCell(field, 'could be a decimal number or thousands. Write it with digits only');
+  }
+  const quantity = parseQuantity(text, isNotationAllowed);
   if (!quantity) {
     const isShortNotation = field === 'quantity' && /^\d\d?\.\d\d?$/.test(text);
     const hint = isShortNotation ? `. For males and females, write ${text}.0` : '';
@@ -40,7 +45,7 @@ function readSex(row: RowReader, total: number | undefined): Counts | undefined 
   if (!text) return undefined;
   const unit = parseUnit(text);
   if (!unit) return readQuantity(row, 'sex')?.counts;
-  if (total === undefined) return parseQuantity(text, null)?.counts;
+  if (total === undefined) return parseQuantity(text)?.counts;
   const unitSize = sumCounts(unit);
   if (unitSize === 1 || total <= 1 || /s$/i.test(text)) return multiplyCounts(unit, total);
   if (total === unitSize) return unit;

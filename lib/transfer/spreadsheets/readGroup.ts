@@ -55,7 +55,7 @@ function parseBirthDate(row: RowReader, text: string): string | undefined {
 /** Without an age, fish that are all counted in a `Fry` or `Juveniles` column have that age. */
 function readAgeClass(row: RowReader, counts: Counts): AgeClass {
   const holdsAllFish = (field: 'fry' | 'juveniles') =>
-    parseQuantity(row.getCell(field), null)?.counts.unsexed === sumCounts(counts);
+    parseQuantity(row.getCell(field))?.counts.unsexed === sumCounts(counts);
   return (
     row.parseOptional('ageClass', 'fry, juvenile or adult', parseAgeClass) ??
     (holdsAllFish('fry') ? 'fry' : holdsAllFish('juveniles') ? 'juvenile' : 'adult')

@@ -8,7 +8,7 @@ export type RowKind = 'data' | 'total' | 'comment' | 'rule' | 'repeatedHeader' |
 export function classifyRow(row: RowReader, cells: readonly string[]): RowKind {
   const filledCells = cells.filter(Boolean);
   const [firstCell = ''] = filledCells;
-  if (filledCells.every((text) => /^[-–—=_:*\s]+$/.test(text))) return 'rule';
+  if (filledCells.every((text) => /^(?:[-–—=_:*\s]+|```\w*)$/.test(text))) return 'rule';
 
   const species = row.getRawCell('commonName');
   if (TOTAL_LABEL.test(species)) return 'total';
@@ -17,7 +17,7 @@ export function classifyRow(row: RowReader, cells: readonly string[]): RowKind {
   if (labels.some((text) => TOTAL_LABEL.test(text) || QUALIFIED_TOTAL_LABEL.test(text))) {
     return 'total';
   }
-  if (TOTAL_LABEL.test(tank) && !/[a-z]/i.test(species)) return 'total';
+  if (!/[a-z]/i.test(species) && filledCells.some((text) => TOTAL_LABEL.test(text))) return 'total';
   if (
     filledCells.length <= 2 &&
     COMMENT_PREFIX.test(firstCell) &&

@@ -1,0 +1,89 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FooterBar } from '@/components/ui/FooterBar';
+import { HeaderStats } from '@/components/ui/HeaderStats';
+import { useIsLargeText } from '@/components/ui/layout';
+import { MessageView } from '@/components/ui/MessageView';
+import { Screen } from '@/components/ui/Screen';
+import { HeaderButton, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TabStrip } from '@/components/ui/TabStrip';
+import { useHardwareBack } from '@/components/ui/useHardwareBack';
+import { describeAdditions, useImportPreview } from '@/hooks/spreadsheets/useImportPreview';
+import type { Spreadsheet } from '@/hooks/spreadsheets/useSpreadsheetSource';
+import { useFormat } from '@/hooks/useFormat';
+import { hasNameColumn } from '@/lib/transfer/spreadsheets/layout';
+
+import { ColumnsTab } from './ColumnsTab';
+import { MessagesTab } from './MessagesTab';
+import { PreviewTab } from './PreviewTab';
+
+const TABS = [
+  { value: 'preview', label: 'Preview' },
+  { value: 'columns', label: 'Columns' },
+  { value: 'messages', label: 'To check' },
+] as const;
+
+interface ImportReviewProps {
+  spreadsheet: Spreadsheet;
+  onBack: () => void;
+  onImported: () => void;
+}
+
+export function ImportReview({ spreadsheet, onBack, onImported }: ImportReviewProps) {
+  const { name, table, guessedLayout } = spreadsheet;
+  const format = useFormat();
+  const isLargeText = useIsLargeText();
+  const [layout, setLayout] = useState(guessedLayout);
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>(
+    hasNameColumn(guessedLayout) ? 'preview' : 'columns'
+  );
+  const { preview, isImporting, commitImport } = useImportPreview(table, layout);
+  const additions = preview && describeAdditions(preview.summary, format);
+
+  function goBack() {
+    if (!isImporting) onBack();
+  }
+  useHardwareBack(true, goBack);
+
+  function renderTab() {
+    if (tab === 'columns') return <ColumnsTab table={table} layout={layout} onChange={setLayout} />;
+    if (!preview) return <MessageView kind="loading" title="Reading your spreadsheet" />;
+    if (tab === 'messages') return <MessagesTab reading={preview.reading} />;
+    return <PreviewTab preview={preview} onShowMessages={() => setTab('messages')} />;
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        eyebrow={name}
+        title="Check and import"
+        leading={<HeaderButton icon={ChevronLeft} label="Back" onPress={goBack} />}
+      >
+        {!isLargeText && (
+          <HeaderStats
+            stats={[
+              { label: 'Rooms', value: preview?.summary.roomCount ?? '–' },
+              { label: 'Tanks', value: preview?.summary.tankCount ?? '–' },
+              { label: 'Groups', value: preview?.summary.groupCount ?? '–' },
+              { label: 'Fish', value: preview?.summary.fishCount ?? '–' },
+            ]}
+          />
+        )}
+      </ScreenHeader>
+      <TabStrip tabs={TABS} value={tab} onChange={setTab} />
+      <View className="flex-1">{renderTab()}</View>
+      <FooterBar>
+        <Button
+          label={additions === '' ? 'Nothing new to import' : `Import ${additions ?? ''}`.trim()}
+          isDisabled={!additions}
+          onPress={async () => {
+            if (await commitImport()) onImported();
+          }}
+        />
+      </FooterBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Scene } from '@/e2e/support/scenes';
+import { chooseSpreadsheet, STOCK_SHEET } from '@/e2e/support/spreadsheets';
+
+const LONG_NAME = 'Quarantine tank under the window by the second rack';
+
+export const scenes: Record<string, Scene> = {
+  async 'importing a file'(app, capture) {
+    await app.launch();
+    await app.tap('Import a spreadsheet');
+    await capture('import-source');
+    await chooseSpreadsheet(app, 'stock.xlsx', 'PK');
+    await capture('import-workbook');
+    await chooseSpreadsheet(app, 'fish-room.csv', STOCK_SHEET);
+    await capture('import-preview');
+    await app.openTab('Columns');
+    await capture('import-columns');
+    await app.openTab('To check');
+    await capture('import-messages');
+    await app.tap(/^Import 4 tanks/);
+    await app.openFromMore('Settings');
+    await app.tap(/^Import a spreadsheet/);
+    await chooseSpreadsheet(app, 'fish-room.csv', STOCK_SHEET);
+    await capture('import-repeated');
+  },
+
+  async 'pasting cells'(app, capture) {
+    await app.launch();
+    await app.tap('Import a spreadsheet');
+    await app.getField('Cells').fill('A1\tGuppy\t12\nA2\tMolly\t4');
+    await app.tap('Preview');
+    await capture('import-no-headings');
+    await app.tap('Back');
+    await app
+      .getField('Cells')
+      .fill(`Tank\tFish\tQty\n${LONG_NAME}\tLongfin albino bristlenose pleco, wild line\t2.3.1200`);
+    await app.tap('Preview');
+    await capture('import-long-names');
+    await app.openTab('To check');
+    await capture('import-no-messages');
+  },
+};

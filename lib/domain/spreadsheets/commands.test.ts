@@ -1,0 +1,112 @@
+import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
+import { importSheet, readSheet } from '@/dev/testing/spreadsheets';
+import { applyChanges, countChanges } from '@/lib/domain/records';
+import { renameRoom } from '@/lib/domain/rooms/commands';
+import { selectRooms } from '@/lib/domain/rooms/selectors';
+import { markSold } from '@/lib/domain/sales/commands';
+import { updateGroup } from '@/lib/domain/stock/groups';
+import { moveStock } from '@/lib/domain/stock/moves';
+import { countFish, selectActiveGroups } from '@/lib/domain/stock/selectors';
+import { deleteTanks, updateTank } from '@/lib/domain/tanks/commands';
+import { selectTanks } from '@/lib/domain/tanks/selectors';
+import { undoCommit } from '@/lib/domain/undo';
+
+import { applyImportPlan } from './commands';
+import { planImport } from './plan';
+
+const SHEET = 'Room,Tank,Species,Qty\nShed,A1,Guppy,10\nLoft,B1,Molly,4\nLoft,B2,,';
+
+const getFishCount = ({ records }: FishRoomBuilder) => countFish(selectActiveGroups(records));
+
+/** `Shed`, `A1` and its guppies come from an import or were entered by hand. */
+async function buildFishRoom(origin: string) {
+  const builder = new FishRoomBuilder();
+  if (origin === 'entered') {
+    builder.addGroup(builder.addTank('a1', { roomId: builder.addRoom('shed') }), { unsexed: 10 });
+  }
+  await importSheet(builder, SHEET);
+  const { id: groupId, tankId } = selectActiveGroups(builder.records)[0]!;
+  return { builder, groupId, tankId };
+}
+
+test('creates rooms in the spreadsheet’s order, with their tanks and groups', async () => {
+  const { builder } = await buildFishRoom('imported');
+  expect(selectRooms(builder.records).map(({ name }) => name)).toEqual(['Shed', 'Loft']);
+  expect(selectTanks(builder.records).map(({ name }) => name)).toEqual(['A1', 'B1', 'B2']);
+  expect(getFishCount(builder)).toBe(14);
+});
+
+describe.each(['imported', 'entered'])('with %s fish, a second import', (origin) => {
+  test('adds nothing', async () => {
+    const { builder } = await buildFishRoom(origin);
+    expect(countChanges(await importSheet(builder, SHEET))).toBe(0);
+    expect(getFishCount(builder)).toBe(14);
+  });
+
+  test('adds nothing after they were all sold', async () => {
+    const { builder, groupId } = await buildFishRoom(origin);
+    const counts = { male: 0, female: 0, unsexed: 10 };
+    builder.runCommand(markSold, { groupId, counts, price: 5, currency: 'USD' });
+    expect(countChanges(await importSheet(builder, SHEET))).toBe(0);
+  });
+
+  test('adds nothing after they were moved', async () => {
+    const { builder, groupId } = await buildFishRoom(origin);
+    builder.runCommand(moveStock, { groupId, toTankId: builder.addTank('New') });
+    expect(countChanges(await importSheet(builder, SHEET))).toBe(0);
+  });
+
+  test('adds only a new row of the same species', async () => {
+    const { builder } = await buildFishRoom(origin);
+    await importSheet(
+      builder,
+      'Room,Tank,Species,Qty,Age\nShed,A1,Guppy,30,fry\nShed,A1,Guppy,10,'
+    );
+    expect(getFishCount(builder)).toBe(44);
+  });
+});
+
+test('a second import adds nothing after renames', async () => {
+  const { builder, groupId, tankId } = await buildFishRoom('imported');
+  builder.runCommand(renameRoom, { roomId: selectRooms(builder.records)[0]!.id, name: 'Barn' });
+  builder.runCommand(updateTank, { tankId, name: 'Show tank' });
+  builder.runCommand(updateGroup, { groupId, commonName: 'Endler' });
+  expect(countChanges(await importSheet(builder, SHEET))).toBe(0);
+});
+
+test('a second import does not bring back a tank that was emptied and deleted', async () => {
+  const { builder, groupId, tankId } = await buildFishRoom('imported');
+  builder.runCommand(moveStock, { groupId, toTankId: builder.addTank('New') });
+  builder.runCommand(deleteTanks, { tankIds: [tankId] });
+  expect(countChanges(await importSheet(builder, SHEET))).toBe(0);
+});
+
+test('identical rows are separate groups', async () => {
+  const builder = new FishRoomBuilder();
+  await importSheet(builder, 'Tank,Species,Qty\nA,Betta,1\nA,Betta,1');
+  expect(getFishCount(builder)).toBe(2);
+});
+
+test('an undone import can be repeated', async () => {
+  const builder = new FishRoomBuilder();
+  const previousRecords = builder.records;
+  builder.runCommand(undoCommit, { previousRecords, changes: await importSheet(builder, SHEET) });
+  expect(selectTanks(builder.records)).toEqual([]);
+
+  await importSheet(builder, SHEET);
+  expect(getFishCount(builder)).toBe(14);
+});
+
+test('two devices that import one file before they sync hold its fish once', async () => {
+  const { builder } = await buildFishRoom('imported');
+  const otherChanges = await importSheet(new FishRoomBuilder(new Date(), 2), SHEET);
+  builder.records = applyChanges(builder.records, otherChanges);
+  expect(getFishCount(builder)).toBe(14);
+});
+
+test('a plan whose records have arrived since is rejected', async () => {
+  const builder = new FishRoomBuilder();
+  const plan = await planImport(builder.records, await readSheet(SHEET));
+  builder.runCommand(applyImportPlan, plan);
+  expect(() => builder.runCommand(applyImportPlan, plan)).toThrow('already exists');
+});
