@@ -3,6 +3,7 @@ import { useCloudSyncScheduling } from '@/hooks/cloud/useCloudSyncScheduling';
 import { useTankLinks } from '@/hooks/labels/useTankLinks';
 import { useListingSyncScheduling } from '@/hooks/listings/useListingSyncScheduling';
 import { usePhotoCleanup } from '@/hooks/photos/usePhotoCleanup';
+import { usePhotoRecovery } from '@/hooks/photos/usePhotoRecovery';
 import { useNotificationScheduling } from '@/hooks/reminders/useNotificationScheduling';
 import { useLastTankTracking } from '@/hooks/useLastTankTracking';
 
@@ -12,6 +13,7 @@ export function BackgroundTasks() {
   useTankLinks();
   useNotificationScheduling();
   usePhotoCleanup();
+  usePhotoRecovery();
   useCloudSyncScheduling();
   useSnapshotScheduling();
   useListingSyncScheduling();

@@ -1,4 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { UNREADABLE_IMAGE } from '@/dev/fakes/images';
 import { createMemoryFileStore } from '@/dev/fakes/memoryFiles';
@@ -47,7 +54,7 @@ test('a photo is displayed after the document directory’s absolute path change
   const { getRecords } = await addFromLibrary(IMAGE_BYTES);
   await screen.findByText('Photo added');
   const documents = createMemoryFileStore(services.documents.files);
-  screen.unmount();
+  await cleanupAsync();
 
   await renderApp(getRecords(), { ...createTestServices(), documents });
 
@@ -60,6 +67,53 @@ test('an unreadable image among several is reported', async () => {
   await addFromLibrary(IMAGE_BYTES, UNREADABLE_IMAGE, IMAGE_BYTES);
 
   expect(await screen.findByText('2 photos added. 1 picture couldn’t be read.')).toBeOnTheScreen();
+});
+
+test('a photo taken while the OS destroyed the app can be added after the relaunch', async () => {
+  const groupId = builder.addGroup(tankId, { male: 2 });
+  services.images.pendingFiles = [IMAGE_BYTES];
+  const { getRecords } = await renderApp(builder.records, services);
+
+  await pressButton('Add to Guppy');
+
+  await screen.findByText('Photo added');
+  expect(getRecords().photo.listAll()).toMatchObject([{ ownerType: 'stock', ownerId: groupId }]);
+});
+
+describe('in the Log Entry Form', () => {
+  async function attachPhotoToNote() {
+    const app = await renderApp(builder.records, services);
+    await app.openScreen('LogEntryForm', { tankId, type: 'note' });
+    await userEvent.paste(screen.getByPlaceholderText('What did you notice?'), 'Cloudy water');
+    await pressButton('Add photo');
+    await pressButton('Choose from library');
+    await screen.findByRole('button', { name: 'Remove photo 1' });
+    return app;
+  }
+
+  it('an attached photo is saved with the entry', async () => {
+    const { getRecords } = await attachPhotoToNote();
+
+    await pressButton('Save entry');
+
+    await screen.findByText('Note logged in A1');
+    const [photo] = getRecords().photo.listAll();
+    expect(photo).toMatchObject({
+      ownerType: 'log',
+      ownerId: getRecords().logEntry.listAll()[0].id,
+    });
+    expect(services.documents.files.get(photo.localPath)).toEqual(IMAGE_BYTES);
+  });
+
+  it('a photo that cannot be written saves no entry', async () => {
+    const { getRecords } = await attachPhotoToNote();
+    services.documents.isFull = true;
+
+    await pressButton('Save entry');
+
+    await screen.findByText(/Free up some space/);
+    expect(getRecords().logEntry.size).toBe(0);
+  });
 });
 
 test('a full disk shows an error and adds no record', async () => {

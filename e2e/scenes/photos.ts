@@ -53,6 +53,18 @@ export const scenes: Record<string, Scene> = {
     await capture('photo-draft');
   },
 
+  async recovering(app, capture) {
+    await app.launch('sample');
+    const uri = `data:image/png;base64,${createImageFile(0).buffer.toString('base64')}`;
+    await app.page.evaluate((value) => sessionStorage.setItem('pendingImageUri', value), uri);
+    await app.page.reload();
+    await app
+      .getButton(/^Add to /)
+      .first()
+      .waitFor({ timeout: 60_000 });
+    await capture('photo-recovered');
+  },
+
   async viewing(app, capture) {
     await openPhotosTab(app, 1);
     await addPhotos(
