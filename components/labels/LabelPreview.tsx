@@ -4,15 +4,17 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { useIsLargeText } from '@/components/ui/layout';
 import { useAllRecords } from '@/hooks/useRecords';
 import { buildTankLabel } from '@/lib/domain/labels/tankLabel';
 import type { Tank } from '@/lib/domain/schemas';
 
 export function LabelPreview({ tank }: { tank: Tank }) {
   const records = useAllRecords();
+  const isLargeText = useIsLargeText();
   const label = useMemo(() => buildTankLabel(records, tank), [records, tank]);
   return (
-    <Card padding="compact" className="flex-row items-center gap-3">
+    <Card padding="compact" className={`gap-3 ${isLargeText ? '' : 'flex-row items-center'}`}>
       {/* Black on white in both themes, so that another phone can scan it from the screen. */}
       <View
         role="img"
@@ -23,7 +25,7 @@ export function LabelPreview({ tank }: { tank: Tank }) {
           <Path d={label.qrCode.path} fill="black" />
         </Svg>
       </View>
-      <View className="flex-1">
+      <View className="shrink grow">
         {!!label.roomName && (
           <AppText variant="overline" numberOfLines={1}>
             {label.roomName}
