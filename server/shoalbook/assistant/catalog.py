@@ -97,7 +97,7 @@ class Catalog:
         self.name_words: set[str] = set()
         self.word_sequences: set[Keys] = set()
         # The caches belong to this request, so no name outlives it.
-        self.get_keys = cache(self.split_name)
+        self.keys_by_name: dict[str, Keys] = {}
         self.convert_plain_word = cache(convert_plain_word)
 
         room_keys = {room.id: self.get_keys(room.name) for room in context.rooms}
@@ -110,6 +110,11 @@ class Catalog:
         for key in IMPLIED_WORDS.keys() & group_ids_by_key.keys():
             for implied_key in IMPLIED_WORDS[key]:
                 group_ids_by_key[implied_key] |= group_ids_by_key[key]
+
+    def get_keys(self, name: str) -> Keys:
+        if name not in self.keys_by_name:
+            self.keys_by_name[name] = self.split_name(name)
+        return self.keys_by_name[name]
 
     def split_name(self, name: str) -> Keys:
         # Most names are plain words, which are converted once each however often they occur.

@@ -48,9 +48,12 @@ def is_predicate(gender: Span) -> bool:
 
 def is_counted(gender: Span, previous_gender: Span | None) -> bool:
     """Return whether a count stands between the previous gender and this one."""
-    between = takewhile(lambda span: span is not previous_gender, gender.iterate_previous())
-    return any(span.matches(Kind.NUMBER, "") or span.label == "rest" for span in between) or (
-        previous_gender is None and gender.previous.label == "a"
+    between = list(takewhile(lambda span: span is not previous_gender, gender.iterate_previous()))
+    has_article = previous_gender is None and gender.previous.label == "a"
+    return (
+        has_article
+        or has_span(between, Kind.NUMBER, "")
+        or has_span(between, Kind.QUANTIFIER, "rest")
     )
 
 
@@ -147,9 +150,8 @@ def build_gender_change(clause: Clause, state: SentenceState) -> list[Operation]
     genders = clause.take(Kind.SEX)
     # "From male to female" is complete, whatever genders an explanation mentions.
     explicit = [span for span in genders if span.get_preposition() in ("from", "to")]
-    genders = (
-        explicit if [span.get_preposition() for span in explicit] == ["from", "to"] else genders
-    )
+    if [span.get_preposition() for span in explicit] == ["from", "to"]:
+        genders = explicit
     sources = [span for span in genders if span.label != "each" and is_source(span, genders)]
     targets = [span for span in genders if span not in sources] or clause.take(Kind.SET)
     if not targets or len({span.label for span in sources}) > 1:
@@ -170,6 +172,7 @@ def build_gender_change(clause: Clause, state: SentenceState) -> list[Operation]
         if span.value in (total, available[from_gender], sum(available.values()))
     ]
     clause.consume(totals[:1])
+    # The "one" of "one is a male and one a female" repeats the article.
     clause.consume(span for span in clause.find(Kind.NUMBER, "") if span.value == 1)
     available[from_gender] -= total
     for gender, count in counts.items():

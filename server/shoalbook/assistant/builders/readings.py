@@ -3,7 +3,7 @@
 from shoalbook.assistant.builders.state import SentenceState
 from shoalbook.assistant.clauses.clause import Clause
 from shoalbook.assistant.recognition.measurements import NITROGEN_READINGS
-from shoalbook.assistant.spans import TEMPERATURE_UNITS, Kind, Span, take_until
+from shoalbook.assistant.spans import TEMPERATURE_UNITS, Kind, Span, select_spans, take_until
 
 READING_UNITS = {"ph": ("",), "temp_c": ("", *TEMPERATURE_UNITS)}
 LIST_WORDS = ("and", "or", "/", "&")
@@ -81,6 +81,13 @@ def take_readings(clause: Clause, state: SentenceState) -> dict[str, float]:
     pairs = [(label.label, number) for label, number in pair_readings(items)]
     clause.consume(number for _, number in pairs)
     pairs += [("temp_c", number) for number in clause.take(Kind.NUMBER, *TEMPERATURE_UNITS)]
+    # One label and one number belong together in any order: "down to 58, temp wise".
+    labels, spare = select_spans(items, Kind.READING), clause.find(Kind.NUMBER, "", "ppm")
+    is_only_pair = (
+        not pairs and len(labels) == len(spare) == 1 and not clause.has(Kind.WATER_CHANGE)
+    )
+    if is_only_pair and accepts_number(labels[0], spare[0]):
+        pairs.append((labels[0].label, clause.consume(spare)[0]))
     # Keepers write ammonia, nitrite and nitrate as "0/0/20".
     unlabelled = clause.find(Kind.NUMBER, "", "ppm")
     if [span.following.text == "/" for span in unlabelled] == [True, True, False]:

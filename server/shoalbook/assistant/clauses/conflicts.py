@@ -64,6 +64,7 @@ def get_tank_slots(intent: Intent, spans: list[Span]) -> set[str]:
         "percent": has_span(spans, Kind.NUMBER, "percent") or has_span(spans, Kind.FRACTION),
         "temp_c": is_maintenance and has_span(spans, Kind.NUMBER, *TEMPERATURE_UNITS),
         "owner": is_photo and has_any_kind(spans, Kind.TANK, Kind.GROUP),
+        "photo": is_photo and has_span(spans, Kind.PHOTO) and not has_span(spans, Kind.PRONOUN),
         "verb": is_photo and has_any_kind(spans, Kind.ADD, Kind.DELETE),
     }
     readings = {span.label for span in select_spans(spans, Kind.READING) if is_maintenance}

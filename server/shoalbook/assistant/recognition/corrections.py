@@ -2,7 +2,15 @@
 
 from dataclasses import replace
 
-from shoalbook.assistant.spans import DELIMITERS, Kind, Span, has_any_kind, link_spans
+from shoalbook.assistant.spans import (
+    DELIMITERS,
+    Kind,
+    Span,
+    has_any_kind,
+    has_span,
+    link_spans,
+    select_spans,
+)
 
 CORRECTABLE_KINDS = frozenset(
     {Kind.NUMBER, Kind.TANK, Kind.GROUP, Kind.ROOM, Kind.TIME, Kind.SEX, Kind.READING, Kind.SET}
@@ -34,25 +42,21 @@ def is_marker(span: Span) -> bool:
 
 
 def find_corrected_index(spans: list[Span], value: Span) -> int | None:
+    """Return the index of the span that `value` replaces, if it is clear which that is."""
     if value.kind not in CORRECTABLE_KINDS:
         return None
-    for index in reversed(range(len(spans))):
-        span = spans[index]
-        if span.kind is value.kind and (
-            span.kind is not Kind.NUMBER or value.label in ("", span.label) or not span.label
-        ):
-            is_adjacent = all(item.kind in SKIPPED_KINDS for item in spans[index + 1 :])
-            is_final = value.find_following(Kind.FILLER, Kind.RATE, Kind.SEX).kind in DELIMITERS
-            rivals = [item for item in spans if item.kind is span.kind and item.label == span.label]
-            is_unique = span.kind is not Kind.NUMBER or len(rivals) == 1
-            return (
-                index
-                if is_adjacent
-                or (is_final and is_unique)
-                or value.following.kind is spans[index].following.kind is Kind.GROUP
-                else None
-            )
-    return None
+    candidates = select_spans(spans, value.kind)
+    if value.kind is Kind.NUMBER and value.label:
+        candidates = select_spans(candidates, Kind.NUMBER, "", value.label)
+    if not candidates:
+        return None
+    old = candidates[-1]
+    index = spans.index(old)
+    is_adjacent = all(span.kind in SKIPPED_KINDS for span in spans[index + 1 :])
+    is_unique = old.kind is not Kind.NUMBER or len(select_spans(spans, old.kind, old.label)) == 1
+    is_final = value.find_following(Kind.FILLER, Kind.RATE, Kind.SEX).kind in DELIMITERS
+    counts_same_fish = value.following.kind is old.following.kind is Kind.GROUP
+    return index if is_adjacent or (is_final and is_unique) or counts_same_fish else None
 
 
 def find_rejected_value(span: Span, earlier: list[Span]) -> Span | None:
@@ -62,8 +66,8 @@ def find_rejected_value(span: Span, earlier: list[Span]) -> Span | None:
         span.text == "not" and span.previous.text != "but" and value.kind in REJECTABLE_KINDS
     )
     is_final = value.find_following(Kind.FILLER, Kind.POLITE).kind in DELIMITERS
-    is_stated = any(item.kind is value.kind and item.ids != (value.ids or None) for item in earlier)
-    is_exception = any(item.kind is Kind.QUANTIFIER for item in earlier)
+    is_stated = has_span(earlier, value.kind)
+    is_exception = has_span(earlier, Kind.QUANTIFIER)
     return value if is_contrast and is_final and is_stated and not is_exception else None
 
 

@@ -5,70 +5,25 @@ from dataclasses import replace
 from functools import cached_property
 from itertools import pairwise
 
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
-from spellchecker import SpellChecker
-
 from shoalbook.assistant.catalog import TANK_NOUN_KEYS, Catalog, get_name_key
-from shoalbook.assistant.recognition.lexicon import PHRASES, UNITS, get_word_kind
 from shoalbook.assistant.recognition.tokens import Token, create_number_token, normalize_word
-from shoalbook.assistant.spans import Kind
-from shoalbook.assistant.vocabulary import (
-    CARDINALS,
-    KNOWN_WORDS,
-    NAME_KEYS,
-    ORDINALS,
-    SPECIES_WORDS,
-    TENS,
-    TIME_WORDS,
-    VARIETY_WORDS,
+from shoalbook.assistant.recognition.typos import (
+    ENGLISH_FREQUENCIES,
+    MIN_LENGTH_FOR_TWO_EDITS,
+    RARE_WORD_FREQUENCY,
+    VOCABULARY_TARGETS,
+    VOCABULARY_WORDS,
+    find_correction,
+    is_subsequence,
 )
+from shoalbook.assistant.vocabulary import KNOWN_WORDS, NAME_KEYS, SPECIES_WORDS, VARIETY_WORDS
 
-ENGLISH_FREQUENCIES = SpellChecker().word_frequency.dictionary
-# An English word below this corpus frequency may still be a misspelt name.
-RARE_WORD_FREQUENCY = 300
-COMMON_WORD_FREQUENCY = 50_000
-VOCABULARY_WORDS = frozenset(
-    {word for phrase in (*PHRASES, *UNITS) for word in phrase if word.isalpha()}
-    | {*CARDINALS, *TENS, *ORDINALS, *TIME_WORDS}
-)
-CORRECTION_TARGETS = sorted(word for word in VOCABULARY_WORDS if len(word) > 2)
-# Among equally close corrections, these kinds come first.
-PREFERRED_KINDS = frozenset(
-    {
-        Kind.SELL,
-        Kind.MOVE,
-        Kind.SEX,
-        Kind.EVENT,
-        Kind.READING,
-        Kind.REMIND,
-        Kind.PHOTO,
-        Kind.TANK_NOUN,
-        Kind.SET,
-        Kind.CARE,
-        Kind.SEXING,
-    }
-)
 # After a number, these letters are units or genders and never initials.
 UNIT_LETTERS = frozenset("mfcxuwhp")
 NUMBER_PREFIXES = frozenset({"ph", "wc", "x", "m", "f"})
 SPELLED_ABBREVIATIONS = ("ph", "wc", "qt", "ob", "gh", "kh", "pm")
 MIN_ABBREVIATION_LENGTH = 4
 NICKNAMES = sorted(name + suffix for name in (*NAME_KEYS, *SPECIES_WORDS) for suffix in ("", "s"))
-
-
-def is_english(word: str) -> bool:
-    return word in ENGLISH_FREQUENCIES or word in KNOWN_WORDS
-
-
-def is_subsequence(short: str, long: str) -> bool:
-    remaining = iter(long)
-    return all(letter in remaining for letter in short)
-
-
-def is_slip(word: str, target: str) -> bool:
-    """Return whether `word` is `target` with letters left out or transposed."""
-    return is_subsequence(word, target) or sorted(word) == sorted(target)
 
 
 class SpellingCorrector:
@@ -160,121 +115,82 @@ class SpellingCorrector:
         if len(letters) > 2:
             return []
         words: set[str] = set()
-        if following and following.value is not None and following.start == token.end:
-            if letters not in NUMBER_PREFIXES and not (previous and previous.end == token.start):
+        if previous and previous.value and previous.end == token.start:
+            if letters not in UNIT_LETTERS and not (
+                following and following.value and following.start == token.end
+            ):
+                words = {right for left, right in self.tank_key_pairs if left == previous.text}
+        elif following and following.value and following.start == token.end:
+            is_own_series = letters != "t" and letters in self.catalog.tank_index.ids_by_key
+            if letters not in NUMBER_PREFIXES and not is_own_series:
                 words = {left for left, right in self.tank_key_pairs if right == following.text}
-        elif (
-            previous
-            and previous.value
-            and previous.end == token.start
-            and letters not in UNIT_LETTERS
-        ):
-            words = {right for left, right in self.tank_key_pairs if left == previous.text}
         matches = [
             word for word in words if word[0] == letters[0] and is_subsequence(letters, word)
         ]
-        is_own_series = (
-            letters != "t"
-            and letters in self.catalog.tank_index.ids_by_key
-            and token.start != (previous and previous.end)
-        )
-        return matches if len(matches) == 1 and not is_own_series else []
+        return matches if len(matches) == 1 else []
 
     def correct_word(self, token: Token) -> list[str]:
-        word = token.text
-        key = get_name_key(word)
-        if self.catalog.has_name_key(key):
+        word, source = token.text, self.prompt[token.start : token.end]
+        if self.catalog.has_name_key(get_name_key(word)):
             return [word]
-        if (
-            len(word) == 3
-            and word[2] == "s"
-            and word[:2] in self.catalog.name_words
-            and word not in VOCABULARY_WORDS
-        ):
-            return [word[:2]]
-        source = self.prompt[token.start : token.end]
-        is_known = word in VOCABULARY_WORDS or word in KNOWN_WORDS
-        is_acronym = not is_known and (not is_english(word) or source.isupper()) and len(word) > 1
-        if is_acronym or self.starts_with_name_word(word):
-            expansions = self.expansions.get(word) or self.expansions.get(
-                word.removesuffix("s"), set()
-            )
-            if len(expansions) == 1:
-                return list(next(iter(expansions)))
+        if expansion := self.expand_word(word, source):
+            return expansion
+        if word in VOCABULARY_WORDS or word in KNOWN_WORDS or len(word) < 3:
+            return [word]
         frequency = ENGLISH_FREQUENCIES.get(word, 0)
-        is_fish_word = key in SPECIES_WORDS or key in VARIETY_WORDS
-        if is_known or len(word) < 3:
-            return [word]
         is_common = frequency > RARE_WORD_FREQUENCY
+        is_fish_word = get_name_key(word) in SPECIES_WORDS | VARIETY_WORDS
         may_abbreviate = not is_common or is_fish_word or (source.islower() and word.endswith("ie"))
         if may_abbreviate and (completion := self.complete_abbreviation(word)):
             return [completion]
-        if is_common:
+        if is_common or is_fish_word:
             return [word]
         is_proper_noun = source.istitle() and token.start > 0
-        return (
-            [word]
-            if is_fish_word
-            else self.find_closest(word, is_name_only=frequency > 0 or is_proper_noun)
+        return self.correct_name(word) if frequency or is_proper_noun else self.correct_typo(word)
+
+    def expand_word(self, word: str, source: str) -> list[str]:
+        """Return the words of a name that "growout", "ebr" or "OBs" stands for."""
+        singular = word.removesuffix("s")
+        is_known = word in VOCABULARY_WORDS or word in KNOWN_WORDS
+        if not is_known and len(singular) == 2 and singular in self.catalog.name_words:
+            return [singular]
+        is_acronym = (
+            not is_known and len(word) > 1 and (word not in ENGLISH_FREQUENCIES or source.isupper())
         )
-
-    def find_closest(self, word: str, is_name_only: bool) -> list[str]:
-        max_distance = 1 if len(word) < 7 or is_name_only else 2
-        targets = [] if is_name_only else CORRECTION_TARGETS
-        if len(word) > (4 if is_name_only else 3):
-            targets = self.name_targets + targets
-        matches = process.extract(
-            word, targets, scorer=OSA.distance, score_cutoff=max_distance, limit=None
+        is_compound = len(word) > 5 and any(
+            word[:length] in self.catalog.name_words for length in range(2, len(word))
         )
-        # In a word of three letters, a wrong letter is too weak a clue.
-        distances = {
-            target: distance
-            for target, distance, _ in matches
-            if len(word) > 3 or is_slip(word, target)
-        }
-        if not distances:
-            return [word] if is_name_only else self.split_joined_words(word)
-        closest = [
-            target for target, distance in distances.items() if distance == min(distances.values())
-        ]
-        meanings = {
-            PHRASES[target,]
-            for target in closest
-            if get_word_kind(target) in (Kind.READING, Kind.SEX)
-        }
-        if len(meanings) > 1:
-            # "nitrte" is as close to nitrite as to nitrate.
-            return [word]
-        best = min(closest, key=lambda target: (self.rank_correction(word, target), target))
-        expansions = self.expansions.get(best)
-        return list(min(expansions)) if expansions and best not in VOCABULARY_WORDS else [best]
+        if not is_acronym and not is_compound:
+            return []
+        expansions = self.expansions.get(word) or self.expansions.get(singular, set())
+        return list(min(expansions)) if len(expansions) == 1 else []
 
-    def rank_correction(self, word: str, target: str) -> tuple[bool, ...]:
-        """Rank equally distant corrections; a lower tuple is better."""
-        is_name = self.catalog.has_name_key(get_name_key(target))
-        is_preferred = is_name or get_word_kind(target) in PREFERRED_KINDS
-        is_common = ENGLISH_FREQUENCIES.get(target, 0) > COMMON_WORD_FREQUENCY
-        return target[0] != word[0], not is_slip(word, target), not is_preferred, not is_common
+    def complete_abbreviation(self, word: str) -> str | None:
+        """Return the only name word that starts like "hosp" or "julies"."""
+        stem = word.removesuffix("s")
+        stem = stem[:-1] if stem.endswith("ie") else stem
+        completions = [name for name in self.name_words if name.startswith(stem)]
+        is_unique = len(set(map(get_name_key, completions))) == 1
+        return completions[0] if is_unique and len(stem) >= MIN_ABBREVIATION_LENGTH else None
 
-    def split_joined_words(self, word: str) -> list[str]:
+    def correct_name(self, word: str) -> list[str]:
+        """Correct a rare or capitalised word, which may be right as it is, only to a name."""
+        target = (
+            find_correction(word, self.name_targets, 1, self.catalog) if len(word) > 4 else None
+        )
+        return self.split_target(target) if target else [word]
+
+    def correct_typo(self, word: str) -> list[str]:
+        targets = self.name_targets + VOCABULARY_TARGETS if len(word) > 3 else VOCABULARY_TARGETS
+        max_distance = 1 if len(word) < MIN_LENGTH_FOR_TWO_EDITS else 2
+        if target := find_correction(word, targets, max_distance, self.catalog):
+            return self.split_target(target)
         for index in range(2, len(word) - 1):
             parts = [word[:index], word[index:]]
             if all(part in VOCABULARY_WORDS or part in self.catalog.name_words for part in parts):
                 return parts
         return [word]
 
-    def starts_with_name_word(self, word: str) -> bool:
-        return len(word) > 5 and any(
-            word[:length] in self.catalog.name_words for length in range(2, len(word))
-        )
-
-    def complete_abbreviation(self, word: str) -> str | None:
-        """Return the only name word that starts like "hosp" or "julies"."""
-        stem = (
-            word.removesuffix("s").removesuffix("e")
-            if word.endswith(("ie", "ies"))
-            else word.removesuffix("s")
-        )
-        completions = [name for name in self.name_words if name.startswith(stem)]
-        is_unique = len(set(map(get_name_key, completions))) == 1
-        return completions[0] if is_unique and len(stem) >= MIN_ABBREVIATION_LENGTH else None
+    def split_target(self, target: str) -> list[str]:
+        expansions = self.expansions.get(target)
+        return list(min(expansions)) if expansions and target not in VOCABULARY_WORDS else [target]
