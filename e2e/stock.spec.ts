@@ -98,3 +98,34 @@ test('a sheet keeps its button on screen when the window shrinks', async ({ app,
   await waitForTransitions(app);
   await expect(app.getButton(/^Sell /)).toBeInViewport({ ratio: 1 });
 });
+
+test('Save and add another returns to the species field for the next group', async ({ app }) => {
+  await app.launch(buildGuppyTank({ male: 1 }).records);
+  await app.openTank('Tank A');
+  await app.tap('Add fish');
+  await app.getField('Species').fill('Pond mix');
+  await app.getField('Unsexed').fill('10');
+  await app.tap('Save and add another');
+  await expect(app.getField('Species')).toBeFocused();
+  await app.getField('Species').fill('Feeder mix');
+  await app.getField('Unsexed').fill('5');
+  await app.tap('Save group');
+
+  await expect(app.getButton(/^(Pond|Feeder) mix,/)).toHaveCount(2);
+});
+
+test('the group form asks for another tank when its own is removed', async ({ app }) => {
+  await app.launch(buildGuppyTank({ male: 1 }).records);
+  await app.tap('Add');
+  await app.tap(/^Tank\b(?! A)/);
+  await app.getField(/^Name/).fill('Tank B');
+  await app.tap('Save tank');
+  await app.tap('Add fish');
+  await app.tap('Undo');
+  await app.getField('Species').fill('Pond mix');
+  await app.getField('Unsexed').fill('10');
+  await app.chooseOption('Tank', 'Tank A');
+  await app.tap('Save group');
+
+  await expect(app.getText('Added 10 Pond mix')).toBeVisible();
+});

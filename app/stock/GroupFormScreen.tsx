@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { FormCountSteppers } from '@/components/stock/CountSteppers';
@@ -34,6 +35,7 @@ function GroupForm({ tankId, group }: { tankId?: string; group?: StockGroup }) {
   const runFinalCommand = useCommand({ isSingleUse: true });
   const runRepeatableCommand = useCommand();
   const tankName = useRecords((records) => tankId && getTankName(records, tankId));
+  const [savedGroupCount, setSavedGroupCount] = useState(0);
   const form = useGroupForm(tankId ?? '', group);
   const {
     control,
@@ -56,7 +58,9 @@ function GroupForm({ tankId, group }: { tankId?: string; group?: StockGroup }) {
     if (await saveGroup(runFinalCommand, values)) navigation.goBack();
   });
   const submitAndContinue = handleSubmit(async (values) => {
-    if (await saveGroup(runRepeatableCommand, values)) form.resetForNextGroup();
+    if (!(await saveGroup(runRepeatableCommand, values))) return;
+    form.resetForNextGroup();
+    setSavedGroupCount((count) => count + 1);
   });
 
   return (
@@ -74,7 +78,11 @@ function GroupForm({ tankId, group }: { tankId?: string; group?: StockGroup }) {
     >
       <FormSection>
         {!tankId && <DestinationField control={control} name="tankId" label="Tank" />}
-        <SpeciesFields form={form} autoFocus={!group && !!tankId} />
+        <SpeciesFields
+          key={savedGroupCount}
+          form={form}
+          autoFocus={savedGroupCount > 0 || (!group && !!tankId)}
+        />
       </FormSection>
       <FormSection title="How many">
         <FormCountSteppers control={control} name="counts" rules={form.rules} />
@@ -100,8 +108,10 @@ export function GroupFormScreen({ route, navigation }: ScreenProps<'GroupForm'>)
 
   if (group) return <GroupForm key={group.id} group={group} tankId={group.tankId} />;
   if (groupId) return <MissingGroupScreen leading="close" />;
-  if (tanks.length > 0)
-    return <GroupForm tankId={tankId ?? (tanks.length === 1 ? tanks[0]?.id : undefined)} />;
+  if (tanks.length > 0) {
+    const candidateTanks = tankId ? tanks.filter((tank) => tank.id === tankId) : tanks;
+    return <GroupForm tankId={candidateTanks.length === 1 ? candidateTanks[0]?.id : undefined} />;
+  }
   return (
     <Screen>
       <ScreenHeader leading="close" title="Add fish" />
