@@ -113,3 +113,13 @@ test('tanks can be moved to a room that is created on the way', async ({ app }) 
 
   await expect(app.getButton(/^Garage, 1 tank/)).toBeVisible();
 });
+
+test('Info shows the capacity as it was entered', async ({ app }) => {
+  const builder = new FishRoomBuilder();
+  builder.addTank('Pond', { capacityValue: 112.5, capacityUnit: 'L' });
+  await app.launch(builder.records);
+  await app.openTank('Pond');
+  await app.openTab('Info');
+
+  await expect(app.getText('29.7 US gal · 112.5 L')).toBeVisible();
+});

@@ -13,6 +13,7 @@ import { useDeleteTanks } from '@/hooks/tanks/useDeleteTanks';
 import { useFormat } from '@/hooks/useFormat';
 import type { Tank } from '@/lib/domain/schemas';
 import type { Formatter } from '@/lib/utils/formatter';
+import { CAPACITY_SYMBOLS, type CapacityUnit } from '@/lib/utils/units';
 
 const NOT_SET = 'Not set';
 
@@ -23,11 +24,16 @@ function describeTemperature(format: Formatter, celsius: number | null): string 
   return `${format.formatTemperature(celsius)} · ${format.formatTemperature(celsius, otherUnit)}`;
 }
 
+/** In both units, the keeper's first. The value is not rounded in the unit that it was entered in. */
 function describeCapacity(format: Formatter, { capacityValue, capacityUnit }: Tank): string {
   if (capacityValue === null) return NOT_SET;
-  const otherUnit = format.capacityUnit === 'L' ? 'USgal' : 'L';
-  return [format.capacityUnit, otherUnit as Tank['capacityUnit']]
-    .map((unit) => format.formatCapacity(capacityValue, capacityUnit, unit))
+  const otherUnit: CapacityUnit = format.capacityUnit === 'L' ? 'USgal' : 'L';
+  return [format.capacityUnit, otherUnit]
+    .map((unit) =>
+      unit === capacityUnit
+        ? `${format.formatNumber(capacityValue)} ${CAPACITY_SYMBOLS[unit]}`
+        : format.formatCapacity(capacityValue, capacityUnit, unit)
+    )
     .join(' · ');
 }
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { useIsLargeText } from './layout';
 
 interface SectionHeaderProps {
   title: string;
@@ -10,8 +11,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, className = '' }: SectionHeaderProps) {
+  const layoutClass = useIsLargeText() ? '' : 'flex-row items-end justify-between gap-3';
   return (
-    <View className={`-mb-1 mt-1 flex-row items-end justify-between gap-3 px-0.5 ${className}`}>
+    <View className={`-mb-1 mt-1 ${layoutClass} px-0.5 ${className}`}>
       <AppText role="heading" variant="overline" className="shrink font-bold">
         {title}
       </AppText>
