@@ -14,4 +14,4 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // The library's own cleanup first yields to the event loop, where the timers of a list or of the
 // tab navigator would update the tree outside `act`.
-afterEach(() => require('@testing-library/react-native/pure').cleanup());
+afterEach(() => require('@testing-library/react-native/pure').cleanupAsync());
