@@ -36,7 +36,7 @@ export function BackupSettings() {
           />
           <ListRow
             title="Restore"
-            subtitle="From a file or a daily snapshot"
+            subtitle="From a file or a snapshot"
             icon={ArchiveRestore}
             tone="violet"
             hasChevron

@@ -15,15 +15,13 @@ export function TaskProgressCard({ status: { title, progress }, onCancel }: Task
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <AppText aria-live="polite" variant="cardTitle">
-            {title}
-          </AppText>
-          <AppText variant="meta">Keep Shoalbook open until it’s done.</AppText>
-        </View>
+        <AppText aria-live="polite" variant="cardTitle" className="flex-1">
+          {title}
+        </AppText>
         <AppText variant="count">{Math.round(progress * 100)}%</AppText>
       </View>
       <ProgressBar progress={progress} label={title} />
+      <AppText variant="meta">Keep Shoalbook open until it’s done.</AppText>
       <Button variant="secondary" size="compact" label="Cancel" onPress={onCancel} />
     </Card>
   );

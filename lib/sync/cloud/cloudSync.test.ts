@@ -247,6 +247,16 @@ describe('the status', () => {
     expect([phone.status, tablet.records.room.size]).toEqual(['upToDate', 2]);
   });
 
+  test('an unfinished first download is still reported after a restart', async () => {
+    const { phone } = await createSyncedDevices();
+    const newPhone = await new CloudDevice(phone.drive).launch();
+    newPhone.cloudFiles.chooseFault = (path) =>
+      path.endsWith('stockAdjustment.json') ? 'notDownloaded' : null;
+    await newPhone.cloudSync.syncNow();
+    await (await newPhone.launch()).cloudSync.syncNow();
+    expect(newPhone.cloudSync.state.getState().isFirstDownload).toBe(true);
+  });
+
   test('a first download lasts until the last file has arrived', async () => {
     const { phone } = await createSyncedDevices();
     const newPhone = await new CloudDevice(phone.drive).launch();

@@ -19,7 +19,7 @@ export interface CloudSyncState {
   isEnabled: boolean;
   /** When a sync last ended with nothing left to do. */
   lastSyncedAt: string | null;
-  /** This device was empty, and other devices' records and photos are still arriving. */
+  /** This device was empty, and other devices' records and photos are still arriving. It is stored. */
   isFirstDownload: boolean;
 }
 
@@ -45,13 +45,12 @@ export interface CloudSyncOptions {
 
 export function createCloudSync(options: CloudSyncOptions): CloudSync {
   const { services, recordStore, getNow = () => new Date() } = options;
-  const defaults = { isEnabled: true, lastSyncedAt: null as string | null };
+  const defaults = { isEnabled: true, lastSyncedAt: null as string | null, isFirstDownload: false };
   const preferenceStore = createDeviceStore(services.storage, 'cloudSync', defaults);
   const cursorStore = createCursorStore(services.storage);
   const state = createStore<CloudSyncState>(() => ({
     ...defaults,
     status: 'checking',
-    isFirstDownload: false,
   }));
   preferenceStore.state.subscribe((preferences) => state.setState(preferences));
   const loading = Promise.all([preferenceStore.load(), cursorStore.load()]);
@@ -80,7 +79,7 @@ export function createCloudSync(options: CloudSyncOptions): CloudSync {
           if (!isEnabled() || state.getState().status === 'storageFull') return;
           state.setState({ status: 'syncing' });
         },
-        onFirstDownload: () => state.setState({ isFirstDownload: true }),
+        onFirstDownload: () => preferenceStore.update({ isFirstDownload: true }),
         onMerged,
       });
       if (outcome === 'upToDate') {
@@ -102,7 +101,11 @@ export function createCloudSync(options: CloudSyncOptions): CloudSync {
       const result = await runPass(resolveMerge);
       const status = isEnabled() ? result : 'off';
       const isUnfinished = status === 'syncing' || status === 'waitingForFiles';
-      state.setState({ status, isFirstDownload: isUnfinished && state.getState().isFirstDownload });
+      if (!isUnfinished && state.getState().isFirstDownload) {
+        // The next sync repeats a write that fails.
+        await preferenceStore.update({ isFirstDownload: false }).catch(() => undefined);
+      }
+      state.setState({ status });
       resolveMerge();
     });
     return queuedSync;

@@ -37,7 +37,7 @@ export interface SyncPassContext extends RecordSyncContext, CloudServices {
   shouldStop(): boolean;
   onTransfer(): void;
   /** An empty device has found other devices' records. */
-  onFirstDownload(): void;
+  onFirstDownload(): Promise<void>;
   onMerged(): void;
 }
 
@@ -92,7 +92,7 @@ export async function runSyncPass(context: SyncPassContext): Promise<SyncOutcome
 
   const otherDeviceIds = deviceIds.filter((id) => id !== deviceId);
   const files = await listChangedFiles(context, otherDeviceIds);
-  if (files.length > 0 && !hasRecords) context.onFirstDownload();
+  if (files.length > 0 && !hasRecords) await context.onFirstDownload();
   if (files.some((file) => file.version !== null)) context.onTransfer();
   const skipReasons = await mergeFiles(context, files);
   context.onMerged();
