@@ -1,3 +1,4 @@
+import { readSheet } from '@/dev/testing/spreadsheets';
 import { runOperations } from '@/lib/domain/assistant/operations';
 import * as logs from '@/lib/domain/logs/commands';
 import { saveLogEntry } from '@/lib/domain/logs/saveLogEntry';
@@ -6,6 +7,8 @@ import * as reminders from '@/lib/domain/reminders/commands';
 import { mergeBackup, revertToBackup } from '@/lib/domain/restore';
 import * as rooms from '@/lib/domain/rooms/commands';
 import * as sales from '@/lib/domain/sales/commands';
+import { applyImportPlan } from '@/lib/domain/spreadsheets/commands';
+import { planImport } from '@/lib/domain/spreadsheets/plan';
 import * as adjustments from '@/lib/domain/stock/adjustments';
 import * as groups from '@/lib/domain/stock/groups';
 import * as moves from '@/lib/domain/stock/moves';
@@ -14,6 +17,9 @@ import { undoCommit } from '@/lib/domain/undo';
 
 import { NoTargetError, type Action, type ActionContext } from './actionContext';
 import { BREEDING_ACTIONS } from './breedingActions';
+
+/** Imported ids derive from the names, so devices that import it write the same records. */
+const SPREADSHEET_TEXT = 'Room,Tank,Species,Qty\nShed,B1,Molly,10\nGarage,A1,Platy,4';
 
 const pickCountChange = ({ pickId, pickCounts }: ActionContext) => ({
   groupId: pickId('stockGroup'),
@@ -155,6 +161,8 @@ const CROSS_FEATURE_ACTIONS: Record<string, Action> = {
       { operation: { op: 'createRoom', name: pickText() }, currency: 'USD' },
       { operation: { op: 'deletePhoto', photoId: pickId('photo') }, currency: 'USD' },
     ]),
+  applyImportPlan: async ({ commit, device }) =>
+    commit(applyImportPlan, await planImport(device.records, await readSheet(SPREADSHEET_TEXT))),
   async undoCommit({ commit, lastCommit }) {
     if (!lastCommit) throw new NoTargetError('the device has no commit to undo');
     return commit(undoCommit, lastCommit);
