@@ -104,6 +104,15 @@ test('two devices that import one file before they sync hold its fish once', asy
   expect(getFishCount(builder)).toBe(14);
 });
 
+test('a later import on another device does not cancel a sale', async () => {
+  const { builder, groupId } = await buildFishRoom('imported');
+  const counts = { male: 0, female: 0, unsexed: 3 };
+  builder.runCommand(markSold, { groupId, counts, price: 5, currency: 'USD' });
+  const laterBuilder = new FishRoomBuilder(new Date(builder.now.getTime() + 60_000), 2);
+  builder.records = applyChanges(builder.records, await importSheet(laterBuilder, SHEET));
+  expect(builder.getCounts(groupId).unsexed).toBe(7);
+});
+
 test('a plan whose records have arrived since is rejected', async () => {
   const builder = new FishRoomBuilder();
   const plan = await planImport(builder.records, await readSheet(SHEET));

@@ -7,6 +7,12 @@ import { createTank } from '@/lib/domain/tanks/commands';
 
 import { listNewGroups, type ImportPlan } from './plan';
 
+/**
+ * The `createdAt` of an imported group's adjustment, so that it replays before every other event
+ * even when another device's later import of the same row wins the merge.
+ */
+const FIRST_EVENT_TIMESTAMP = new Date(0).toISOString();
+
 /** Rejects a plan that was made before a sync brought in the same import. */
 function assertUnusedIds(
   records: Records,
@@ -49,7 +55,9 @@ export const applyImportPlan: Command<ImportPlan> = (records, plan, context) => 
     );
     return {
       stockGroup: changeSets.flatMap((changes) => changes.stockGroup ?? []),
-      stockAdjustment: changeSets.flatMap((changes) => changes.stockAdjustment ?? []),
+      stockAdjustment: changeSets
+        .flatMap((changes) => changes.stockAdjustment ?? [])
+        .map((adjustment) => ({ ...adjustment, createdAt: FIRST_EVENT_TIMESTAMP })),
     };
   };
   return runSteps(records, [createRooms, createTanks, createGroups]);

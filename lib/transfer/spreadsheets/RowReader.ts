@@ -16,6 +16,10 @@ export interface SheetContext {
   columnIndexes: ReadonlyMap<string, number>;
   conventions: Conventions;
   format: Formatter;
+  /** The code and the symbol of the keeper's currency. */
+  currencyNames: readonly string[];
+  /** The results of `parseOptional` by field and text, which repeat from row to row. */
+  parsedValues: Map<string, unknown>;
   /** Records what was assumed for the whole spreadsheet, once per `topic`. */
   addAssumption: (topic: string, message: string) => void;
 }
@@ -79,10 +83,15 @@ export class RowReader {
   ): Value | undefined {
     const text = this.getCell(field);
     if (!text) return undefined;
-    const { conventions, addAssumption } = this.sheet;
+    const { conventions, parsedValues, addAssumption } = this.sheet;
     const provenMark = conventions.getDecimalMark(field);
     const decimalMark = provenMark ?? conventions.fallbackDecimalMark;
-    const value = parse(FULL_WIDTH_FORM.test(text) ? text.normalize('NFKC') : text, decimalMark);
+    const key = `${field}\n${text}`;
+    if (!parsedValues.has(key)) {
+      const narrowText = FULL_WIDTH_FORM.test(text) ? text.normalize('NFKC') : text;
+      parsedValues.set(key, parse(narrowText, decimalMark));
+    }
+    const value = parsedValues.get(key) as Value | undefined;
     if (value === undefined) {
       this.keepAsNote(field);
       this.warnings.push(

@@ -52,13 +52,13 @@ export function findHeaderIndex({ rows }: Table): number | null {
 
 /** True for a header's second row: `M`, `F` and `U` below `Count`, or units such as `(gal)`. */
 function isSubheader(row: TableRow | undefined): boolean {
-  const cells = row?.cells.filter(Boolean) ?? [];
+  const cells = row?.cells.filter((text) => !BLANK_MARKER.test(text)) ?? [];
   if (cells.length >= 2 && countKnownHeaders(cells) === cells.length) return true;
   return row?.cells[0] === '' && cells.every((text) => UNIT_LABEL.test(text));
 }
 
 function joinHeaders(header: string, subheader: string): string {
-  if (!subheader) return header;
+  if (BLANK_MARKER.test(subheader)) return header;
   const isUnit = header && UNIT_LABEL.test(subheader);
   return isUnit ? `${header} (${subheader.replace(/[()[\]]/g, '')})` : subheader;
 }

@@ -28,9 +28,9 @@ function readPrice(row: RowReader, field: 'askingPrice' | 'costEach'): number | 
   const money = row.parseOptional(field, 'a price per fish', parseMoney);
   if (!money) return null;
   row.assertInRange(field, money.amount, RANGES.price);
-  const { format, addAssumption } = row.sheet;
+  const { format, currencyNames, addAssumption } = row.sheet;
   const { currency } = money;
-  if (currency && ![format.currency, format.getCurrencySymbol()].includes(currency.toUpperCase())) {
+  if (currency && !currencyNames.includes(currency.toUpperCase())) {
     const message = `Prices in ${currency} are recorded as ${format.currency}, with no conversion. You can change the currency in Settings.`;
     addAssumption(`currency ${currency}`, message);
   }

@@ -104,6 +104,8 @@ export async function readStock(table: Table, layout: Layout, format: Formatter)
   const sheet: SheetContext = {
     layout,
     format,
+    currencyNames: [format.currency, format.getCurrencySymbol()],
+    parsedValues: new Map(),
     columnIndexes: new Map(layout.columns.map(({ role }, index) => [role, index])),
     conventions: detectConventions(table, layout, format),
     addAssumption: (topic, message) => assumptions.set(topic, assumptions.get(topic) ?? message),

@@ -151,6 +151,11 @@ test('a header of two rows', async () => {
   expect(tanks[0]?.fields).toEqual({ capacityValue: 54, capacityUnit: 'L' });
 });
 
+test('a row of units below the header', async () => {
+  const { tanks } = await readValidSheet('Tank,Volume,Temp,Price', ',L,-,$', 'T1,54,25,');
+  expect(tanks[0]?.fields).toMatchObject({ capacityValue: 54, capacityUnit: 'L', tempMinC: 25 });
+});
+
 test('a guppy breeder’s sheet with strains, pairs and fry', async () => {
   const { lines, groups } = await readValidSheet(
     'Tank,Strain,Pairs,Fry,Price per pair,Paid (each)',
