@@ -32,6 +32,7 @@ export function PeriodSelector({ value, onChange }: PeriodSelectorProps) {
           >
             <AppText
               variant="label"
+              className="text-center"
               color={period === value ? 'primary' : 'muted'}
               maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             >

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { useIsLargeText } from '@/components/ui/layout';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useAreLogsLoaded, useRecords } from '@/hooks/useRecords';
@@ -19,6 +20,7 @@ export function WaterChangePresets({ tankId, onSelect }: WaterChangePresetsProps
   const format = useFormat();
   const now = useNow();
   const areLogsLoaded = useAreLogsLoaded();
+  const isLargeText = useIsLargeText();
   const presets = useRecords(selectWaterChangePresets);
   const lastDate = useRecords((records) => tankId && getLastWaterChangeDate(records, tankId));
 
@@ -39,7 +41,7 @@ export function WaterChangePresets({ tankId, onSelect }: WaterChangePresetsProps
             accessibilityLabel={`${formatPercentage(format, percentage)} water change`}
             // The presets depend on the log, and must not change under the keeper's finger.
             isDisabled={!areLogsLoaded}
-            className="grow"
+            className={isLargeText ? 'grow basis-[40%]' : 'grow'}
             onPress={() => onSelect(percentage)}
           />
         ))}

@@ -75,7 +75,7 @@ export const scenes: Record<string, Scene> = {
     await openLogTab(app, 'Rack A1', 'Garage fish room');
     await app.tap(app.getByRole('radio', 'Nitrate'));
     await capture('log');
-    await app.getButton(/^Free-swimming/).scrollIntoViewIfNeeded();
+    await app.page.mouse.wheel(0, 420);
     await capture('log-entries');
     await app.tap(/^Target/);
     await capture('target-ranges');
