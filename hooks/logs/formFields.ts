@@ -35,8 +35,7 @@ export function createCommonEntryFields(format: Formatter) {
   };
 }
 
-/** Builds an object with one value per key. */
-export function mapKeys<Key extends string, Value>(
+export function buildObjectFromKeys<Key extends string, Value>(
   keys: readonly Key[],
   getValue: (key: Key) => Value
 ): Record<Key, Value> {

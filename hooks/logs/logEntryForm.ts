@@ -12,7 +12,12 @@ import { BREEDING_EVENTS, type BreedingEvent } from '@/lib/domain/schemas';
 import { createNumberField } from '@/lib/utils/formFields';
 import type { Formatter } from '@/lib/utils/formatter';
 
-import { createCommonEntryFields, createReadingField, mapKeys, toReadingInput } from './formFields';
+import {
+  createCommonEntryFields,
+  createReadingField,
+  buildObjectFromKeys,
+  toReadingInput,
+} from './formFields';
 
 export type LogEntryFormValues = Record<Reading | 'text' | 'waterChangePct' | 'count', string> & {
   type: LogEntryType;
@@ -25,7 +30,7 @@ export type LogEntryFormOutput = Omit<LogEntryFields, 'tankId' | 'broodId'>;
 export type LogEntryControl = Control<LogEntryFormValues, unknown, LogEntryFormOutput>;
 
 const PHOTO_ONLY_TEXT = 'Photo';
-const BLANK_MAINTENANCE_VALUES = { waterChangePct: '', ...mapKeys(READINGS, () => '') };
+const BLANK_MAINTENANCE_VALUES = { waterChangePct: '', ...buildObjectFromKeys(READINGS, () => '') };
 const BLANK_BREEDING_VALUES = { breedingGroupId: null, breedingEvent: null, count: '' };
 
 /** What was typed for another type stays in the form, and is neither validated nor saved. */
@@ -55,7 +60,7 @@ export function createLogEntrySchema(
 ): z.ZodType<LogEntryFormOutput, LogEntryFormValues> {
   const fieldsSchema = z.object({
     ...createCommonEntryFields(format),
-    ...mapKeys(READINGS, (reading) => createReadingField(format, reading)),
+    ...buildObjectFromKeys(READINGS, (reading) => createReadingField(format, reading)),
     type: z.enum(['maintenance', 'note', 'breeding']),
     breedingGroupId: z.string().nullable(),
     breedingEvent: z.enum(BREEDING_EVENTS).nullable(),
@@ -78,7 +83,7 @@ export function toLogEntryFormValues(
   entry: Partial<LogEntryFields>
 ): LogEntryFormValues {
   return {
-    ...mapKeys(READINGS, (reading) => toReadingInput(format, reading, entry[reading])),
+    ...buildObjectFromKeys(READINGS, (reading) => toReadingInput(format, reading, entry[reading])),
     type: entry.type ?? 'maintenance',
     date: entry.date ? new Date(entry.date) : new Date(),
     text: entry.text ?? '',

@@ -4,12 +4,12 @@ import { getTargetRange, type TankTargets } from '@/lib/domain/logs/readings';
 import { TARGET_READINGS } from '@/lib/domain/schemas';
 import type { Formatter } from '@/lib/utils/formatter';
 
-import { createReadingField, mapKeys, toReadingInput } from './formFields';
+import { createReadingField, buildObjectFromKeys, toReadingInput } from './formFields';
 
 export const RANGED_READINGS = ['tempC', ...TARGET_READINGS] as const;
 
 export function createTargetRangesSchema(format: Formatter) {
-  const rangeSchemas = mapKeys(RANGED_READINGS, (reading) => {
+  const rangeSchemas = buildObjectFromKeys(RANGED_READINGS, (reading) => {
     const bound = createReadingField(format, reading);
     return z
       .object({ min: bound, max: bound })
@@ -28,7 +28,7 @@ export function createTargetRangesSchema(format: Formatter) {
 }
 
 export function toTargetRangesFormValues(format: Formatter, tank: TankTargets) {
-  return mapKeys(RANGED_READINGS, (reading) => {
+  return buildObjectFromKeys(RANGED_READINGS, (reading) => {
     const range = getTargetRange(tank, reading);
     return {
       min: toReadingInput(format, reading, range?.min),

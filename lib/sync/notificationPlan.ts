@@ -9,7 +9,7 @@ import type { DeliveredNotification, ReminderNotification } from '@/lib/services
 import { joinDetails } from '@/lib/utils/text';
 
 /** iOS keeps only the 64 soonest pending notifications of an app. */
-export const MAX_SCHEDULED_NOTIFICATIONS = 64;
+const MAX_SCHEDULED_NOTIFICATIONS = 64;
 
 const MINUTE_MS = 60_000;
 const NAMED_REMINDER_COUNT = 3;

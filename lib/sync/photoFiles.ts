@@ -5,8 +5,8 @@ import { ImageError, type ImageSource, type TemporaryImage } from '@/lib/service
 import type { Services } from '@/lib/services/services';
 import { createTaskQueue } from '@/lib/utils/scheduling';
 
-export const PHOTO_MAX_SIDE = 2048;
-export const THUMBNAIL_MAX_SIDE = 480;
+const PHOTO_MAX_SIDE = 2048;
+const THUMBNAIL_MAX_SIDE = 480;
 export const MAX_PHOTOS_PER_PICK = 20;
 
 type PhotoServices = Pick<Services, 'documents' | 'images' | 'generateId'>;
@@ -19,7 +19,7 @@ export interface ImageSelection {
 
 const enqueueThumbnail = createTaskQueue();
 
-export async function discardImages(
+async function discardImages(
   { images }: Pick<Services, 'images'>,
   temporaryImages: readonly TemporaryImage[]
 ): Promise<void> {

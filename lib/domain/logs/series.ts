@@ -7,7 +7,7 @@ import { groupBy } from '@/lib/domain/selectors';
 
 import type { Reading } from './readings';
 
-export const PERIOD_DAY_COUNTS = { month: 30, quarter: 90, year: 365, all: null };
+const PERIOD_DAY_COUNTS = { month: 30, quarter: 90, year: 365, all: null };
 export type ChartPeriod = keyof typeof PERIOD_DAY_COUNTS;
 
 /** Times are epoch milliseconds. */

@@ -10,7 +10,7 @@ export function findTargetName(records: Records, { tankId, roomId }: Reminder): 
 }
 
 /** "Water change in Rack A3". */
-export function describeReminder(records: Records, reminder: Reminder): string {
+function describeReminder(records: Records, reminder: Reminder): string {
   const targetName = findTargetName(records, reminder);
   return targetName ? `${reminder.title} in ${targetName}` : reminder.title;
 }
