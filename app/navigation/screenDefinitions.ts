@@ -6,4 +6,4 @@ export interface ScreenDefinition {
   presentation: 'detail' | 'form' | 'sheet';
 }
 
-export type ScreenDefinitions<Routes> = Partial<Record<keyof Routes, ScreenDefinition>>;
+export type ScreenDefinitions<Routes> = Record<keyof Routes, ScreenDefinition>;

@@ -20,7 +20,11 @@ export function isDataSetName(name: string | null): name is DataSetName {
   return DATA_SET_NAMES.includes(name as DataSetName);
 }
 
-/** Replaces all stored records. Call it before the app opens the storage. */
-export async function loadDataSet({ storage }: Pick<Services, 'storage'>, name: DataSetName) {
+/** Replaces all stored records and removes their snapshots. Call it before the app opens the storage. */
+export async function loadDataSet(
+  { storage, documents }: Pick<Services, 'storage' | 'documents'>,
+  name: DataSetName
+) {
+  await documents.remove('snapshots');
   await storage.setMany(await serializeShards(DATA_SETS[name]()));
 }

@@ -57,13 +57,23 @@ export function createIndex<Type extends RecordType>(
   const lists = new Map<string | null, readonly Item[]>();
   let indexedTable: RecordTable<Item> | undefined;
 
+  /** One pass without copying the table, since most records of a large one can have no key. */
+  function listAddedItems(table: RecordTable<Item>): Item[] {
+    const items: Item[] = [];
+    table.shards.forEach((shard, index) => {
+      const indexedShard = indexedTable?.shards[index];
+      if (shard === indexedShard) return;
+      shard.forEach((item) => {
+        if (item.deleted || getKey(item) === null) return;
+        if (indexedShard?.get(item.id) !== item) items.push(item);
+      });
+    });
+    return items;
+  }
+
   function updateIndex(table: RecordTable<Item>): void {
-    const added = indexedTable ? table.listDifferences(indexedTable) : table.listAll();
     const removed = new Set(indexedTable?.listDifferences(table));
-    const addedByKey = groupBy(
-      added.filter((item) => !item.deleted),
-      getKey
-    );
+    const addedByKey = groupBy(listAddedItems(table), getKey);
     for (const key of new Set([...addedByKey.keys(), ...Array.from(removed, getKey)])) {
       if (key === null) continue;
       const kept = (lists.get(key) ?? []).filter((item) => !removed.has(item));
