@@ -49,13 +49,14 @@ export const PlannedTankRow = memo(function PlannedTankRow({
   return (
     <ListRow
       title={source.name}
-      subtitle={joinDetails(source.roomName, details, groups.length === 0 && 'No fish')}
+      subtitle={joinDetails(source.roomName, groups.length === 0 && 'No fish')}
       leading={
         <TankIllustration id={id} isEmpty={groups.length === 0} className="size-11 rounded-xl" />
       }
       trailing={isNew ? <Pill tone="green" label="New tank" /> : <Pill label="Recorded" />}
       position={position}
     >
+      {!!details && <AppText variant="meta">{details}</AppText>}
       {isNew && <NotesText notes={source.fields.notes} />}
     </ListRow>
   );

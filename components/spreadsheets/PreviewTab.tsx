@@ -42,7 +42,11 @@ function PreviewBanners({ preview: { reading, summary }, onShowMessages }: Previ
         />
       )}
       {assumptions.length > 0 && (
-        <Banner icon={Info} title="Is this right?" message={assumptions.join('\n')} />
+        <Banner
+          icon={Info}
+          title="If this is wrong, correct the sheet first"
+          message={assumptions.join('\n')}
+        />
       )}
       {warningLineCount > 0 && (
         <Banner
