@@ -1,4 +1,4 @@
-from hypothesis import given, settings
+from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
 from shoalbook.assistant.parser import parse_prompt
@@ -40,6 +40,8 @@ def test_arbitrary_text_never_causes_a_server_error(create_test_app):
 
 @settings(max_examples=500)
 @given(sentences)
+@example("\ufdfa wc on a1 on tuesday")
+@example("remind me at 1" + ",000" * 120)
 def test_any_mix_of_keywords_gets_operations_or_a_question(prompt):
     assert get_answer(prompt, create_context())
 

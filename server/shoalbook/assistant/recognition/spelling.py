@@ -72,7 +72,7 @@ class SpellingCorrector:
             elif not token.text.isalpha():
                 corrected.append(token)
             elif previous and self.is_split_word(previous.text, token.text):
-                word = " ".join(normalize_word(previous.text + token.text))
+                word = "".join(normalize_word(previous.text + token.text))
                 corrected[-1] = Token(word, previous.start, token.end)
             else:
                 following = tokens[index + 1] if index + 1 < len(tokens) else None

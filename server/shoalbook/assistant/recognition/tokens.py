@@ -15,7 +15,7 @@ TOKEN_PATTERN = re.compile(
     | (?P<dotted_date> \d\d?\.\d\d?\.20\d\d | (?<=\bon\ )\d\d?\.\d\d?\.(?!\d) )
     | (?P<rupee_suffix> (?<=\d)/- )
     | (?P<ordinal> \d{1,2} (?:st|nd|rd|th) \b )
-    | (?P<thousands> \d{1,3} (?:,\d{3})+ (?![\d%]) )
+    | (?P<thousands> \d{1,3} (?:,\d{3}){1,2} (?![\d%]) )
     | (?P<number> (?<![,\d]) \d{1,6},\d\d? (?![\d%]|,\d)
         | \d{1,9} (?:\.\d{1,6})? | (?<![\w.]) \.\d{1,6} )
     | (?P<word> [^\W\d_º]+ (?:['\u2019][^\W\d_]+)* )
@@ -49,10 +49,8 @@ def normalize_word(word: str) -> list[str]:
     """Fold case and accents, and expand contractions and shorthand."""
     word = word.casefold().replace("\u2019", "'")
     if not word.isascii():
-        decomposed = unicodedata.normalize("NFKD", word)
-        word = "".join(
-            character for character in decomposed if not unicodedata.combining(character)
-        )
+        # Decomposition can also yield spaces and punctuation, which no token may hold.
+        word = re.sub(r"[^\w']", "", unicodedata.normalize("NFKD", word)) or word
     if word in REPLACEMENTS:
         return REPLACEMENTS[word]
     stem, _, suffix = word.partition("'")
