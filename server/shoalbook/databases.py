@@ -6,6 +6,10 @@ from sqlalchemy import URL
 
 from shoalbook.config import get_settings
 
+# A cluster that was initialized without a locale defaults to SQL_ASCII, which psycopg returns as
+# bytes. Only template0 can be copied with another encoding.
+CREATE_DATABASE = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+
 
 def connect_to_maintenance_database(url: URL) -> Connection:
     maintenance_url = url.set(drivername="postgresql", database="postgres")
@@ -19,7 +23,7 @@ def create_database(url: URL) -> None:
     name = str(url.database)
     with connect_to_maintenance_database(url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            connection.execute(CREATE_DATABASE.format(sql.Identifier(name)))
 
 
 def drop_database(url: URL) -> None:

@@ -14,6 +14,11 @@ def test_health_is_ok_when_dependencies_respond(client):
     assert (response.status_code, response.json) == (200, {"status": "ok"})
 
 
+def test_created_database_is_utf8(engine):
+    with engine.connect() as connection:
+        assert connection.exec_driver_sql("SHOW server_encoding").scalar() == "UTF8"
+
+
 def test_unknown_route_has_the_error_shape(client):
     response = client.get("/unknown")
 
