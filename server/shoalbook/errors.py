@@ -27,6 +27,11 @@ ERROR_CODES_BY_STATUS = {
     500: "internal_error",
 }
 
+
+class StorageError(Exception):
+    """MEDIA_DIRECTORY cannot be written, because it is full, read-only or unmounted."""
+
+
 DEPENDENCY_NAMES: dict[type[Exception], str] = {
     OperationalError: "database",
     InterfaceError: "database",
@@ -34,6 +39,7 @@ DEPENDENCY_NAMES: dict[type[Exception], str] = {
     RedisError: "redis",
     BrokerError: "redis",
     SMTPException: "mail",
+    StorageError: "storage",
 }
 
 RETRY_AFTER_SECONDS = 30

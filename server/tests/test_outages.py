@@ -79,6 +79,16 @@ def test_open_route_gives_503_without_redis(client, proxies):
     assert get_error(client.get("/species?q=guppy")) == (503, "redis_unavailable")
 
 
+@pytest.mark.parametrize("dependency", ["database", "redis"])
+def test_public_page_shows_an_outage_as_html(client, proxies, dependency):
+    proxies[dependency].stop()
+
+    response = client.get("/shop/riverbend")
+
+    assert (response.status_code, response.mimetype) == (503, "text/html")
+    assert "Try again in a minute" in response.text
+
+
 def test_upload_that_cannot_be_queued_is_kept(create_test_app):
     app = create_test_app()
     client, headers, photo_id = app.test_client(), create_account(app), uuid4()

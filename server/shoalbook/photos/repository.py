@@ -48,8 +48,7 @@ def save_photo(account_id: UUID, photo_id: UUID, content: bytes) -> Photo:
     if photo is None or photo.state == "failed":
         photo = photo or add_photo(account_id, photo_id)
         photo.state, photo.attempt_count = "processing", 0
-        storage.get_photo_directory(photo).mkdir(parents=True, exist_ok=True)
-        storage.write_atomically(storage.get_original_path(photo), content)
+        storage.write_original(photo, content)
     db.session.commit()
     return photo
 
@@ -74,6 +73,10 @@ def send_photo(account_id: UUID, key: UUID, size: PhotoSize) -> Response:
         raise ApiError(404, "not_found", f"account has no photo with key {key}")
     if photo.state != "ready":
         raise ApiError(409, "photo_not_ready", f"photo {key} has state {photo.state}")
-    response = send_file(storage.get_rendition_path(photo, size), mimetype="image/jpeg")
+    try:
+        response = send_file(storage.get_rendition_path(photo, size), mimetype="image/jpeg")
+    except FileNotFoundError as error:
+        # A concurrent request deleted the photo after its row was read.
+        raise ApiError(404, "not_found", f"photo {key} has no {size} file") from error
     response.headers["Cache-Control"] = "private, max-age=3600"
     return response

@@ -7,6 +7,7 @@ from pathlib import Path
 from uuid import UUID, uuid4
 
 from shoalbook.config import get_settings
+from shoalbook.errors import StorageError
 from shoalbook.photos.models import Photo
 from shoalbook.photos.schemas import PhotoSize
 
@@ -38,6 +39,14 @@ def write_atomically(path: Path, content: bytes) -> None:
         temporary_path.replace(path)
     finally:
         temporary_path.unlink(missing_ok=True)
+
+
+def write_original(photo: Photo, content: bytes) -> None:
+    try:
+        get_photo_directory(photo).mkdir(parents=True, exist_ok=True)
+        write_atomically(get_original_path(photo), content)
+    except OSError as error:
+        raise StorageError(str(error)) from error
 
 
 def delete_directory(directory: Path) -> None:

@@ -43,6 +43,15 @@ def add_headers(response: Response) -> Response:
     return response
 
 
+@blueprint.after_request
+def render_temporary_error(response: Response) -> Response:
+    """Replace the JSON of a rate limit or an outage with a page, since a browser displays it."""
+    if response.status_code == 429 or response.status_code >= 500:
+        response.set_data(render_template("unavailable.html"))
+        response.mimetype = "text/html"
+    return response
+
+
 @blueprint.errorhandler(NotFound)
 def render_not_found(_error: NotFound) -> tuple[str, int]:
     return render_template("not_found.html"), 404

@@ -119,3 +119,23 @@ def test_full_account_can_still_update(create_test_app):
     put_listing(app.test_client(), headers, GROUP_ID)
 
     assert put_listing(app.test_client(), headers, GROUP_ID, male=1).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("commonName", "魚" * 120),
+        ("scientificName", "é" * 120),
+        ("variant", "🐟" * 60),
+        ("unsexed", 1_000_000),
+        ("saleQuantity", 1_000_000),
+        ("askingPrice", 100_000_000),
+        ("askingPrice", 99_999_999.999),
+    ],
+    ids=lambda value: str(value)[:14],
+)
+def test_largest_value_of_the_app_is_stored(client, auth_headers, field, value):
+    """The values are the bounds in lib/domain/limits.ts."""
+    put_listing(client, auth_headers, **{field: value})
+
+    assert client.get("/listings", headers=auth_headers).json[0][field] == value

@@ -124,3 +124,17 @@ def test_deletion_removes_files_and_listing_references(
 
     assert client.get("/listings", headers=auth_headers).json[0]["photoKeys"] == [kept_key]
     assert [path.name for path in settings.media_directory.glob("*/*")] == [kept_key]
+
+
+def test_unwritable_media_directory_gives_503_and_stores_nothing(client, auth_headers, settings):
+    settings.media_directory.touch()
+
+    assert get_error(upload_photo(client, auth_headers)) == (503, "storage_unavailable")
+    assert client.get("/photos", headers=auth_headers).json == []
+
+
+def test_photo_without_its_file_is_not_found(client, auth_headers, settings, create_photo):
+    key = create_photo()
+    next(settings.media_directory.rglob("full.jpg")).unlink()
+
+    assert get_error(client.get(f"/photos/{key}", headers=auth_headers)) == (404, "not_found")

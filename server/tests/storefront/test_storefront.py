@@ -158,3 +158,12 @@ def test_listings_are_paginated(client, auth_headers, shop_path):
 
 def test_stylesheet_is_served(client):
     assert client.get("/shop/_static/shop.css").mimetype == "text/css"
+
+
+def test_rate_limit_is_an_html_429(create_test_app):
+    client = create_test_app(rate_limit_open_routes="1/minute").test_client()
+    client.get("/shop/riverbend")
+
+    response = client.get("/shop/riverbend")
+
+    assert (response.status_code, response.mimetype) == (429, "text/html")
