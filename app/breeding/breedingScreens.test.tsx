@@ -52,7 +52,7 @@ describe('Brood Detail', () => {
   it('offers to reopen a brood that was closed as failed', async () => {
     await openScreen('BroodDetail', { broodId: fixture.logEvent('eggs', 60) });
 
-    await pressControl('Close as failed');
+    await pressControl('Mark failed');
 
     expect(await screen.findByText('This brood failed')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Reopen brood' })).toBeOnTheScreen();

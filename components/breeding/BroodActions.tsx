@@ -33,7 +33,7 @@ export function BroodActions({ brood, hasOffspring }: { brood: Brood; hasOffspri
     isOpen && { label: 'Close brood', icon: Archive, tone: 'green' as const, onPress: closeAsDone },
     isOpen &&
       !hasOffspring && {
-        label: 'Close as failed',
+        label: 'Mark failed',
         icon: EggOff,
         tone: 'red' as const,
         onPress: closeAsFailed,

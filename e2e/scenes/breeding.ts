@@ -52,7 +52,7 @@ export const scenes: Record<string, Scene> = {
     await capture('breeding-no-past');
     await app.openTab('Open');
     await app.tap(/^Guppy,/);
-    await app.tap('Close as failed');
+    await app.tap('Mark failed');
     await capture('brood-failed');
     await app.tap(/^Eggs,/);
     await app.tap('Delete entry');

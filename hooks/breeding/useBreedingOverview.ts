@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useAllRecords } from '@/hooks/useRecords';
-import { selectBroods, selectOpenBroods } from '@/lib/domain/breeding/selectors';
+import { selectBroods, selectOpenBroods, sortByStartDate } from '@/lib/domain/breeding/selectors';
 import { listParentStatistics } from '@/lib/domain/breeding/statistics';
 import { getStartDate, getTimeline, isEggStage } from '@/lib/domain/breeding/timeline';
 import type { Records } from '@/lib/domain/records';
@@ -24,7 +24,7 @@ export interface BroodSection {
 
 function listOpenSections(records: Records): BroodSection[] {
   const broodsByTitle = groupBy(
-    selectOpenBroods(records),
+    sortByStartDate(records, selectOpenBroods(records)),
     (brood) => STAGE_TITLES[getTimeline(records, brood.id).stage ?? 'spawn']
   );
   return [...new Set(Object.values(STAGE_TITLES))].flatMap((title) => {

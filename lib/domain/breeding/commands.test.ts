@@ -36,7 +36,11 @@ describe('addBreedingEntry', () => {
     ['eggs', 5, 'hatch', true],
     ['eggs', 9, 'fryCount', true],
     ['fryCount', 2, 'freeSwimming', true],
-    ['fryCount', 40, 'fryCount', true],
+    ['fryCount', 20, 'fryCount', true],
+    ['hatch', 40, 'fryCount', true],
+    ['eggs', 40, 'fryCount', true],
+    ['fryCount', 21, 'fryCount', false],
+    ['freeSwimming', 28, 'fryCount', false],
     ['eggs', 14, 'eggs', false],
     ['eggs', 6, 'spawn', false],
     ['hatch', 0, 'eggs', false],
@@ -47,6 +51,30 @@ describe('addBreedingEntry', () => {
     fixture.advanceDays(dayCount);
 
     expect(fixture.logEvent(event, 10) === broodId).toBe(isJoined);
+  });
+
+  it('joins a live-born brood that was counted in the last 14 days', () => {
+    const broodId = fixture.logEvent('fryCount', 30);
+    fixture.advanceDays(14);
+    fixture.logEvent('fryCount', 28);
+    fixture.advanceDays(14);
+
+    expect(fixture.logEvent('fryCount', 27)).toBe(broodId);
+  });
+
+  it('joins a live-born brood that is counted in a tank without its parents', () => {
+    const broodId = fixture.logEvent('fryCount', 30);
+    fixture.runCommand(moveBrood, { broodId, tankId: fixture.otherTankId });
+    fixture.advanceDays(40);
+
+    expect(fixture.logEvent('fryCount', 27, { tankId: fixture.otherTankId })).toBe(broodId);
+  });
+
+  it('joins an old live-born brood when the group is unknown', () => {
+    const broodId = fixture.logEvent('fryCount', 30);
+    fixture.advanceDays(40);
+
+    expect(fixture.logEvent('fryCount', 27, { breedingGroupId: null })).toBe(broodId);
   });
 
   it('adds backdated eggs to the brood that hatched from them', () => {

@@ -1,7 +1,8 @@
 import type { Records } from '@/lib/domain/records';
 import type { Brood, BreedingEvent } from '@/lib/domain/schemas';
 
-import { findBrood, selectOpenBroods } from './selectors';
+import { listBroodsByParent } from './line';
+import { findBrood, listParentGroups, selectOpenBroods, sortByStartDate } from './selectors';
 import { countDaysBetween, getTimeline, isEggStage } from './timeline';
 
 /** What decides the brood of a breeding entry. */
@@ -33,9 +34,38 @@ const REPEAT_WINDOW_DAYS: Record<BreedingEvent, number> = {
   fryCount: Infinity,
 };
 
+/** The shortest interval between two births of a livebearer. */
+const MIN_GESTATION_DAYS = 21;
+
+/** Whether none of the group's broods has a spawn, eggs or hatch entry. */
+function isLivebearer(records: Records, groupId: string): boolean {
+  return listBroodsByParent(records, groupId)
+    .flatMap((brood) => getTimeline(records, brood.id).steps)
+    .every(({ entry }) => PHASES[entry.breedingEvent] > PHASES.hatch);
+}
+
+/**
+ * Whether a fry count is a livebearer's next birth: it is in a parent's tank, at least one gestation
+ * after the birth of `brood`, and `brood` has no recent entry.
+ */
+function isNextLiveBirth(records: Records, brood: Brood, observation: Observation): boolean {
+  const { event, groupId, tankId, date } = observation;
+  const { steps, bornAt } = getTimeline(records, brood.id);
+  if (event !== 'fryCount' || groupId === null || bornAt === undefined) return false;
+  return (
+    countDaysBetween(bornAt, date) >= MIN_GESTATION_DAYS &&
+    steps.every(
+      ({ entry }) => countDaysBetween(entry.date, date) > REPEAT_WINDOW_DAYS.freeSwimming
+    ) &&
+    listParentGroups(records, brood).some((parent) => parent.tankId === tankId) &&
+    isLivebearer(records, groupId)
+  );
+}
+
 function isConsistentWithBrood(records: Records, brood: Brood, observation: Observation): boolean {
   const { event, date, entryId } = observation;
   if (event === null) return true;
+  if (isNextLiveBirth(records, brood, observation)) return false;
   return getTimeline(records, brood.id).steps.every(({ entry }) => {
     if (entry.id === entryId) return true;
     const daysSinceEntry = countDaysBetween(entry.date, date);
@@ -51,9 +81,10 @@ export function listCandidateBroods(
   records: Records,
   { tankId, groupId }: Pick<Observation, 'tankId' | 'groupId'>
 ): Brood[] {
-  return selectOpenBroods(records).filter((brood) =>
+  const broods = selectOpenBroods(records).filter((brood) =>
     groupId === null ? brood.tankId === tankId : brood.parentGroupIds.includes(groupId)
   );
+  return sortByStartDate(records, broods);
 }
 
 /**

@@ -53,12 +53,9 @@ export const selectBroods = memoizeSelector(['brood', 'stockGroup', 'logEntry'],
   sortByStartDate(records, selectUnsortedBroods(records))
 );
 
-/** Oldest first. */
-export const selectOpenBroods = memoizeSelector(['brood', 'logEntry'], (records) =>
-  sortByStartDate(
-    records,
-    records.brood.listUndeleted().filter((brood) => !brood.closed)
-  )
+/** In no defined order. It reads no log entries, so the first screen can count them cheaply. */
+export const selectOpenBroods = memoizeSelector(['brood'], (records) =>
+  records.brood.listUndeleted().filter((brood) => !brood.closed)
 );
 
 const filterOpenBroods = memoizeByIdentity((broods: readonly Brood[]) =>
