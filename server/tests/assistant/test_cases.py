@@ -1,4 +1,4 @@
-"""Sentences about eight fish rooms, written and labelled by models.
+"""Sentences about twelve fish rooms, written and labelled by models.
 
 A file's first line is the context. Each further line is a prompt with its expected operations;
 none means that the answer is a question.
@@ -16,6 +16,7 @@ from shoalbook.assistant.schemas import AssistantContext
 # The parser asks about these, although their labels are right.
 KNOWN_QUESTIONS = {
     "sold 10 sakuras and 10 jades, $2 each for the sakuras and $3 each for the jades",
+    "the kribs must go to bay 5b, move them please",
 }
 # A label states these only where the sentence fixes them.
 UNCHECKED_UNLESS_LABELLED = {

@@ -12,6 +12,7 @@ from shoalbook.assistant.clauses.roles import find_destinations
 from shoalbook.assistant.operations import MoveStockOp, Operation
 from shoalbook.assistant.questions import ClarificationError
 from shoalbook.assistant.spans import Kind, Span, has_any_kind, has_past_tense, has_word, take_until
+from shoalbook.assistant.vocabulary import FOREIGN_COMMANDS
 
 SPECIFIC_KINDS = (Kind.GROUP, Kind.PRONOUN, Kind.AGE, Kind.SEX, Kind.WORD, Kind.NUMBER)
 
@@ -37,7 +38,11 @@ def check_implied_move(clause: Clause, state: SentenceState) -> None:
         is_other_verb = span.kind in (Kind.SETTING, Kind.COUNTING) or (
             has_bare_code and span.kind in (Kind.REPLACE, Kind.DELETE)
         )
-        is_unknown = span.kind is Kind.WORD and (has_bare_code or not has_past_tense(clause.spans))
+        # An unknown verb is safe before a count of fish: "scoot 3 mollies to QT".
+        is_verb = has_past_tense(clause.spans) or (
+            span.following.kind is Kind.NUMBER and span.text not in FOREIGN_COMMANDS
+        )
+        is_unknown = span.kind is Kind.WORD and (has_bare_code or not is_verb)
         if is_other_verb or (is_unknown and not clause.is_elliptical):
             raise state.create_unclear_error(span)
 
@@ -63,14 +68,15 @@ def take_destination_id(clause: Clause, state: SentenceState) -> str:
     companions = clause.consume(filter(is_companion, clause.find(Kind.GROUP)[1:]))
     if destinations := clause.consume(find_destinations(clause.spans)[:1]):
         return resolve_tank(destinations[0], clause, state)
-    # "Move the otos in the nano" names a destination if they are not there.
+    # "Move the otos in the nano" and "mv otos nano" name a destination if they are not there.
     group_tank_ids = {
         state.get_tank_id(item) for span in clause.find(Kind.GROUP) for item in span.ids
     }
     for tank in clause.find(Kind.TANK):
         if (
             group_tank_ids
-            and tank.get_preposition() == "in"
+            and tank.get_preposition() in ("in", "")
+            and tank.ids
             and group_tank_ids.isdisjoint(tank.ids)
         ):
             return resolve_tank(clause.consume([tank])[0], clause, state)

@@ -155,6 +155,8 @@ def read_gendered_counts(
             and not is_set
         ):
             count = get_whole_number(clause.consume(numbers)[0], state)
+        if count is None and not is_set and clause.has(Kind.QUANTIFIER, "both"):
+            count = 2
         if count is None and is_singular(noun) and (is_set or not is_group_plural(clause)):
             count = 1
         if count is None:
@@ -176,6 +178,7 @@ def is_group_plural(clause: Clause) -> bool:
     is_invariant = any(word.endswith(("fish", "shrimp", "koi", "medaka")) for word in words)
     return (
         clause.has(Kind.QUANTIFIER, "all", "rest")
+        or has_word(clause.spans, "them")
         or is_invariant
         or any(word.endswith("s") and get_name_key(word) != word for word in words)
     )

@@ -177,6 +177,8 @@ def take_reminder_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
         clause.take(Kind.ROOM)
     if tank_ids := take_named_tank_ids(clause, state):
         return tank_ids
+    if clause.has(Kind.BUY, "verb") or has_word(clause.spans, "order"):
+        return []
     is_follow_up = has_any_kind(clause.spans, *TANK_TASK_KINDS) or has_word(
         clause.spans, "another", "next"
     )

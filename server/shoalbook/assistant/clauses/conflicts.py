@@ -124,6 +124,12 @@ def starts_second_action(clause: Clause, segment: Segment) -> bool:
     spans = segment.spans
     if clause.intent not in (Intent.SALE, Intent.MOVE):
         return False
+    # "Put 5 in A1 and 5 in A2".
+    is_distributed = (
+        spans[0].kind is Kind.NUMBER and has_span(spans, Kind.TANK) and clause.intent is Intent.MOVE
+    )
+    if is_distributed and clause.has(Kind.NUMBER) and find_destinations(clause.spans):
+        return True
     is_further = has_span(spans, Kind.QUANTIFIER, "rest") or has_word(spans, "another", "more")
     is_verb_repeated = has_span(spans, Kind.SELL, "verb") and clause.has(Kind.SELL, "verb")
     is_counted = has_any_kind(spans, Kind.NUMBER, Kind.SET, Kind.QUANTIFIER)

@@ -82,6 +82,10 @@ def complete_from_previous(clause: Clause, previous: Clause) -> None:
         raise ClarificationError("unsupported_other")
     elif clause.intent in (Intent.MAINTENANCE, Intent.UPDATE_TANK):
         complete_tank_clause(clause, previous)
+    elif lacks_destination(clause) and find_destinations(
+        previous.find(Kind.MOVE, "weak") + clause.spans
+    ):
+        clause.spans[:0] = previous.find(Kind.MOVE, "weak")
     elif lacks_destination(clause) and is_bare(clause):
         if clause.is_elliptical or clause.has(Kind.PRONOUN, "tank") or clause.has(Kind.DITTO):
             clause.spans += find_destinations(previous.spans)

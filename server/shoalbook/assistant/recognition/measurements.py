@@ -132,6 +132,8 @@ def relabel_span(span: Span) -> Span:
         and span.previous.kind in (Kind.ADD, Kind.SETTING, Kind.MOVE, Kind.LOG)
     ):
         return replace(span, kind=Kind.ARTICLE, label="a")
+    if span.text == "since" and following.matches(Kind.TIME, "day"):
+        return replace(span, kind=Kind.PREPOSITION, label="on")
     if is_exception_marker(span):
         return replace(span, kind=Kind.QUANTIFIER, label="except")
     if span.matches(Kind.NUMBER, "C") and following.kind is Kind.RATE:

@@ -79,9 +79,11 @@ def is_unknown_code(span: Span, previous: Span, catalog: Catalog) -> bool:
     code = get_code(span)
     if not code or span.label in VOLUME_UNITS or span.kind is Kind.SPEAKER:
         return False
+    if previous.end == span.start and previous.kind is Kind.TANK:
+        return True
     if previous.end == span.start and is_number(code):
         is_letter = previous.kind in (Kind.WORD, Kind.ARTICLE) and len(previous.text) <= 2
-        return is_letter or previous.kind in (Kind.TANK, Kind.TANK_NOUN)
+        return is_letter or previous.kind is Kind.TANK_NOUN
     if is_value(span) and (span.following.kind is not Kind.WORD or span.kind is Kind.ARTICLE):
         return False
     # "Hospital 2 50%" is not the one tank named "Hospital".
