@@ -56,7 +56,9 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: {
+      globals: { __dirname: 'readonly', jest: 'readonly', afterEach: 'readonly' },
+    },
   },
   restrictImports(['index.ts'], []),
   ...Object.entries(FORBIDDEN_IMPORTS).map(([directory, forbidden]) =>

@@ -26,7 +26,7 @@ const FIELD_MESSAGES: Record<string, string> = {
 /** "This group has only 3 males." */
 export function describeShortage(gender: Gender, availableCount: number): string {
   const noun = gender === 'unsexed' ? 'unsexed fish' : availableCount === 1 ? gender : `${gender}s`;
-  return `This group has ${availableCount === 0 ? 'no' : `only ${availableCount}`} ${noun}.`;
+  return `This group has ${availableCount === 0 ? 'no' : `only ${availableCount.toLocaleString()}`} ${noun}.`;
 }
 
 function describeDomainError(detail: DomainErrorDetail): string {
@@ -40,7 +40,7 @@ function describeDomainError(detail: DomainErrorDetail): string {
         ? 'Move or delete this room’s tank first.'
         : `Move or delete this room’s ${detail.tankCount} tanks first.`;
     case 'tankHasStock':
-      return `${detail.tankName} still holds ${detail.fishCount} fish. Move them first.`;
+      return `${detail.tankName} still holds ${detail.fishCount.toLocaleString()} fish. Move them first.`;
     case 'noFish':
       return 'Enter at least 1 fish.';
     case 'countExceeded':

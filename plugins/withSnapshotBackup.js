@@ -33,5 +33,8 @@ function referenceRuleFiles(modConfig) {
  * backup at all. A transfer between two phones has no such quota and also takes the photos.
  */
 module.exports = function withSnapshotBackup(config) {
-  return withAndroidManifest(withDangerousMod(config, ['android', writeRuleFiles]), referenceRuleFiles);
+  return withAndroidManifest(
+    withDangerousMod(config, ['android', writeRuleFiles]),
+    referenceRuleFiles
+  );
 };

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -10,6 +10,7 @@ import { FormDateField } from '@/components/ui/FormControls';
 import { MessageView } from '@/components/ui/MessageView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SheetScreen } from '@/components/ui/SheetScreen';
+import { waitForDoubleTapWindow } from '@/hooks/doubleTap';
 import { useNewSaleForm, type NewSaleForm } from '@/hooks/sales/useNewSaleForm';
 import { getTankName } from '@/hooks/stock/wording';
 import { useFormat } from '@/hooks/useFormat';
@@ -33,6 +34,16 @@ function BulkSaleSheet({ groups }: { groups: readonly StockGroup[] }) {
   const form = useNewSaleForm(groups);
   const { control, formState, getValues, groupsById, setFocus } = form;
   const { fields: bags, insert, remove } = useFieldArray({ control, name: 'bags' });
+  const isRemovingBag = useRef(false);
+
+  /** The next bag's button moves under the finger, so a double tap must not reach it. */
+  async function removeBag(index: number) {
+    if (isRemovingBag.current) return;
+    isRemovingBag.current = true;
+    remove(index);
+    await waitForDoubleTapWindow();
+    isRemovingBag.current = false;
+  }
 
   return (
     <SheetScreen
@@ -62,7 +73,7 @@ function BulkSaleSheet({ groups }: { groups: readonly StockGroup[] }) {
             group={group}
             tankName={getTankName(records, group.tankId)}
             onAddBag={() => insert(index + 1, getValues(`bags.${index}`), { shouldFocus: false })}
-            onRemove={bags.length > 1 ? () => remove(index) : undefined}
+            onRemove={bags.length > 1 ? () => removeBag(index) : undefined}
             onFocusNext={
               index < bags.length - 1 ? () => setFocus(`bags.${index + 1}.price`) : undefined
             }

@@ -1,4 +1,5 @@
-import { BLANK_LOG_FIELDS, FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
+import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
+import { DEFAULT_LOG_FIELDS } from '@/lib/domain/logs/entryFields';
 import { applyChanges, type Records } from '@/lib/domain/records';
 import {
   AGE_CLASSES,
@@ -128,7 +129,7 @@ export function generateRecords(size: DataSize, now: Date, seed = 7): Records {
     const date = getPastDate(1 + (index / size.logEntryCount) * (HISTORY_DAYS - 1));
     return {
       ...createBase(date),
-      ...BLANK_LOG_FIELDS,
+      ...DEFAULT_LOG_FIELDS,
       tankId: tankIds[index % tankIds.length] as string,
       date: date.toISOString(),
       waterChangePct: pickItem([25, 30, 50]),

@@ -1,5 +1,6 @@
 import { createRandom } from '@/dev/sampleData/random';
 import { createRecord, type Command, type CommandContext } from '@/lib/domain/command';
+import { DEFAULT_LOG_FIELDS } from '@/lib/domain/logs/entryFields';
 import { applyChanges, EMPTY_RECORDS, type RecordChanges } from '@/lib/domain/records';
 import { createRoom } from '@/lib/domain/rooms/commands';
 import type { Counts, FieldsOf } from '@/lib/domain/schemas';
@@ -7,24 +8,6 @@ import { NO_FISH, pickCounts } from '@/lib/domain/stock/counts';
 import { createGroup, type NewGroup } from '@/lib/domain/stock/groups';
 import { requireGroup } from '@/lib/domain/stock/selectors';
 import { createTank, type NewTank } from '@/lib/domain/tanks/commands';
-
-export const BLANK_LOG_FIELDS: Omit<FieldsOf<'logEntry'>, 'tankId' | 'date'> = {
-  type: 'maintenance',
-  text: '',
-  waterChangePct: null,
-  ph: null,
-  ammoniaPpm: null,
-  nitritePpm: null,
-  nitratePpm: null,
-  tempC: null,
-  ghDegrees: null,
-  khDegrees: null,
-  tdsPpm: null,
-  breedingGroupId: null,
-  breedingEvent: null,
-  count: null,
-  broodId: null,
-};
 
 const BLANK_REMINDER_FIELDS: Omit<FieldsOf<'reminder'>, 'title' | 'dueAt'> = {
   tankId: null,
@@ -79,7 +62,7 @@ export class FishRoomBuilder {
   }
 
   addLogEntry(tankId: string, fields: Partial<FieldsOf<'logEntry'>> = {}): string {
-    const values = { ...BLANK_LOG_FIELDS, tankId, date: this.now.toISOString(), ...fields };
+    const values = { ...DEFAULT_LOG_FIELDS, tankId, date: this.now.toISOString(), ...fields };
     const entry = createRecord('logEntry', values, this.context);
     this.records = applyChanges(this.records, { logEntry: [entry] });
     return entry.id;

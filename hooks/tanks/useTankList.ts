@@ -6,8 +6,6 @@ import { summarizeTanks } from '@/lib/domain/rooms/selectors';
 import { searchTanks, sortTanks } from '@/lib/domain/tanks/search';
 import { listTanksInRoom, selectTanks } from '@/lib/domain/tanks/selectors';
 
-export type TankListState = ReturnType<typeof useTankList>;
-
 /** The tanks of a room (null for Unassigned, undefined for all), searched and sorted. */
 export function useTankList(roomId: string | null | undefined) {
   const records = useAllRecords();

@@ -8,5 +8,4 @@ export const listSalesByTank = createIndex('sale', (sale) => sale.tankId);
 export const listLogEntriesByTank = createIndex('logEntry', (entry) => entry.tankId);
 export const listLogEntriesByBrood = createIndex('logEntry', (entry) => entry.broodId);
 export const listPhotosByOwner = createIndex('photo', (photo) => photo.ownerId);
-export const listRemindersByTank = createIndex('reminder', (reminder) => reminder.tankId);
 export const listBroodsByTank = createIndex('brood', (brood) => brood.tankId);

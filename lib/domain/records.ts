@@ -26,11 +26,6 @@ export function applyChanges(records: Records, changes: RecordChanges): Records 
   return mapRecordTypes<Records>((type) => records[type].withRecords(changes[type] ?? []));
 }
 
-/** The changes that turn `before` into `after`. */
-export function diffRecords(before: Records, after: Records): RecordChanges {
-  return mapRecordTypes<RecordChanges>((type) => after[type].listDifferences(before[type]));
-}
-
 export function countChanges(changes: RecordChanges): number {
   return RECORD_TYPES.reduce((count, type) => count + (changes[type]?.length ?? 0), 0);
 }

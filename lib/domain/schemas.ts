@@ -195,5 +195,4 @@ export type Counts = z.infer<typeof countsSchema>;
 export type Gender = (typeof GENDERS)[number];
 export type AgeClass = (typeof AGE_CLASSES)[number];
 export type BreedingEvent = (typeof BREEDING_EVENTS)[number];
-export type TargetReading = (typeof TARGET_READINGS)[number];
 export type TargetRange = z.infer<typeof targetRangeSchema>;

@@ -8,9 +8,9 @@ import {
   listRecords,
   openDevice,
 } from '@/dev/testing/backupTesting';
-import { BLANK_LOG_FIELDS } from '@/dev/testing/FishRoomBuilder';
 import { failEachWrite, FAULT_KINDS } from '@/dev/testing/writeFaults';
 import { createRecord, type Command } from '@/lib/domain/command';
+import { DEFAULT_LOG_FIELDS } from '@/lib/domain/logs/entryFields';
 import { DomainError } from '@/lib/domain/errors';
 import { mergeBackup } from '@/lib/domain/restore';
 import { createRoom } from '@/lib/domain/rooms/commands';
@@ -24,7 +24,7 @@ const { records, generateId } = buildBackupRoom();
 const addLogEntry: Command<null> = (_records, _input, context) => {
   const [stored] = records.logEntry.listAll();
   const id = stored.id.slice(0, 2) + generateId().slice(2);
-  const fields = { ...BLANK_LOG_FIELDS, id, tankId: stored.tankId, date: stored.date };
+  const fields = { ...DEFAULT_LOG_FIELDS, id, tankId: stored.tankId, date: stored.date };
   return { logEntry: [createRecord('logEntry', fields, context)] };
 };
 

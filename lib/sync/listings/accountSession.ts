@@ -28,8 +28,6 @@ const NO_ACCOUNT = {
 
 const SIGNED_OUT = { account: null as Account | null, isPublishing: false };
 
-export type AccountSession = ReturnType<typeof createAccountSession>;
-
 /** The signed-in account and its stored state. With no account, loading reads one key. */
 export function createAccountSession({ storage, backend }: Pick<Services, 'storage' | 'backend'>) {
   const state = createStore<OnlineState>(() => ({ phase: 'loading', ...NO_ACCOUNT }));
