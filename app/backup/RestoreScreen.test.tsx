@@ -7,6 +7,7 @@ import {
   deleteAllLogEntries,
   listRecords,
 } from '@/dev/testing/backupTesting';
+import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestServices } from '@/dev/testing/testServices';
 import { EMPTY_RECORDS, isEmpty, type Records } from '@/lib/domain/records';
@@ -88,4 +89,29 @@ it('offers the latest snapshot on a launch with an empty database', async () => 
   await pressButton('Restore records');
   await screen.findByText('Your records are restored');
   expect(listRecords(getRecords())).toEqual(listRecords(backupRecords));
+});
+
+describe('on a new phone that already has a record', () => {
+  async function renderNewPhone() {
+    const services = createTestServices();
+    await createSnapshotStore(services.documents).writeDailySnapshot(backupRecords);
+    const newPhone = new FishRoomBuilder();
+    newPhone.addRoom('Basement');
+    return renderApp(newPhone.records, services);
+  }
+
+  it('adds the offered snapshot to that record, and ends the offer', async () => {
+    const { getRecords } = await renderNewPhone();
+    await pressButton(/^Bring back your records/);
+    await pressButton('Restore records');
+    await screen.findByRole('button', { name: /^Zuchtraum Süd,/ });
+    expect(getRecords().room.listUndeleted()).toHaveLength(2);
+    expect(screen.queryByText('Bring back your records')).toBeNull();
+  });
+
+  it('ends the offer when the keeper dismisses it', async () => {
+    await renderNewPhone();
+    await pressButton('Don’t offer this again');
+    expect(screen.queryByText('Bring back your records')).toBeNull();
+  });
 });

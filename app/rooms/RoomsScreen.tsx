@@ -27,6 +27,7 @@ const MAX_TANKS_WITHOUT_SEARCH = 5;
 function Banners() {
   return (
     <>
+      <SnapshotOffer />
       <CloudSyncBanner />
       <OverdueBanner />
     </>
@@ -39,7 +40,6 @@ function FirstUseView() {
     <Screen>
       <RoomsHeader />
       <ScreenScrollView>
-        <SnapshotOffer />
         <Banners />
         <MessageView
           title="Add your first room or tank"

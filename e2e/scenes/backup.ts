@@ -62,6 +62,11 @@ export const scenes: Record<string, Scene> = {
     await clearDatabase(app);
     await expect(app.getButton(/^Bring back your records/)).toBeVisible();
     await capture('snapshot-offer');
+    await app.tap('Add a room');
+    await app.getField(/^Name/).fill('Basement');
+    await app.tap('Save room');
+    await expect(app.getButton('Don’t offer this again')).toBeVisible();
+    await capture('snapshot-offer-with-records');
   },
 
   async export(app, capture) {
