@@ -6,10 +6,12 @@ import { usePhotoCleanup } from '@/hooks/photos/usePhotoCleanup';
 import { usePhotoRecovery } from '@/hooks/photos/usePhotoRecovery';
 import { useNotificationScheduling } from '@/hooks/reminders/useNotificationScheduling';
 import { useLastTankTracking } from '@/hooks/useLastTankTracking';
+import { useSelectorWarming } from '@/hooks/useSelectorWarming';
 
 /** Runs the work that follows commits. Mounted once the records are open and navigation is ready. */
 export function BackgroundTasks() {
   useLastTankTracking();
+  useSelectorWarming();
   useTankLinks();
   useNotificationScheduling();
   usePhotoCleanup();

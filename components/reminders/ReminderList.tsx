@@ -47,7 +47,7 @@ export function ReminderList({ sections, date, header, emptyView }: ReminderList
     <>
       <FlatList
         data={sections.flatMap(flattenSection)}
-        initialNumToRender={10}
+        initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={header}

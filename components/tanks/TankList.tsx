@@ -43,7 +43,7 @@ export function TankList({ tanks, selection, header, emptyView }: TankListProps)
         extraData={selection}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={useListContentStyle()}

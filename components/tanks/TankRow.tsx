@@ -23,6 +23,35 @@ import { countFishInTank } from '@/lib/domain/tanks/selectors';
 
 import { describeTank } from './tankText';
 
+/** Memoized apart from its row, which renders again whenever the selection changes. */
+const TankSummary = memo(function TankSummary({
+  tank,
+  hasThumbnail,
+}: {
+  tank: Tank;
+  hasThumbnail: boolean;
+}) {
+  const tankId = tank.id;
+  const fishCount = useRecords((records) => countFishInTank(records, tankId));
+  const description = describeTank(useFormat(), tank);
+  return (
+    <>
+      {hasThumbnail && <RecordThumbnail ownerId={tankId} isEmpty={fishCount === 0} />}
+      <CountedContent count={fishCount}>
+        <AppText variant="cardTitle" accessibilityLabel={`${tank.name},`} numberOfLines={2}>
+          {tank.name}
+        </AppText>
+        {!!description && <AppText variant="meta">{description}</AppText>}
+        <PillRow className="mt-1.5">
+          <OverdueReminderPill tankId={tankId} />
+          <CareStatusPill tankId={tankId} />
+          <TankBroodPill tankId={tankId} />
+        </PillRow>
+      </CountedContent>
+    </>
+  );
+});
+
 interface TankRowProps {
   tank: Tank;
   /** Undefined outside selection mode. */
@@ -34,8 +63,6 @@ export const TankRow = memo(function TankRow({ tank, isSelected, onToggle }: Tan
   const tankId = tank.id;
   const navigation = useNavigation();
   const deleteTanks = useDeleteTanks();
-  const fishCount = useRecords((records) => countFishInTank(records, tankId));
-  const description = describeTank(useFormat(), tank);
   const isSelecting = isSelected !== undefined;
   const hasThumbnail = !(useIsLargeText() && isSelecting);
 
@@ -68,18 +95,7 @@ export const TankRow = memo(function TankRow({ tank, isSelected, onToggle }: Tan
         onLongPress={() => onToggle(tankId)}
       >
         {isSelecting && <CheckMark isChecked={isSelected} />}
-        {hasThumbnail && <RecordThumbnail ownerId={tankId} isEmpty={fishCount === 0} />}
-        <CountedContent count={fishCount}>
-          <AppText variant="cardTitle" accessibilityLabel={`${tank.name},`} numberOfLines={2}>
-            {tank.name}
-          </AppText>
-          {!!description && <AppText variant="meta">{description}</AppText>}
-          <PillRow className="mt-1.5">
-            <OverdueReminderPill tankId={tankId} />
-            <CareStatusPill tankId={tankId} />
-            <TankBroodPill tankId={tankId} />
-          </PillRow>
-        </CountedContent>
+        <TankSummary tank={tank} hasThumbnail={hasThumbnail} />
       </Card>
     </SwipeRow>
   );

@@ -4,7 +4,7 @@ import type { CommitResult } from '@/lib/domain/undo';
 import type { NotificationPermission } from '@/lib/services/notifications';
 import { createDeviceStore } from '@/lib/store/deviceStore';
 import type { Runtime } from '@/lib/store/runtime';
-import { createTaskQueue, yieldToEventLoop } from '@/lib/utils/scheduling';
+import { createTaskQueue } from '@/lib/utils/scheduling';
 
 import { isNotificationStale, planNotifications } from './notificationPlan';
 
@@ -25,6 +25,9 @@ function hasLocallyCreatedReminder({ changes, previousRecords }: CommitResult): 
       Math.abs(Date.now() - Date.parse(createdAt)) < LOCAL_CREATION_WINDOW_MS
   );
 }
+
+/** Lets the screen draw the result of a save before the schedule is planned. */
+const REFRESH_DELAY_MS = 100;
 
 /** Keeps the OS's pending notifications equal to `planNotifications`, and dismisses stale ones. */
 export function createNotificationScheduler({ services, recordStore, settingsStore }: Runtime) {
@@ -71,7 +74,7 @@ export function createNotificationScheduler({ services, recordStore, settingsSto
   /** Calls that arrive before a queued refresh has started share it. */
   function refreshSchedule(): Promise<void> {
     queuedRefresh ??= runTask(async () => {
-      await yieldToEventLoop();
+      await new Promise((resolve) => setTimeout(resolve, REFRESH_DELAY_MS));
       queuedRefresh = undefined;
       await applyPlan();
     });

@@ -94,3 +94,17 @@ it('stores and reopens five years of weekly entries for 60 tanks within the stor
   const records = await (await openTestStore({ storage })).readAllRecords();
   expect(tankIds.map((id) => listTankEntries(records, id).length)).toEqual(Array(60).fill(260));
 });
+
+test('a water change in 30 tanks touches at most 3 shards', () => {
+  const builder = new FishRoomBuilder();
+  const tankIds = Array.from({ length: 30 }, () => builder.addTank('Jar'));
+
+  builder.runCommand(
+    addLogEntries,
+    tankIds.map((tankId) => ({ tankId, waterChangePct: 50 }))
+  );
+
+  const { size, shards } = builder.records.logEntry;
+  expect(size).toBe(30);
+  expect(shards.filter((shard) => shard.size > 0).length).toBeLessThanOrEqual(3);
+});

@@ -51,9 +51,25 @@ function createEntry(records: Records, input: NewLogEntry, context: CommandConte
   return finalizeEntry(createRecord('logEntry', fields, context));
 }
 
+/** A longer run would make the shards uneven, and their size is limited. */
+const ENTRIES_PER_SHARD = 10;
+
+/** Ids that share their first byte in runs, so that logging in a whole room rewrites few shards. */
+function generateEntryIds(idCount: number, { generateId }: CommandContext): string[] {
+  let firstByte = '';
+  return Array.from({ length: idCount }, (_, index) => {
+    const id = generateId();
+    if (index % ENTRIES_PER_SHARD === 0) firstByte = id.slice(0, 2);
+    return firstByte + id.slice(2);
+  });
+}
+
 /** Adds all entries or none. A water change also completes the due reminders that it satisfies. */
 export const addLogEntries: Command<readonly NewLogEntry[]> = (records, inputs, context) => {
-  const entries = inputs.map((input) => createEntry(records, input, context));
+  const ids = generateEntryIds(inputs.length, context);
+  const entries = inputs.map((input, index) =>
+    createEntry(records, { ...input, id: input.id ?? ids[index] }, context)
+  );
   return { logEntry: entries, reminder: completeWaterChangeReminders(records, entries, context) };
 };
 
