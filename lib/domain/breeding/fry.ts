@@ -5,6 +5,7 @@ import { combineChanges, type Command, type CommandContext } from '@/lib/domain/
 import { MAX_LABEL_LENGTH } from '@/lib/domain/limits';
 import type { Records } from '@/lib/domain/records';
 import type { Brood } from '@/lib/domain/schemas';
+import { reconcileDerivedAdjustments } from '@/lib/domain/stock/adjustments';
 import { NO_FISH } from '@/lib/domain/stock/counts';
 import { createGroup, type GroupFields } from '@/lib/domain/stock/groups';
 import { parseDate, toCalendarDate } from '@/lib/utils/dates';
@@ -76,8 +77,9 @@ export const addFryToStock: Command<{ broodId: string }> = (records, { broodId }
     bornAt: toCalendarDate(parseDate(bornAt ?? context.now)),
     counts: { ...NO_FISH, unsexed: countUnstockedFry(records, broodId) ?? 0 },
   };
+  const groupChanges = createGroup(records, group, createFryContext(records, broodId, context.now));
   return combineChanges(
-    createGroup(records, group, createFryContext(records, broodId, context.now)),
+    reconcileDerivedAdjustments(records, groupChanges, context),
     closeBrood(records, { broodId }, context)
   );
 };

@@ -2,6 +2,7 @@ import { runSteps, type Command } from '@/lib/domain/command';
 import { DomainError } from '@/lib/domain/errors';
 import type { RecordChanges, Records } from '@/lib/domain/records';
 import { createRoom } from '@/lib/domain/rooms/commands';
+import { reconcileDerivedAdjustments } from '@/lib/domain/stock/adjustments';
 import { createGroup } from '@/lib/domain/stock/groups';
 import { createTank } from '@/lib/domain/tanks/commands';
 
@@ -60,5 +61,6 @@ export const applyImportPlan: Command<ImportPlan> = (records, plan, context) => 
         .map((adjustment) => ({ ...adjustment, createdAt: FIRST_EVENT_TIMESTAMP })),
     };
   };
-  return runSteps(records, [createRooms, createTanks, createGroups]);
+  const changes = runSteps(records, [createRooms, createTanks, createGroups]);
+  return reconcileDerivedAdjustments(records, changes, context);
 };

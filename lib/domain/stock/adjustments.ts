@@ -1,6 +1,7 @@
 import {
   createRecord,
   deleteRecord,
+  getTimestampAfter,
   requireRecord,
   updateRecord,
   type Command,
@@ -63,6 +64,25 @@ export function createAdjustment(
     },
     context
   );
+}
+
+/**
+ * For new adjustments with derived ids, which a sync can deliver before their group: one that is
+ * already stored stays as it is, and a tombstoned one is replaced with a later `updatedAt`.
+ */
+export function reconcileDerivedAdjustments(
+  records: Records,
+  changes: RecordChanges,
+  { now }: CommandContext
+): RecordChanges {
+  const stockAdjustment = changes.stockAdjustment?.flatMap((adjustment) => {
+    const stored = records.stockAdjustment.get(adjustment.id);
+    if (!stored) return [adjustment];
+    return stored.deleted
+      ? [{ ...adjustment, updatedAt: getTimestampAfter(stored.updatedAt, now) }]
+      : [];
+  });
+  return { ...changes, stockAdjustment };
 }
 
 /** Clears the tombstone of a deleted group that is shown as archived and receives fish again. */
