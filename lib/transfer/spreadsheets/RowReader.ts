@@ -75,6 +75,11 @@ export class RowReader {
     this.noteLines.push(`${this.getHeader(field)}: ${this.getCell(field)}`);
   }
 
+  keepWithWarning(field: Field, cause: string): void {
+    this.keepAsNote(field);
+    this.warnings.push(`${this.describeCell(field)} ${cause}, so it’s kept as a note.`);
+  }
+
   /** Parses an optional cell. Text that `parse` rejects is kept in the notes, with a warning. */
   parseOptional<Value>(
     field: Field,
@@ -93,10 +98,7 @@ export class RowReader {
     }
     const value = parsedValues.get(key) as Value | undefined;
     if (value === undefined) {
-      this.keepAsNote(field);
-      this.warnings.push(
-        `${this.describeCell(field)} isn’t ${expectation}, so it’s kept as a note.`
-      );
+      this.keepWithWarning(field, `isn’t ${expectation}`);
     } else if (!provenMark && isAmbiguousNumber(text)) {
       const meaning = text.includes(decimalMark) ? 'a decimal number' : 'thousands';
       addAssumption(`number ${field}`, `${this.describeCell(field)} is read as ${meaning}.`);

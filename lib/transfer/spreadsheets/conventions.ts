@@ -3,7 +3,7 @@ import type { DecimalMark } from '@/lib/utils/numbers';
 import type { TemperatureUnit } from '@/lib/utils/units';
 
 import { findDateOrder, type DateOrder } from './dates';
-import type { Field } from './headers';
+import { findKnownHeader, type Field } from './headers';
 import type { Layout } from './layout';
 import {
   findDecimalMark,
@@ -36,6 +36,8 @@ export interface Conventions {
   temperatureHeaderUnit: TemperatureUnit | undefined;
   temperatureCellUnit: TemperatureUnit | undefined;
   isBreederColumn: boolean;
+  /** True when the sex column is headed `Unit`, so that `2` with `pair` is two pairs. */
+  isUnitColumn: boolean;
   /** True when a room is written only on its first row, so that a blank cell continues it. */
   isRoomContinued: boolean;
 }
@@ -88,7 +90,9 @@ export function detectConventions(table: Table, layout: Layout, format: Formatte
       temperatures.map((range) => range && (range.unit ?? inferTemperatureUnit(range.max)))
     ),
     isBreederColumn:
-      /m\.f/i.test(getHeader('quantity')) || listValues('quantity').some(isBreederNotation),
+      /\bm ?[./:] ?f\b/i.test(getHeader('quantity')) ||
+      listValues('quantity').some(isBreederNotation),
+    isUnitColumn: findKnownHeader(getHeader('sex')) === 'unit',
     isRoomContinued: !rooms.some(
       (room, index) => room && room === rooms[index - 1] && tanks[index] && tanks[index - 1]
     ),

@@ -32,7 +32,7 @@ const FIELD_DEFINITIONS = {
   female: ['Females', 'female|f|fem|girl|adult female|weibchen|w|femelle|hembra|vrouwtje'],
   unsexed: [
     'Unsexed',
-    'unsexed|u|unknown|unk|unknown sex|sex unknown|not sexed|undetermined|unsexed fry|fry unsexed|unbestimmt',
+    'unsexed|u|unknown|unk|unknown sex|sex unknown|not sexed|undetermined|unsexed fry|fry unsexed|unsexed juvenile|unsexed juvie|unbestimmt|non sexe',
   ],
   fry: ['Fry', 'fry|babies|baby|shrimplet|larvae'],
   juveniles: ['Juveniles', 'juvenile|juv|juvie|juvi|young|growout|grow out|jungfische|jungtiere'],
@@ -41,7 +41,7 @@ const FIELD_DEFINITIONS = {
   trios: ['Trios', 'trio|breeding trio'],
   quantity: [
     'Number of fish',
-    'quantity|qty|count|fish count|number of fish|no of fish|no fish|of fish|num fish|how many|head count|headcount|qty in stock|in stock|on hand|stock count|population|m f u|m f|anzahl|aantal|quantite|cantidad|number|num|amount|total fish|total count|total qty|total|stock|fish|no',
+    'remaining|quantity|qty|count|fish count|number of fish|no of fish|no fish|of fish|num fish|how many|head count|headcount|qty in stock|in stock|on hand|stock count|population|m f u|m f|anzahl|aantal|quantite|cantidad|number|num|amount|total fish|total count|total qty|total|stock|fish|no',
   ],
   sex: ['Sex', 'sex|gender|m f|sex m f|geschlecht|sexe'],
   ageClass: [
@@ -113,9 +113,12 @@ const SYMBOL_HEADERS: [RegExp, string][] = [
 /** A price per pair, or in all, is not a price per fish. */
 const BULK_QUALIFIER =
   /\b(?:price|cost|paid)\b.*\b(?:pairs?|pr|trios?|total|lot|bag|group|all|\d+)\b/;
+/** `Qty (pairs)` counts pairs, so its parenthesis is no unit to ignore. */
+const QUALIFIED_COUNT =
+  /^(?:qty|quantity|count|number|no) ([mf]|(?:fe)?males?|unsexed|pairs?|trios?|fry|juveniles?|adults?)$/;
 const QUALIFIER_PREFIX = /^(?:number of|no of|of|num|no|qty|total|current|approx|est|tank|fish) /;
 const UNIT_SUFFIX =
-  / (?:in )?(?:each|ea|per fish|per head|count|qty|us gal(?:lons?)?|gal(?:lons?|s)?|g|l|lit(?:er|re)s?|(?:deg(?:rees)? )?[cf]|celsius|fahrenheit|usd|eur|gbp|cad|aud|nzd|chf|h|w)$/;
+  / (?:in )?(?:each|ea|per fish|per head|(?:pro )?stuck|count|qty|us gal(?:lons?)?|gal(?:lons?|s)?|g|l|lit(?:er|re)s?|(?:deg(?:rees)? )?[cf]|celsius|fahrenheit|usd|eur|gbp|cad|aud|nzd|chf|h|w)$/;
 
 /** The known header that `text` stands for, ignoring case, punctuation, plurals and units. */
 export function findKnownHeader(text: string): string | undefined {
@@ -131,7 +134,7 @@ export function findKnownHeader(text: string): string | undefined {
   if (BULK_QUALIFIER.test(words)) return undefined;
   const bareWords = splitWords(text.replace(/[([].*[)\]]/, '')).replace(UNIT_SUFFIX, '');
   const unqualifiedWords = bareWords.replace(QUALIFIER_PREFIX, '');
-  const candidates = [words, bareWords];
+  const candidates = [words.replace(QUALIFIED_COUNT, '$1'), bareWords];
   // `Tank type` and `Fish size` do not mean `Type` and `Size`.
   if (!/^(?:type|size|cost|price|id|label|description|age)$/.test(unqualifiedWords)) {
     candidates.push(unqualifiedWords);

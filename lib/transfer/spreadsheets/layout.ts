@@ -1,3 +1,5 @@
+import { normalizeText } from '@/lib/utils/text';
+
 import { BLANK_MARKER } from './cellText';
 import { SpreadsheetError } from './errors';
 import {
@@ -14,6 +16,10 @@ import { parseAgeClass, parseQuantity } from './quantities';
 const SAMPLE_ROW_COUNT = 200;
 const UNIT_LABEL =
   /^(?:[([].+[)\]]|[°º] ?[cf]|l|lit(?:er|re)s|(?:us )?gal(?:lons)?|[$€£]|usd|eur|gbp|each)$/i;
+
+const COUNT_WORD =
+  /\b(?:(?:fe)?males?|[mf]|unsexed|fry|juv\w*|adults?|pairs?|trios?|qty|quantity|count|total)\b/;
+const NON_STOCK_WORD = /\b(?:price|cost|paid|value|sold|dead|died|lost|min|max|temp\w*)\b|[$€£°]/;
 
 export const COUNT_FIELDS = [
   ...['male', 'female', 'unsexed', 'fry', 'juveniles', 'adults'],
@@ -53,7 +59,7 @@ export function findHeaderIndex({ rows }: Table): number | null {
 /** True for a header's second row: `M`, `F` and `U` below `Count`, or units such as `(gal)`. */
 function isSubheader(row: TableRow | undefined): boolean {
   const cells = row?.cells.filter((text) => !BLANK_MARKER.test(text)) ?? [];
-  if (cells.length >= 2 && countKnownHeaders(cells) === cells.length) return true;
+  if (countKnownHeaders(cells) >= 2 && cells.every(findKnownHeader)) return true;
   return row?.cells[0] === '' && cells.every((text) => UNIT_LABEL.test(text));
 }
 
@@ -82,7 +88,10 @@ function isPlausible(field: Field, header: string, { samples }: Column, previous
   if (field === 'quantity' && header === 'no') {
     return !samples.every((text, index) => Number(text) === index + 1);
   }
-  if (field === 'quantity' && header === 'm f') return isMostly(samples, isQuantity);
+  if (field === 'quantity' && header === 'm f') {
+    return isMostly(samples, (text) => parseQuantity(text, true));
+  }
+  if (field === 'sex' && header === 'unit') return samples.some((text) => /pair|trio/i.test(text));
   return true;
 }
 
@@ -94,6 +103,9 @@ function guessRoles(columns: Column[]): void {
   );
   const hasGenderColumn = headers.includes('male') || headers.includes('female');
 
+  // A total that follows a price is an amount of money.
+  const hasMoneyTotal = /price|cost/.test(headers[headers.indexOf('total') - 1] ?? '');
+
   function claimColumn(field: Field, header: string): boolean {
     // In a list of tanks, `Name` and `Type` describe the tank.
     if (field === 'commonName' && !hasCounts && /^(?:name|type|description)$/.test(header)) {
@@ -102,6 +114,8 @@ function guessRoles(columns: Column[]): void {
     if (field === 'tank' && header === 'name' && hasCounts && headers.includes('location'))
       return false;
     if (field === 'quantity' && header === 'no' && hasGenderColumn) return false;
+    if (field === 'quantity' && header === 'total' && hasGenderColumn && hasMoneyTotal)
+      return false;
     const column = columns.find(
       (candidate, index) =>
         candidate.role === 'extra' &&
@@ -112,6 +126,7 @@ function guessRoles(columns: Column[]): void {
     return column !== undefined;
   }
   for (const field of FIELDS) listFieldHeaders(field).some((header) => claimColumn(field, header));
+  if (!findColumn('sex')) claimColumn('sex', 'unit');
 
   // A keeper of one species may list only strains.
   const variantColumn = findColumn('variant');
@@ -154,6 +169,15 @@ export function assignRole(layout: Layout, columnIndex: number, role: ColumnRole
 
 export function getColumnName({ header }: Column, index: number): string {
   return header.replace(/\s+/g, ' ') || `Column ${index + 1}`;
+}
+
+/** The columns that seem to count fish, such as `Juvenile males`, but are kept in the notes. */
+export function listUncountedColumns({ columns }: Layout): Column[] {
+  return columns.filter(({ role, header, samples }) => {
+    const words = normalizeText(header);
+    const hasCountHeader = COUNT_WORD.test(words) && !NON_STOCK_WORD.test(words);
+    return role === 'extra' && hasCountHeader && isMostly(samples, (text) => parseQuantity(text));
+  });
 }
 
 export function hasNameColumn({ columns }: Layout): boolean {

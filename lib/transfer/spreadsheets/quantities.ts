@@ -15,7 +15,7 @@ const UNITS: [RegExp, Counts][] = [
   [/^rev(?:erse)?\.? trios?$/, { male: 2, female: 1, unsexed: 0 }],
   [/^doz(?:en)?$/, { ...NO_FISH, unsexed: 12 }],
   [
-    /^(?:u|j|\?|unk(?:nown)?|un-?sexed|mix(?:ed)?|both|m ?[/&+] ?f|fry|babies|juv(?:enile|ie)?s?|young|adults?|fish|shrimps?|snails?|pcs|x)$/,
+    /^(?:u|j|\?|unk(?:nown)?|un-?sexed|mix(?:ed)?|both|m ?[/&+] ?f|fry|babies|juv(?:enile|ie)?s?|young|adults?|fish|shrimps?|snails?|pcs|each|x)$/,
     UNSEXED,
   ],
 ];
@@ -32,7 +32,9 @@ const NUMBER_WORD = new RegExp(`\\b(?:${NUMBER_WORDS.join('|')})\\b`, 'g');
 const APPROXIMATION =
   /^(?:[~≈>]|about|approx\.?|around|ca?\.|ca|est\.?)\s*|\s*(?:\+|-?ish|or so|approx\.?)$/g;
 const BREEDER_NOTATION = /^(\d+)([./])(\d+)\2(\d+)$/;
-const SHORT_BREEDER_NOTATION = /^(\d{1,2})\.(\d{1,2})$/;
+const SHORT_BREEDER_NOTATION = /^(\d{1,2})[./:](\d{1,2})$/;
+/** `2 (pair)` can be two fish or two pairs. */
+const AMBIGUOUS_SET_COUNT = /^(?!1\b)\d+ ?\(\D*(?:pair|trio)\)/i;
 const MAX_QUANTITY_LENGTH = 80;
 
 export interface Quantity {
@@ -93,7 +95,7 @@ function parseTerms(text: string): Counts | undefined {
 
 /** `2.3` is 2 males and 3 females only where `isBreederColumn` rules out a decimal number. */
 export function parseQuantity(source: string, isBreederColumn = false): Quantity | undefined {
-  if (source.length > MAX_QUANTITY_LENGTH) return undefined;
+  if (source.length > MAX_QUANTITY_LENGTH || AMBIGUOUS_SET_COUNT.test(source)) return undefined;
   const lowerCaseText = source.toLowerCase().replace(/\s/g, ' ');
   const exactText = lowerCaseText.replace(APPROXIMATION, '');
   const isLossy = exactText !== lowerCaseText || /fry|juv|bab|young/.test(exactText);

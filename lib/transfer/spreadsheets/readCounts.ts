@@ -47,7 +47,8 @@ function readSex(row: RowReader, total: number | undefined): Counts | undefined 
   if (!unit) return readQuantity(row, 'sex')?.counts;
   if (total === undefined) return parseQuantity(text)?.counts;
   const unitSize = sumCounts(unit);
-  if (unitSize === 1 || total <= 1 || /s$/i.test(text)) return multiplyCounts(unit, total);
+  const countsSets = row.sheet.conventions.isUnitColumn || /s$/i.test(text);
+  if (unitSize === 1 || total <= 1 || countsSets) return multiplyCounts(unit, total);
   if (total === unitSize) return unit;
   const cells = `${row.describeCell('quantity')} with ${row.describeCell('sex')}`;
   throw new RowError(`${cells} could count fish or sets. Write the number of males and females.`);
@@ -78,12 +79,41 @@ function reconcileTotal(row: RowReader, parts: Counts, total: number): Counts {
   return { ...parts, unsexed: parts.unsexed + remainder };
 }
 
+/** Adds the fry, juveniles and other unsexed `parts` that `sexedCounts` do not include already. */
+function addUnsexedParts(row: RowReader, sexedCounts: Counts, parts: Counts): Counts {
+  const sexedAdultCount = Math.min(
+    readNumber(row, 'adults'),
+    sexedCounts.male + sexedCounts.female
+  );
+  return {
+    ...sexedCounts,
+    unsexed: Math.max(sexedCounts.unsexed, parts.unsexed - sexedAdultCount),
+  };
+}
+
+/** Adds the sex column's fish, such as `2M 3F` or `pair`, to `parts` that are all unsexed. */
+function addSexColumn(row: RowReader, parts: Counts): Counts {
+  const unit = parseUnit(row.getCell('sex'));
+  if (unit && unit.unsexed > 0) return parts;
+  if (unit && sumCounts(unit) === 1) {
+    row.keepWithWarning('sex', 'doesn’t say which fish');
+    return parts;
+  }
+  return addUnsexedParts(row, readQuantity(row, 'sex')?.counts ?? NO_FISH, parts);
+}
+
 function combineCounts(row: RowReader): Counts {
   const quantity = readQuantity(row, 'quantity');
   const total = quantity && sumCounts(quantity.counts);
   const parts = readParts(row);
-  if (sumCounts(parts) > 0) return total === undefined ? parts : reconcileTotal(row, parts, total);
-  if (quantity?.hasUnit && quantity.counts.unsexed !== total) return quantity.counts;
+  const hasSexedParts = parts.male + parts.female > 0;
+  if (quantity && quantity.counts.unsexed !== total && !hasSexedParts) {
+    return addUnsexedParts(row, quantity.counts, parts);
+  }
+  if (sumCounts(parts) > 0) {
+    const counts = hasSexedParts ? parts : addSexColumn(row, parts);
+    return total === undefined ? counts : reconcileTotal(row, counts, total);
+  }
 
   const sexCounts = readSex(row, total);
   if (!sexCounts) return quantity?.counts ?? NO_FISH;

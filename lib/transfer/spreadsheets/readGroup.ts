@@ -7,7 +7,7 @@ import { EMPTY_TANK_MARKER, unescapeText } from './cellText';
 import { findDateOrder, getDefaultDateOrder, parseCalendarDate } from './dates';
 import { quoteText, RowError } from './errors';
 import { parseMoney } from './measures';
-import { parseAgeClass, parseCount, parseQuantity } from './quantities';
+import { parseAgeClass, parseCount, parseQuantity, parseUnit } from './quantities';
 import { readCounts } from './readCounts';
 import type { RowReader } from './RowReader';
 
@@ -28,6 +28,11 @@ function readPrice(row: RowReader, field: 'askingPrice' | 'costEach'): number | 
   const money = row.parseOptional(field, 'a price per fish', parseMoney);
   if (!money) return null;
   row.assertInRange(field, money.amount, RANGES.price);
+  const unit = row.sheet.conventions.isUnitColumn && parseUnit(row.getCell('sex'));
+  if (unit && sumCounts(unit) > 1) {
+    row.keepWithWarning(field, 'isn’t a price per fish');
+    return null;
+  }
   const { format, currencyNames, addAssumption } = row.sheet;
   const { currency } = money;
   if (currency && !currencyNames.includes(currency.toUpperCase())) {

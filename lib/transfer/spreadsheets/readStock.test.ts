@@ -39,14 +39,24 @@ describe('quantities', () => {
     expect(groups[0]?.counts).toEqual({ male, female, unsexed });
   });
 
-  test.each(['lots', '-3', '2.5', '20-30', '5/7', '1e3', 'males', '?', '0', '', '2000000'])(
-    '"%s" is an error on its line',
-    async (text) => {
-      const { errors, rows } = await readColumn('Qty', ['4', text]);
-      expect(errors.map(({ line }) => line)).toEqual([3]);
-      expect(rows).toHaveLength(1);
-    }
-  );
+  test.each([
+    'lots',
+    '-3',
+    '2.5',
+    '20-30',
+    '5/7',
+    '1e3',
+    'males',
+    '?',
+    '0',
+    '',
+    '2000000',
+    '2 (pair)',
+  ])('"%s" is an error on its line', async (text) => {
+    const { errors, rows } = await readColumn('Qty', ['4', text]);
+    expect(errors.map(({ line }) => line)).toEqual([3]);
+    expect(rows).toHaveLength(1);
+  });
 
   test('an approximate count is kept in the notes', async () => {
     expect((await readColumn('Qty', ['30+'])).groups[0]?.notes).toContain('Qty: 30+');
@@ -62,6 +72,48 @@ describe('quantities', () => {
   test('1.000 beside decimal points is reported as ambiguous', async () => {
     const { errors } = await readSheet('Tank,Fish,Qty,Price\nA,Guppy,1.000,2.50');
     expect(errors[0]?.message).toContain('could be a decimal number or thousands');
+  });
+});
+
+describe('count columns', () => {
+  const readRow = (headers: string, cells: string) =>
+    readSheet(`Tank,Species,${headers}\nA,Guppy,${cells}`);
+
+  test.each([
+    ['M/F', '2/3', 2, 3, 0],
+    ['M/F,Fry', '2/3,10', 2, 3, 10],
+    ['Sex,Fry', 'pair,10', 1, 1, 10],
+    ['Sex,Adults,Fry', '2M 3F,6,10', 2, 3, 11],
+    ['Qty,Fry', '2.3.10,10', 2, 3, 10],
+    ['Qty,Unit', '2,pair', 2, 2, 0],
+    ['Qty (pairs)', '3', 3, 3, 0],
+    ['Qty (males),Qty (females)', '2,3', 2, 3, 0],
+    ['Male,Female,Unsexed juveniles', '2,3,10', 2, 3, 10],
+    ['Males,Females,Price,Total', '2,3,4,20', 2, 3, 0],
+    ['Qty,Sold,Remaining', '30,10,20', 0, 0, 20],
+  ])('%s with %s is %i.%i.%i', async (headers, cells, male, female, unsexed) => {
+    const { rows } = await readRow(headers, cells);
+    expect(rows[0]?.group.counts).toEqual({ male, female, unsexed });
+  });
+
+  test('one gender beside age columns is kept as a note', async () => {
+    const { rows } = await readRow('Sex,Adults,Fry', 'F,2,10');
+    expect(rows[0]?.group.notes).toContain('Sex: F');
+  });
+
+  test('a price whose unit is a pair is kept as a note', async () => {
+    const { rows } = await readRow('Qty,Unit,Price', '3,pair,12');
+    expect(rows[0]?.group).toMatchObject({ askingPrice: null, notes: 'Price: 12' });
+  });
+
+  test('a count column with no field is reported', async () => {
+    const { assumptions } = await readRow('Males,Juvenile males,Sold count', '2,10,4');
+    expect(assumptions).toEqual([expect.stringContaining('“Juvenile males”')]);
+  });
+
+  test('a second header row can repeat its labels', async () => {
+    const { rows } = await readSheet('Tank,Species,Adults,,Young,\n,,M,F,M,F\nA,Guppy,3,4,1,2');
+    expect(rows[0]?.group.counts).toEqual({ male: 3, female: 4, unsexed: 0 });
   });
 });
 

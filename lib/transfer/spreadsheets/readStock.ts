@@ -11,7 +11,7 @@ import { createTimeSlicer } from '@/lib/utils/scheduling';
 import { unescapeText } from './cellText';
 import { detectConventions } from './conventions';
 import { quoteText, RowError } from './errors';
-import type { Layout } from './layout';
+import { listUncountedColumns, type Layout } from './layout';
 import { areTankNamesPerRack, createCellFiller, readLocation } from './locations';
 import type { Table, TableRow } from './parseTable';
 import { joinNotes, listNoteLines, readGroup } from './readGroup';
@@ -110,6 +110,10 @@ export async function readStock(table: Table, layout: Layout, format: Formatter)
     conventions: detectConventions(table, layout, format),
     addAssumption: (topic, message) => assumptions.set(topic, assumptions.get(topic) ?? message),
   };
+  for (const { header } of listUncountedColumns(layout)) {
+    const message = `The numbers under ${quoteText(header)} are kept as notes, not counted as fish. You can change that in Columns.`;
+    sheet.addAssumption(`uncounted ${header}`, message);
+  }
   const dataRows = await listDataRows(table, sheet, reading);
   const hasRackPrefix = areTankNamesPerRack(dataRows.map(({ row }) => row));
   const tanks = new Map<string, ImportedTank>();
