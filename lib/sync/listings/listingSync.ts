@@ -2,6 +2,7 @@ import type { LiveEvent } from '@/lib/api/types';
 import { EMPTY_ACCOUNT_STATE } from '@/lib/domain/listings/accountState';
 import { listListingPhotos } from '@/lib/domain/listings/desiredListing';
 import { NO_RETRY, scheduleRetry } from '@/lib/domain/listings/retry';
+import type { Records } from '@/lib/domain/records';
 import { StorageWriteError } from '@/lib/store/errors';
 import type { Runtime } from '@/lib/store/runtime';
 import { createTaskQueue } from '@/lib/utils/scheduling';
@@ -72,6 +73,7 @@ export function createListingSync({ services, recordStore, settingsStore }: Runt
   async function runPass(scope: AccountScope, isFullSync = false): Promise<void> {
     if (state.getState().phase !== 'connected') return;
     if (isFullSync || getWorkSignature(scope.getContext()) !== '') {
+      const { records } = scope.getContext();
       state.setState({ isSyncing: true });
       try {
         await waitForMerge();
@@ -79,7 +81,7 @@ export function createListingSync({ services, recordStore, settingsStore }: Runt
         await sendPendingChanges(scope);
         state.setState({ failure: null });
       } catch (error) {
-        if (isReportable(error)) await recordFailedAttempt(scope);
+        if (isReportable(error)) await recordFailedAttempt(scope, records);
         throw error;
       } finally {
         state.setState({ isSyncing: false });
@@ -89,8 +91,12 @@ export function createListingSync({ services, recordStore, settingsStore }: Runt
     if (scope.store.state.getState().attemptCount > 0) await scope.store.update(NO_RETRY);
   }
 
-  async function recordFailedAttempt({ store, hasProgress, getContext }: AccountScope) {
-    failedWorkSignature = getWorkSignature(getContext());
+  async function recordFailedAttempt(scope: AccountScope, initialRecords: Records) {
+    const { store, hasProgress } = scope;
+    const context = scope.getContext();
+    // An edit made during the pass may not have been attempted, so it must not await the retry.
+    const hasNewEdits = context.records !== initialRecords;
+    failedWorkSignature = hasNewEdits ? undefined : getWorkSignature(context);
     await store.update((schedule) => scheduleRetry(hasProgress ? NO_RETRY : schedule, new Date()));
   }
 

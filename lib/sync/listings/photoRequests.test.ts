@@ -68,6 +68,31 @@ test('a failing upload does not delay a sale', async () => {
   expect(listings.get(groupId).male).toBe(7);
 });
 
+test('a sale made during an upload is sent as soon as the upload times out', async () => {
+  const { device, listings, groupId } = await connectDevice();
+  jest
+    .spyOn(device.runtime.services.backend, 'uploadPhoto')
+    .mockImplementation(() => new Promise((_, reject) => setTimeout(reject, 5000, NETWORK_ERROR)));
+  await device.addPhoto(groupId);
+  await device.sellMales(groupId, 3);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(listings.get(groupId).male).toBe(7);
+});
+
+test('a photo that always times out does not block the next one', async () => {
+  const { device, photos, groupId } = await connectDevice();
+  const { backend } = device.runtime.services;
+  const { uploadPhoto } = backend;
+  let failingId: string | undefined;
+  backend.uploadPhoto = (photoId, fileUri) => {
+    failingId ??= photoId;
+    return photoId === failingId ? Promise.reject(NETWORK_ERROR) : uploadPhoto(photoId, fileUri);
+  };
+  await device.addPhoto(groupId);
+  const secondId = await device.addPhoto(groupId);
+  expect([...photos.keys()]).toEqual([secondId]);
+});
+
 test('a photo that the server failed to process shows as failed', async () => {
   const { device, server, photos, groupId } = await connectDevice();
   const photo = photos.get(await device.addPhoto(groupId));

@@ -91,9 +91,12 @@ export async function sendPendingChanges(scope: AccountScope): Promise<void> {
     await dropUnknownKeys(groupIds);
   }
 
-  /** Skips photos whose file iCloud has not delivered yet. */
+  /** Skips files that iCloud has not delivered. Failed photos go last, so that they block no other. */
   async function findNextPhoto(): Promise<Photo | undefined> {
-    for (const photo of listWaitingPhotos(scope.getContext())) {
+    const context = scope.getContext();
+    const getRank = ({ id }: Photo) => (context.accountState.uploads[id]?.failure ? 1 : 0);
+    const photos = listWaitingPhotos(context).sort((left, right) => getRank(left) - getRank(right));
+    for (const photo of photos) {
       if (visitedPhotoIds.has(photo.id)) continue;
       visitedPhotoIds.add(photo.id);
       if (await scope.documents.exists(photo.localPath)) return photo;
