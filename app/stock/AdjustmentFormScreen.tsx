@@ -7,6 +7,7 @@ import { CountSheet } from '@/components/stock/CountSheet';
 import { MissingRecordSheet } from '@/components/stock/MissingRecord';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { BAR_MAX_FONT_SCALE } from '@/components/ui/layout';
 import { describeError } from '@/hooks/errorMessages';
 import { useCountForm } from '@/hooks/stock/useCountForm';
 import { ADJUSTMENT_LABELS, describeAdjustment } from '@/hooks/stock/wording';
@@ -56,8 +57,15 @@ function AdjustmentSheet({ adjustment }: { adjustment: StockAdjustment }) {
       subtitle={description}
       form={form}
       areCountsHidden={reason === 'move'}
-      header={
-        errorMessage && <Banner tone="red" title="Nothing was changed" message={errorMessage} />
+      banner={
+        errorMessage && (
+          <Banner
+            tone="red"
+            title="Nothing was changed"
+            message={errorMessage}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          />
+        )
       }
       summary={SUMMARIES[reason]}
       submitLabel="Save changes"

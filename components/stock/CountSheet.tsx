@@ -17,6 +17,8 @@ interface CountSheetProps {
   form: CountForm;
   submitLabel: string;
   summary?: string;
+  /** Rendered in the footer, where it is visible at any scroll position. */
+  banner?: ReactNode;
   /** The sheet closes when this resolves with changes. */
   onSubmit: (values: CountChangeValues) => Promise<RecordChanges | null>;
   groupCounts?: Counts;
@@ -35,6 +37,7 @@ export function CountSheet({
   form: { control, formState, handleSubmit, rules },
   submitLabel,
   summary,
+  banner,
   onSubmit,
   groupCounts,
   areCountsHidden = false,
@@ -51,7 +54,12 @@ export function CountSheet({
       title={title}
       subtitle={subtitle}
       isDirty={formState.isDirty}
-      footer={<SheetSubmit label={submitLabel} summary={summary} onPress={submitForm} />}
+      footer={
+        <>
+          {banner}
+          <SheetSubmit label={submitLabel} summary={summary} onPress={submitForm} />
+        </>
+      }
     >
       {header}
       {!areCountsHidden && (

@@ -14,19 +14,28 @@ interface BannerProps {
   icon?: LucideIcon;
   tone?: Tone;
   onPress?: () => void;
+  /** Limits the text size in a bar that does not scroll. */
+  maxFontSizeMultiplier?: number;
 }
 
-export function Banner({ title, message, icon, tone = 'amber', onPress }: BannerProps) {
+export function Banner({
+  title,
+  message,
+  icon,
+  tone = 'amber',
+  onPress,
+  ...textProps
+}: BannerProps) {
   const { backgroundColor } = useToneColors(tone);
   const content = (
     <>
       {icon && <AppIcon icon={icon} color={tone} size={22} />}
       <View className="flex-1">
-        <AppText variant="rowTitle" color={tone}>
+        <AppText variant="rowTitle" color={tone} {...textProps}>
           {title}
         </AppText>
         {!!message && (
-          <AppText variant="meta" color={tone}>
+          <AppText variant="meta" color={tone} {...textProps}>
             {message}
           </AppText>
         )}
