@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { CountLabel } from '@/components/ui/CountLabel';
+import { CountedContent } from '@/components/ui/CountLabel';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { describeCount, formatSurvival, getCountUnit } from '@/hooks/breeding/wording';
 import { useFormat } from '@/hooks/useFormat';
@@ -95,6 +95,17 @@ export function BroodStages({ timeline, brood, onLogEvent }: BroodStagesProps) {
       text,
     ];
     const appearance = isLatest ? getBroodAppearance(brood, breedingEvent) : DONE_APPEARANCE;
+    const content = (
+      <>
+        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="meta">{subtitle}</AppText>
+        {!!text && (
+          <AppText variant="meta" numberOfLines={2} className="italic">
+            {text}
+          </AppText>
+        )}
+      </>
+    );
     return (
       <StageRow
         key={entryId}
@@ -104,20 +115,15 @@ export function BroodStages({ timeline, brood, onLogEvent }: BroodStagesProps) {
         isLast={isLatest && nextEvents.length === 0}
         onPress={() => navigation.navigate('LogEntryForm', { tankId, entryId })}
       >
-        <View className="flex-1">
-          <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="meta">{subtitle}</AppText>
-          {!!text && (
-            <AppText variant="meta" numberOfLines={2} className="italic">
-              {text}
-            </AppText>
-          )}
-        </View>
-        {countedEntry && (
-          <CountLabel
+        {countedEntry ? (
+          <CountedContent
             count={countedEntry.count}
             unit={survivalText ?? getCountUnit(countedEntry)}
-          />
+          >
+            {content}
+          </CountedContent>
+        ) : (
+          <View className="flex-1">{content}</View>
         )}
       </StageRow>
     );

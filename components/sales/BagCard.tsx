@@ -71,8 +71,12 @@ export function BagCard({
     field: { ref, value: counts, onChange },
     fieldState,
   } = useController({ control, name: `bags.${bagIndex}.counts` });
+  const isLargeText = useIsLargeText();
   const bagName = `bag ${bagIndex + 1}`;
   const genders = GENDERS.filter((gender) => group[gender] > 0 || counts[gender] !== 0);
+  const details = (
+    <AppText variant="meta">{joinDetails(tankName, describeCounts(group, format))}</AppText>
+  );
 
   return (
     <Card className="gap-2">
@@ -81,11 +85,12 @@ export function BagCard({
           <AppText variant="rowTitle" numberOfLines={2}>
             {`${bagIndex + 1}. ${getGroupName(group)}`}
           </AppText>
-          <AppText variant="meta">{joinDetails(tankName, describeCounts(group, format))}</AppText>
+          {!isLargeText && details}
         </View>
         <IconButton icon={CopyPlus} label={`Add another bag like ${bagName}`} onPress={onAddBag} />
         {onRemove && <IconButton icon={Trash} label={`Remove ${bagName}`} onPress={onRemove} />}
       </View>
+      {isLargeText && details}
       <View className="flex-row flex-wrap items-start gap-2">
         {genders.map((gender, index) => (
           <BagCountField

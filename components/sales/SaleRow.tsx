@@ -48,7 +48,7 @@ export const SaleRow = memo(function SaleRow({
       }
       trailingControl={
         canUndo && (
-          <View className="items-end pt-3">
+          <View className="items-end pl-2 pt-3">
             <AppText
               aria-hidden
               variant="rowTitle"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { AppText, TABULAR_FIGURES } from '@/components/ui/AppText';
-import type { RowPosition } from '@/components/ui/layout';
+import { useIsLargeText, type RowPosition } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { describeSale } from '@/hooks/sales/wording';
 import { describeAdjustment, describeCounts, describeFishCount } from '@/hooks/stock/wording';
@@ -54,6 +54,7 @@ interface HistoryRowProps {
 export function HistoryRow({ records, step, position }: HistoryRowProps) {
   const navigation = useNavigation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { event, countsBefore, countsAfter, hasShortfall } = step;
   const content = describeStep(records, step, format);
   const total = sumCounts(countsAfter);
@@ -72,7 +73,7 @@ export function HistoryRow({ records, step, position }: HistoryRowProps) {
       accessibilityLabel={`${content.title}, ${content.subtitle}, leaving ${describeFishCount(total, format)}`}
       onPress={event.kind !== 'adjustment' && event.record.undone ? undefined : openEditor}
       trailing={
-        <View className="items-end">
+        <View className={isLargeText ? 'flex-row flex-wrap items-baseline gap-x-3' : 'items-end'}>
           {difference !== 0 && (
             <AppText
               variant="rowTitle"

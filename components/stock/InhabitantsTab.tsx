@@ -27,23 +27,25 @@ function GroupListHeading({ groupCount, selection }: { groupCount: number; selec
       <AppText role="heading" variant="overline" className="grow font-bold">
         {isActive ? `${selectedIds.length} selected` : formatCount(groupCount, 'group')}
       </AppText>
-      {isActive && (
-        <Button
-          variant="text"
-          size="compact"
-          label={isAllSelected ? 'Deselect all' : 'Select all'}
-          onPress={selection.toggleAll}
-        />
-      )}
-      {(isActive || groupCount > 1) && (
-        <Button
-          variant="text"
-          size="compact"
-          label={isActive ? 'Cancel' : 'Select'}
-          accessibilityLabel={isActive ? 'Cancel selection' : 'Select groups'}
-          onPress={isActive ? selection.exitSelection : selection.enterSelection}
-        />
-      )}
+      <View className="ml-auto flex-row">
+        {isActive && (
+          <Button
+            variant="text"
+            size="compact"
+            label={isAllSelected ? 'Deselect all' : 'Select all'}
+            onPress={selection.toggleAll}
+          />
+        )}
+        {(isActive || groupCount > 1) && (
+          <Button
+            variant="text"
+            size="compact"
+            label={isActive ? 'Cancel' : 'Select'}
+            accessibilityLabel={isActive ? 'Cancel selection' : 'Select groups'}
+            onPress={isActive ? selection.exitSelection : selection.enterSelection}
+          />
+        )}
+      </View>
     </View>
   );
 }

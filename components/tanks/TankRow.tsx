@@ -3,6 +3,7 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { TankBroodPill } from '@/components/breeding/TankBroodPill';
 import { CareStatusPill } from '@/components/logs/CareStatusPill';
@@ -22,6 +23,9 @@ import type { Tank } from '@/lib/domain/schemas';
 import { countFishInTank } from '@/lib/domain/tanks/selectors';
 
 import { describeTank } from './tankText';
+
+/** In a narrower window, a check mark and a thumbnail leave too little width for the text. */
+const MIN_WIDTH_FOR_SELECTION_THUMBNAIL = 380;
 
 /** Memoized apart from its row, which renders again whenever the selection changes. */
 const TankSummary = memo(function TankSummary({
@@ -64,7 +68,9 @@ export const TankRow = memo(function TankRow({ tank, isSelected, onToggle }: Tan
   const navigation = useNavigation();
   const deleteTanks = useDeleteTanks();
   const isSelecting = isSelected !== undefined;
-  const hasThumbnail = !(useIsLargeText() && isSelecting);
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_SELECTION_THUMBNAIL;
+  const hasThumbnail = !(isSelecting && (isLargeText || isNarrow));
 
   return (
     <SwipeRow

@@ -25,6 +25,7 @@ export function getFieldBoxClass(hasError: boolean, isFocused = false): string {
 }
 
 export function FieldError({ message }: { message?: string }) {
+  const isLargeText = useIsLargeText();
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
@@ -32,8 +33,8 @@ export function FieldError({ message }: { message?: string }) {
   if (!message) return null;
   return (
     <View role="alert" className="flex-row gap-1.5">
-      <View className="pt-0.5">
-        <AppIcon icon={CircleAlert} color="red" size={15} />
+      <View className={isLargeText ? 'pt-1.5' : 'pt-0.5'}>
+        <AppIcon icon={CircleAlert} color="red" size={isLargeText ? 22 : 15} />
       </View>
       <AppText variant="meta" color="red" className="shrink">
         {message}

@@ -9,6 +9,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { IconCircle } from './IconCircle';
+import { useIsLargeText } from './layout';
 import { SceneIllustration } from './TankIllustration';
 import { LAGOON_SCENE } from './tankScenes';
 import { useThemeColors, type Tone } from './theme';
@@ -49,12 +50,13 @@ function MessageGraphic({
   tone?: Tone;
 }) {
   const colors = useThemeColors();
+  const sizeClass = useIsLargeText() ? 'size-20' : 'size-40';
   if (kind === 'loading')
     return <ActivityIndicator aria-hidden size="large" color={colors.primary} />;
   const resolvedIcon = icon ?? KIND_DEFAULTS[kind].icon;
   if (resolvedIcon)
     return <IconCircle icon={resolvedIcon} tone={tone ?? KIND_DEFAULTS[kind].tone} size={72} />;
-  return <SceneIllustration scene={LAGOON_SCENE} className="size-40 rounded-full" />;
+  return <SceneIllustration scene={LAGOON_SCENE} className={`${sizeClass} rounded-full`} />;
 }
 
 export function MessageView({

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { getFieldBoxClass } from './FieldFrame';
@@ -34,7 +34,7 @@ export function PickerButton({
       }}
       className={`shrink grow py-1.5 active:opacity-70 ${getFieldBoxClass(hasError)}`}
     >
-      {leading}
+      {!!leading && <View>{leading}</View>}
       <AppText
         color={isPlaceholder ? 'muted' : 'foreground'}
         numberOfLines={2}
@@ -42,7 +42,7 @@ export function PickerButton({
       >
         {text}
       </AppText>
-      {trailing}
+      {!!trailing && <View>{trailing}</View>}
     </Pressable>
   );
 }

@@ -11,14 +11,16 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, className = '' }: SectionHeaderProps) {
-  const layoutClass = useIsLargeText() ? '' : 'flex-row items-end justify-between gap-3';
+  const wrapClass = useIsLargeText() ? 'flex-wrap' : '';
   return (
-    <View className={`-mb-1 mt-1 ${layoutClass} px-0.5 ${className}`}>
+    <View
+      className={`-mb-1 mt-1 flex-row items-end justify-between gap-x-3 px-0.5 ${wrapClass} ${className}`}
+    >
       <AppText role="heading" variant="overline" className="shrink font-bold">
         {title}
       </AppText>
       {!!detail && (
-        <AppText variant="overline" className="shrink-0 font-bold">
+        <AppText variant="overline" className="max-w-full shrink-0 font-bold">
           {detail}
         </AppText>
       )}
