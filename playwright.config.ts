@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL, BROWSER_OPTIONS } from './e2e/support/environment';
 
+// Tests build records in Node, so its calendar dates must be the browser's.
+process.env.TZ = 'America/New_York';
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -16,7 +19,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: process.env.TZ,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
