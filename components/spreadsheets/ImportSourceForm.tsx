@@ -14,6 +14,8 @@ export function ImportSourceForm({ source }: { source: SpreadsheetSource }) {
   const hasPastedText = source.pastedText.trim() !== '';
   return (
     <FormScreen
+      // Remounting resets the scroll offset, so that the failure banner is in the viewport.
+      key={source.failure?.title}
       title="Import a spreadsheet"
       eyebrow="You see a preview first"
       submitLabel="Preview"
