@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { FieldError } from '@/components/ui/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
+import { BAR_MAX_FONT_SCALE } from '@/components/ui/layout';
 import { useFormat } from '@/hooks/useFormat';
 import { MAX_PROMPT_LENGTH } from '@/lib/domain/assistant/request';
 
@@ -36,6 +37,7 @@ export function PromptComposer({ text, isSending, onChangeText, onSend }: Prompt
           placeholder={PLACEHOLDER}
           value={text}
           multiline
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           returnKeyType="send"
           submitBehavior="blurAndSubmit"
           style={{ flex: 1, maxHeight: 120, paddingVertical: 8 }}

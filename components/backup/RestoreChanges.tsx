@@ -32,7 +32,7 @@ const CHANGE_KINDS = [
 ] as const;
 
 const CHANGE_ROW_CLASS =
-  'min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-3.5 py-2';
+  'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1 px-3.5 py-2';
 
 function ChangeRow({ label, counts }: { label: string; counts: ChangeCounts }) {
   const { formatNumber } = useFormat();

@@ -3,7 +3,7 @@ import { memo } from 'react';
 
 import { RecordThumbnail } from '@/components/photos/RecordThumbnail';
 import { Button } from '@/components/ui/Button';
-import type { RowPosition } from '@/components/ui/layout';
+import { useIsLargeText, type RowPosition } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { useAccountActions } from '@/hooks/listings/useAccountActions';
@@ -71,12 +71,15 @@ export const GroupListingRow = memo(function GroupListingRow(props: GroupListing
 export function UnknownListingRow(props: { listing: Listing; position: RowPosition }) {
   const { listing, position } = props;
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { removeListing } = useAccountActions();
   const name = getGroupName(listing);
   return (
     <ListRow
       position={position}
-      leading={<RecordThumbnail ownerId={listing.groupId} className={THUMBNAIL_CLASS} />}
+      leading={
+        !isLargeText && <RecordThumbnail ownerId={listing.groupId} className={THUMBNAIL_CLASS} />
+      }
       title={name}
       subtitle={describeOffer(listing, format, listing.currency)}
       trailingControl={

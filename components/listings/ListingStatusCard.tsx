@@ -4,6 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { useIsLargeText } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { useListingStatus } from '@/hooks/listings/useListingStatus';
@@ -36,6 +37,7 @@ function describeSyncedListing(status: ListingStatus, format: Formatter): string
 export function ListingStatusCard({ groupId }: { groupId: string }) {
   const navigation = useNavigation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const sync = useListingSync();
   const hasListings = useHasListings();
   const pendingCause = useOnlineState(describePendingCause);
@@ -63,7 +65,7 @@ export function ListingStatusCard({ groupId }: { groupId: string }) {
       />
       {photoFailureCode !== undefined && (
         <ListRow
-          icon={ImageOff}
+          icon={isLargeText ? undefined : ImageOff}
           tone="red"
           title={describeFailedPhotos(status, format)}
           subtitle={describePhotoFailureCause(photoFailureCode)}

@@ -5,6 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
+import { Fragment } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +13,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { ButtonRow, FooterBar } from '@/components/ui/FooterBar';
 import { HeaderStats } from '@/components/ui/HeaderStats';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsLargeText } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { HeaderButton, ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -55,6 +57,7 @@ function PublicPageRow({ account: { shopEnabled, shopName, shopUrl } }: { accoun
 
 export function ListingsOverview({ account, isExpired }: { account: Account; isExpired: boolean }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { syncNow } = useAccountActions();
   const isSyncing = useOnlineState((state) => state.isSyncing);
   const { statuses, unknownListings } = useListingOverview();
@@ -63,6 +66,9 @@ export function ListingsOverview({ account, isExpired }: { account: Account; isE
   );
   const unlisted = statuses.slice(listed.length);
   const openAccount = () => navigation.navigate('OnlineAccount');
+  // At large text sizes the buttons overflow a row, so `FooterBar` stacks them.
+  const ButtonContainer = isLargeText ? Fragment : ButtonRow;
+  const mainButtonClass = isLargeText ? '' : 'flex-1';
 
   return (
     <Screen>
@@ -112,25 +118,25 @@ export function ListingsOverview({ account, isExpired }: { account: Account; isE
         )}
       </ListingList>
       <FooterBar>
-        <ButtonRow>
+        <ButtonContainer>
           <Button variant="secondary" label="Disconnect" onPress={openAccount} />
           {isExpired ? (
             <Button
-              className="flex-1"
+              className={mainButtonClass}
               icon={KeyRound}
               label="Reconnect"
               onPress={() => navigation.navigate('SignIn')}
             />
           ) : (
             <Button
-              className="flex-1"
+              className={mainButtonClass}
               icon={RefreshCw}
               label="Sync now"
               isLoading={isSyncing}
               onPress={syncNow}
             />
           )}
-        </ButtonRow>
+        </ButtonContainer>
       </FooterBar>
     </Screen>
   );

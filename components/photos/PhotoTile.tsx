@@ -12,7 +12,7 @@ import type { Photo } from '@/lib/domain/schemas';
 import { PhotoImage } from './PhotoImage';
 
 export const TILE_GAP = 8;
-export const STRIP_TILE_SIZE = 96;
+export const STRIP_TILE_SIZE = 92;
 
 interface PhotoTileProps {
   photo: Photo;

@@ -16,6 +16,7 @@ import {
 } from '@/components/ui/FormControls';
 import { FormSection } from '@/components/ui/FormScreen';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { useIsLargeText } from '@/components/ui/layout';
 import type { SelectOption } from '@/components/ui/OptionList';
 import type { ReminderFormValues } from '@/hooks/reminders/reminderFormSchema';
 import { useAllRecords } from '@/hooks/useRecords';
@@ -71,6 +72,7 @@ export function ReminderFields<Output>({
   form: UseFormReturn<ReminderFormValues, unknown, Output>;
 }) {
   const { control } = form;
+  const isLargeText = useIsLargeText();
   const records = useAllRecords();
   const targetOptions = useMemo(() => listTargetOptions(records), [records]);
   const [title, targetId, repeat, createsMaintenance] = useWatch({
@@ -127,7 +129,7 @@ export function ReminderFields<Output>({
             name="createsMaintenance"
             label="Log maintenance"
             description={isForRoom ? 'In every tank of the room' : 'In the tank’s log'}
-            icon={NotebookPen}
+            icon={isLargeText ? undefined : NotebookPen}
             tone="cyan"
             isFlush
           />
