@@ -43,7 +43,7 @@ export const scenes: Record<string, Scene> = {
       app,
       [0, 1, 2].map((variant) => createImageFile(variant))
     );
-    await app.getButton('Add photo').scrollIntoViewIfNeeded();
+    await app.getButton('Add photo').evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
     await capture('photo-strip');
     await app.tap('Back');
     await app.tap('Back');
