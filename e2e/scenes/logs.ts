@@ -9,8 +9,7 @@ import { NO_FISH } from '@/lib/domain/stock/counts';
 import { moveStock } from '@/lib/domain/stock/moves';
 
 function buildLongNameRecords() {
-  // Calendar dates use Node's time zone, which can be a day ahead of the browser's.
-  const builder = new FishRoomBuilder(subDays(new Date(), 1));
+  const builder = new FishRoomBuilder();
   const tankId = builder.addTank('Grow-out for the second generation of long-finned super reds');
   const toTankId = builder.addTank('Quarantine tank on the shelf above the washing machine');
   const species = { commonName: 'Super red long-finned bristlenose pleco', variant: 'Calico line' };
