@@ -17,6 +17,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import type { Services } from '@/lib/services/services';
 import { createRuntime, type Runtime } from '@/lib/store/runtime';
+import { pauseBackgroundWork } from '@/lib/utils/scheduling';
 
 void preventAutoHideAsync();
 
@@ -25,6 +26,12 @@ const QUERY_DEFAULTS = {
   queries: { networkMode: 'always', retry: false },
   mutations: { networkMode: 'always' },
 } as const;
+
+/** Sees every touch and claims none. */
+function observeTouch(): boolean {
+  pauseBackgroundWork();
+  return false;
+}
 
 export function AppRoot({ runtime }: { runtime: Runtime }) {
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
@@ -41,7 +48,7 @@ export function AppRoot({ runtime }: { runtime: Runtime }) {
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView>
+        <GestureHandlerRootView onStartShouldSetResponderCapture={observeTouch}>
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider appearance={appearance}>

@@ -10,7 +10,7 @@ import type { Selector } from '@/lib/domain/selectors';
 import { searchGroups, selectOverviewGroups } from '@/lib/domain/stock/search';
 import { searchTanks } from '@/lib/domain/tanks/search';
 import { selectTanks } from '@/lib/domain/tanks/selectors';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
+import { createBackgroundSlicer } from '@/lib/utils/scheduling';
 
 import { useAreLogsLoaded } from './useRecords';
 import { useRuntime } from './useRuntime';
@@ -42,7 +42,7 @@ export function useSelectorWarming(): void {
           getCareSummary(records, id)
     );
     void (async () => {
-      const yieldIfDue = createTimeSlicer();
+      const yieldIfDue = createBackgroundSlicer();
       for (const selector of [...tankSelectors, ...SELECTORS]) {
         selector(state.getState().records);
         await yieldIfDue();

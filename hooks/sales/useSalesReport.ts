@@ -30,9 +30,11 @@ export function useSalesReport({ unit, offset }: PeriodSelection) {
     const period = unit === 'all' ? undefined : getPeriod(unit, offset, calendar);
     const sales = period ? listSalesInPeriod(allSales, period) : allSales;
     const barUnit = period?.unit ?? 'year';
-    const bars = listChartPeriods(barUnit, offset, calendar).map((barPeriod) => ({
+    const barPeriods = listChartPeriods(barUnit, offset, calendar);
+    const chartSales = allSales.filter(({ soldAt }) => soldAt >= (barPeriods[0]?.startDate ?? ''));
+    const bars = barPeriods.map((barPeriod) => ({
       period: barPeriod,
-      total: sumSales(listSalesInPeriod(allSales, barPeriod)),
+      total: sumSales(listSalesInPeriod(chartSales, barPeriod)),
     }));
     return {
       period,

@@ -1,7 +1,7 @@
 import type { RecordTable, Shard } from '@/lib/domain/recordTable';
 import type { BaseRecord } from '@/lib/domain/schemas';
 import { memoizeByIdentity } from '@/lib/domain/selectors';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
+import { createBackgroundSlicer } from '@/lib/utils/scheduling';
 
 /** Keeps sums of milliseconds exact in a double. */
 const MODULUS = 2 ** 50;
@@ -17,7 +17,7 @@ const sumUpdateTimes = memoizeByIdentity((shard: Shard<BaseRecord>) => {
  * edit advances `updatedAt`. Only a merged tie keeps it, and the winner is in its writer's file.
  */
 export const computeRevision = memoizeByIdentity(async (table: RecordTable<BaseRecord>) => {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createBackgroundSlicer();
   let sum = 0;
   for (const shard of table.shards) {
     if (shard.size === 0) continue;

@@ -9,7 +9,7 @@ import {
   type RecordType,
 } from '@/lib/domain/schemas';
 import { SCHEMA_VERSION } from '@/lib/store/migrations';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
+import { createBackgroundSlicer } from '@/lib/utils/scheduling';
 
 /*
  * A record file is one JSON document that holds all records of one type, tombstones included. The
@@ -54,7 +54,7 @@ export async function writeRecordFile<Type extends RecordType>(
   table: RecordTable<RecordOf<Type>>,
   writeChunk: (text: string) => void | Promise<void>
 ): Promise<void> {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createBackgroundSlicer();
   const header = {
     format: FORMAT_NAME,
     version: RECORD_FILE_VERSION,
@@ -100,7 +100,7 @@ export function createRecordFileParser<Type extends RecordType>(
   type: Type,
   knownRecords?: RecordTable<RecordOf<Type>>
 ): RecordFileParser<Type> {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createBackgroundSlicer();
   const records: RecordOf<Type>[] = [];
   let expectedCount: number | undefined;
   let hasFooter = false;

@@ -15,6 +15,27 @@ export function createTimeSlicer(): () => Promise<void> {
   };
 }
 
+/** Long enough for a tap's save and screen transition. */
+const TOUCH_PAUSE_MS = 400;
+let touchPause: Promise<void> | undefined;
+
+/** Call it on each touch: tasks that use `createBackgroundSlicer` then wait for a moment. */
+export function pauseBackgroundWork(): void {
+  const pause = new Promise<void>((resolve) => setTimeout(resolve, TOUCH_PAUSE_MS)).then(() => {
+    if (touchPause === pause) touchPause = undefined;
+  });
+  touchPause = pause;
+}
+
+/** As `createTimeSlicer`, for work that no touch waits for: it also gives way to touches. */
+export function createBackgroundSlicer(): () => Promise<void> {
+  const yieldIfDue = createTimeSlicer();
+  return async () => {
+    await yieldIfDue();
+    while (touchPause) await touchPause;
+  };
+}
+
 export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. */

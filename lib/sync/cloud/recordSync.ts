@@ -6,7 +6,7 @@ import type { DeviceStore } from '@/lib/store/deviceStore';
 import type { RecordStore } from '@/lib/store/recordStore';
 import { computeRevision } from '@/lib/store/revision';
 import { parseRecordFile, RecordFileError, serializeRecordFile } from '@/lib/transfer/recordFile';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
+import { createBackgroundSlicer } from '@/lib/utils/scheduling';
 
 import { getDeviceDirectory, type SyncCursor } from './cursor';
 
@@ -78,7 +78,7 @@ export async function mergeFiles(
       skipReasons.push(result);
       continue;
     }
-    const yieldIfDue = createTimeSlicer();
+    const yieldIfDue = createBackgroundSlicer();
     for (const [index, record] of result.entries()) {
       const current = winners[type].get(record.id) ?? records[type].get(record.id);
       if (isNewerRecord(record, current)) winners[type].set(record.id, record);

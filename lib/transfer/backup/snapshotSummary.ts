@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Records } from '@/lib/domain/records';
 import { RECORD_TYPES, type BaseRecord, type RecordType } from '@/lib/domain/schemas';
 import { computeRevision } from '@/lib/store/revision';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
+import { createBackgroundSlicer } from '@/lib/utils/scheduling';
 
 export type RecordCounts = Partial<Record<RecordType, number>>;
 
@@ -25,7 +25,7 @@ export async function computeRecordsRevision(records: Records): Promise<string> 
 }
 
 export async function summarizeRecords(records: Records): Promise<SnapshotSummary> {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createBackgroundSlicer();
   const recordCounts: SnapshotSummary['recordCounts'] = {};
   const newestRecords: SnapshotSummary['newestRecords'] = {};
   for (const type of RECORD_TYPES) {

@@ -1,5 +1,5 @@
 import type { FileStore, ReadableFile } from '@/lib/services/files';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
+import { createBackgroundSlicer } from '@/lib/utils/scheduling';
 
 import { guardWrite } from './errors';
 
@@ -26,7 +26,7 @@ export function scaleProgress(
 
 export function createFileSource(file: ReadableFile, start = 0, length = file.size): ByteSource {
   return async (sink) => {
-    const yieldIfDue = createTimeSlicer();
+    const yieldIfDue = createBackgroundSlicer();
     for (let offset = 0; offset < length; offset += CHUNK_BYTES) {
       await sink(await file.readRange(start + offset, Math.min(CHUNK_BYTES, length - offset)));
       await yieldIfDue();
@@ -43,7 +43,7 @@ export async function writeFileAtomically(
   { path, temporaryPath }: { path: string; temporaryPath: string },
   source: ByteSource
 ): Promise<void> {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createBackgroundSlicer();
   try {
     const writer = await guardWrite(path, () => files.openWriter(temporaryPath));
     try {
