@@ -79,10 +79,12 @@ export function StockScreen() {
         )}
       </ScreenHeader>
       <FlatList
+        // A new list starts at the top, and renders one screen of matches before the rest.
+        key={deferredQuery}
         data={rows}
         extraData={selection}
-        initialNumToRender={9}
-        windowSize={5}
+        initialNumToRender={6}
+        windowSize={3}
         keyExtractor={(row) => ('groups' in row ? `species ${row.key}` : row.id)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
