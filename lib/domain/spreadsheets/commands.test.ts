@@ -81,6 +81,41 @@ test('a second import does not bring back a tank that was emptied and deleted', 
   expect(countChanges(await importSheet(builder, SHEET))).toBe(0);
 });
 
+test('ids are those that version 1.0.0 derived', async () => {
+  const changes = await importSheet(new FishRoomBuilder(), 'Room,Tank,Fish,Qty\nShed,A1,Guppy,1');
+  const { room, tank, stockGroup, stockAdjustment } = changes;
+  expect([room, tank, stockGroup, stockAdjustment].map((items) => items?.[0]?.id)).toEqual([
+    '681ccb29-80f4-53f7-b3fb-63ed2d335d66',
+    '61d14a5e-765c-5de6-8ee4-42df63c6a704',
+    '838f5772-21f8-5e7f-9d4e-bab6f797a44e',
+    'bf821ebb-ade9-576e-bbc6-75d8dd1f9d31',
+  ]);
+});
+
+test.each([
+  [
+    'room headings',
+    'Tank,Species,Qty\nShed,empty,\n1,Guppy,3\nLoft,empty,\n1,Guppy,4',
+    'Tank,Species,Qty\nShed,,\n1,Guppy,3\nLoft,,\n1,Guppy,4',
+  ],
+  ['a genus column', 'Tank,Species,Qty\n1,wingei,7', 'Tank,Genus,Species,Qty\n1,Poecilia,wingei,7'],
+])(
+  'a sheet with %s that version 1.0.0 imported adds no fish',
+  async (_name, formerReading, text) => {
+    const builder = new FishRoomBuilder();
+    await importSheet(builder, formerReading);
+    await importSheet(builder, text);
+    expect(getFishCount(builder)).toBe(7);
+  }
+);
+
+test('a room’s tank is not taken for another sheet’s tank of the same number', async () => {
+  const builder = new FishRoomBuilder();
+  await importSheet(builder, 'Tank,Species,Qty\n1,Guppy,3');
+  await importSheet(builder, 'Tank,Species,Qty\nShed\n1,Guppy,4\n2,Molly,5');
+  expect(getFishCount(builder)).toBe(12);
+});
+
 test('identical rows are separate groups', async () => {
   const builder = new FishRoomBuilder();
   await importSheet(builder, 'Tank,Species,Qty\nA,Betta,1\nA,Betta,1');

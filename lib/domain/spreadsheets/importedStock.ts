@@ -19,10 +19,19 @@ export interface ImportedTank {
   groups: ImportedGroup[];
 }
 
+/** The names from which version 1.0.0, which read no headings and no genus, derived a row's id. */
+export interface FormerNames {
+  roomName: string;
+  tankName: string;
+  commonName: string;
+}
+
 export interface ImportedStock {
   /** Rooms that have a row of their own, with no tank. */
   emptyRoomNames: string[];
   tanks: ImportedTank[];
+  /** In the spreadsheet's order, for the rows whose names can differ from those. */
+  formerNames: Map<ImportedGroup, FormerNames>;
 }
 
 export function getTankKey(tank: Pick<ImportedTank, 'roomName' | 'name' | 'ordinal'>): string {

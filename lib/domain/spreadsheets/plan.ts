@@ -65,6 +65,39 @@ function getCohortKey(group: GroupIdentity): string {
   return `${getSpeciesKey(group)}\n${group.ageClass}\n${group.bornAt ?? ''}`;
 }
 
+/** Returns a function to call on each row in order: identical rows get different ids. */
+function createGroupIdResolver(records: Records) {
+  const countOccurrence = createOccurrenceCounter();
+  const isVisible = (id: string) => !!findGroup(records, id);
+  return (tankKey: string, group: GroupIdentity): string => {
+    const key = `${tankKey}\n${getCohortKey(group)}`;
+    return resolveImportId(records, 'stockGroup', `${key}\n${countOccurrence(key)}`, isVisible);
+  };
+}
+
+/**
+ * Pairs rows with the groups that an import created under their `formerNames`. Those names lack the
+ * room, so the matches count only when most rows have one: a few can come from another spreadsheet.
+ */
+async function matchFormerImport(records: Records, stock: ImportedStock, rows: PlannedGroup[]) {
+  if (records.stockGroup.size === 0 || stock.formerNames.size === 0) return;
+  const yieldIfDue = createTimeSlicer();
+  const resolveGroupId = createGroupIdResolver(records);
+  const formerGroups = new Map<ImportedGroup, StockGroup | undefined>();
+  for (const [source, { roomName, tankName, commonName }] of stock.formerNames) {
+    const tankKey = getTankKey({ roomName, name: tankName, ordinal: 1 });
+    formerGroups.set(
+      source,
+      findGroup(records, resolveGroupId(tankKey, { ...source, commonName }))
+    );
+    await yieldIfDue();
+  }
+  const unmatchedRows = rows.filter((row) => !row.recordedGroup && formerGroups.has(row.source));
+  const matchCount = unmatchedRows.filter(({ source }) => formerGroups.get(source)).length;
+  if (matchCount * 2 <= unmatchedRows.length) return;
+  for (const row of unmatchedRows) row.recordedGroup = formerGroups.get(row.source);
+}
+
 /**
  * Pairs each row that no earlier import created with a group of its species that is or was in its
  * tank. Groups of the same age pair first, and a group pairs with one row per tank.
@@ -114,8 +147,7 @@ function planRooms(records: Records, tanks: PlannedTank[], emptyRoomNames: strin
 export async function planImport(records: Records, stock: ImportedStock): Promise<ImportPlan> {
   const yieldIfDue = createTimeSlicer();
   const resolveTankId = createTankIdResolver(records);
-  const countOccurrence = createOccurrenceCounter();
-  const isGroupVisible = (id: string) => !!findGroup(records, id);
+  const resolveGroupId = createGroupIdResolver(records);
   const tanks: PlannedTank[] = [];
 
   for (const tank of stock.tanks) {
@@ -123,9 +155,7 @@ export async function planImport(records: Records, stock: ImportedStock): Promis
     const tankKey = getTankKey(tank);
     const groups: PlannedGroup[] = [];
     for (const source of tank.groups) {
-      const key = `${tankKey}\n${getCohortKey(source)}`;
-      const uniqueKey = `${key}\n${countOccurrence(key)}`;
-      const id = resolveImportId(records, 'stockGroup', uniqueKey, isGroupVisible);
+      const id = resolveGroupId(tankKey, source);
       // Two devices that import one file before they sync then write one adjustment, not two.
       const adjustmentId = deriveImportId('stockAdjustment', id);
       groups.push({ id, adjustmentId, tankId, source, recordedGroup: findGroup(records, id) });
@@ -135,10 +165,9 @@ export async function planImport(records: Records, stock: ImportedStock): Promis
     await yieldIfDue();
   }
 
-  matchRecordedGroups(
-    records,
-    tanks.flatMap((tank) => tank.groups)
-  );
+  const rows = tanks.flatMap((tank) => tank.groups);
+  await matchFormerImport(records, stock, rows);
+  matchRecordedGroups(records, rows);
   for (const tank of tanks) {
     // A tank that was deleted after its fish left stays deleted.
     const isNeeded = tank.groups.length === 0 || tank.groups.some((row) => !row.recordedGroup);

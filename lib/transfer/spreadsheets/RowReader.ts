@@ -24,6 +24,9 @@ export interface SheetContext {
   addAssumption: (topic: string, message: string) => void;
 }
 
+/** The values that the headings above a row give to its blank cells. */
+export type Section = Partial<Record<Field, string>>;
+
 /** Reads one row's cells by field, and collects what they add to the notes. */
 export class RowReader {
   /** In the keeper's words: cells that were kept in the notes because they could not be read. */
@@ -32,7 +35,8 @@ export class RowReader {
 
   constructor(
     readonly sheet: SheetContext,
-    private readonly cells: readonly string[]
+    private readonly cells: readonly string[],
+    readonly section: Section = {}
   ) {}
 
   hasColumn(field: Field): boolean {
@@ -41,13 +45,13 @@ export class RowReader {
 
   /** Still escaped, so that markers can be told from names. */
   getRawCell(field: Field): string {
-    return this.cells[this.sheet.columnIndexes.get(field) ?? -1] ?? '';
+    return this.cells[this.sheet.columnIndexes.get(field) ?? -1] || (this.section[field] ?? '');
   }
 
   /** Empty for a placeholder such as `-` or `n/a`. */
   getCell(field: Field): string {
     const text = this.getRawCell(field);
-    return BLANK_MARKER.test(text) ? '' : unescapeText(text);
+    return !text || BLANK_MARKER.test(text) ? '' : unescapeText(text);
   }
 
   getLabel(field: Field, maxLength: number): string {

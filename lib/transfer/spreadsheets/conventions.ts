@@ -14,10 +14,11 @@ import {
   type VolumeUnit,
 } from './measures';
 import type { Table } from './parseTable';
+import { findHeaderBasis, type PriceBasis } from './prices';
 import { isBreederNotation } from './quantities';
 
 const TEMPERATURE_FIELDS = ['temperature', 'temperatureMin', 'temperatureMax'] as const;
-const DECIMAL_FIELDS = [
+export const DECIMAL_FIELDS = [
   ...['askingPrice', 'costEach', 'capacity', 'lightingWatts', 'photoperiodH'],
   ...TEMPERATURE_FIELDS,
 ] as const satisfies Field[];
@@ -35,6 +36,7 @@ export interface Conventions {
   capacityCellUnit: VolumeUnit | undefined;
   temperatureHeaderUnit: TemperatureUnit | undefined;
   temperatureCellUnit: TemperatureUnit | undefined;
+  priceHeaderBases: Record<'askingPrice' | 'costEach', PriceBasis | undefined>;
   isBreederColumn: boolean;
   /** True when the sex column is headed `Unit`, so that `2` with `pair` is two pairs. */
   isUnitColumn: boolean;
@@ -89,6 +91,10 @@ export function detectConventions(table: Table, layout: Layout, format: Formatte
     temperatureCellUnit: findUnanimous(
       temperatures.map((range) => range && (range.unit ?? inferTemperatureUnit(range.max)))
     ),
+    priceHeaderBases: {
+      askingPrice: findHeaderBasis(getHeader('askingPrice')),
+      costEach: findHeaderBasis(getHeader('costEach')),
+    },
     isBreederColumn:
       /\bm ?[./:] ?f\b/i.test(getHeader('quantity')) ||
       listValues('quantity').some(isBreederNotation),

@@ -24,6 +24,8 @@ const FIELD_DEFINITIONS = {
     'Scientific name',
     'scientific name|scientific|latin name|latin|sci name|binomial|genus species|taxon|wissenschaftlicher name|species|species name',
   ],
+  genus: ['Genus', 'genus|genus name|gattung|genero'],
+  epithet: ['Species after the genus', 'epithet|specific epithet|species epithet'],
   variant: [
     'Variant',
     'variant|strain|variety|strain variety|variety strain|strain name|morph|color morph|colour morph|line|bloodline|color|colour|color form|colour form|form|pattern|variante|zuchtform|stamm|breed|type',
@@ -63,6 +65,10 @@ const FIELD_DEFINITIONS = {
   askingPrice: [
     'Asking price',
     'asking price|asking|sale price|selling price|sell price|sell for|list price|price|unit price|retail price|retail|verkaufspreis|preis|prix|prijs|precio',
+  ],
+  priceUnit: [
+    'What the price is for',
+    'price unit|price per|priced per|sold as|sold per|sold by|sold in|per',
   ],
   listForSale: ['Listed for sale', 'listed for sale|list for sale'],
   saleQuantity: ['Number listed', 'number listed'],
@@ -110,9 +116,10 @@ const SYMBOL_HEADERS: [RegExp, string][] = [
   [/^[#\s]*♀[\ufe0f♀]*$/, 'female'],
   [/^[°º]\s?[cf]$/i, 'temperature'],
 ];
-/** A price per pair, or in all, is not a price per fish. */
+/** A price per pair, or in all, is not a price per fish. See `findSetPriceHeader`. */
 const BULK_QUALIFIER =
   /\b(?:price|cost|paid)\b.*\b(?:pairs?|pr|trios?|total|lot|bag|group|all|\d+)\b/;
+const SET_QUALIFIER = /(?:\b(?:per|pro|for|an?) )*\b(?:pair|pr|paar|trio|dozen)\b/i;
 /** `Qty (pairs)` counts pairs, so its parenthesis is no unit to ignore. */
 const QUALIFIED_COUNT =
   /^(?:qty|quantity|count|number|no) ([mf]|(?:fe)?males?|unsexed|pairs?|trios?|fry|juveniles?|adults?)$/;
@@ -142,6 +149,13 @@ export function findKnownHeader(text: string): string | undefined {
   return candidates
     .flatMap((candidate) => [candidate, candidate.replace(/(\w{3})s$/, '$1')])
     .find((candidate) => KNOWN_HEADERS.has(candidate));
+}
+
+/** The known header that remains of `Price per pair` or `Trio price` without its set. */
+export function findSetPriceHeader(text: string): string | undefined {
+  const words = text.replace(/([a-z])([A-Z])|_/g, '$1 $2');
+  const remainder = words.replace(SET_QUALIFIER, ' ');
+  return remainder === words ? undefined : findKnownHeader(remainder.trim());
 }
 
 export function countKnownHeaders(cells: readonly string[]): number {

@@ -6,16 +6,21 @@ import {
   countKnownHeaders,
   FIELDS,
   findKnownHeader,
+  findSetPriceHeader,
   listFieldHeaders,
   type Field,
 } from './headers';
 import { parseCapacity } from './measures';
 import { assertWithinRowLimit, MAX_PREAMBLE_ROWS, type Table, type TableRow } from './parseTable';
+import { listSetSizes, parsePriceBasis } from './prices';
 import { parseAgeClass, parseQuantity } from './quantities';
+import { isEpithet, startsWithGenus } from './scientificNames';
 
 const SAMPLE_ROW_COUNT = 200;
 const UNIT_LABEL =
   /^(?:[([].+[)\]]|[°º] ?[cf]|l|lit(?:er|re)s|(?:us )?gal(?:lons)?|[$€£]|usd|eur|gbp|each)$/i;
+
+const SPECIES_HEADER = /^(?:species|species name|fish species|art|soort|espece|especie)$/;
 
 const COUNT_WORD =
   /\b(?:(?:fe)?males?|[mf]|unsexed|fry|juv\w*|adults?|pairs?|trios?|qty|quantity|count|total)\b/;
@@ -24,6 +29,13 @@ const NON_STOCK_WORD = /\b(?:price|cost|paid|value|sold|dead|died|lost|min|max|t
 export const COUNT_FIELDS = [
   ...['male', 'female', 'unsexed', 'fry', 'juveniles', 'adults'],
   ...['pairs', 'trios', 'quantity'],
+] as const satisfies Field[];
+
+export const SPECIES_FIELDS = [
+  'commonName',
+  'scientificName',
+  'genus',
+  'epithet',
 ] as const satisfies Field[];
 
 /** `extra` keeps the cell in the notes, after its header; `ignored` discards it. */
@@ -92,7 +104,38 @@ function isPlausible(field: Field, header: string, { samples }: Column, previous
     return isMostly(samples, (text) => parseQuantity(text, true));
   }
   if (field === 'sex' && header === 'unit') return samples.some((text) => /pair|trio/i.test(text));
+  if (field === 'priceUnit') {
+    return isMostly(
+      samples,
+      (text) => !/^\d/.test(text) && (parsePriceBasis(text) ?? listSetSizes(text)[0])
+    );
+  }
   return true;
+}
+
+/** Beside a genus, a `Species` column holds the second half of the name, or else a common name. */
+function claimEpithetColumn(columns: Column[]): void {
+  const genusColumn = columns.find(({ role }) => role === 'genus');
+  if (!genusColumn || columns.some(({ role }) => role === 'epithet')) return;
+  const isCommonName = (text: string) =>
+    !isEpithet(text) && !genusColumn.samples.some((genus) => startsWithGenus(text, genus));
+  const column = columns.find(
+    ({ header, role, samples }) =>
+      SPECIES_HEADER.test(findKnownHeader(header) ?? '') &&
+      (role !== 'commonName' || !isMostly(samples, isCommonName))
+  );
+  if (column) column.role = 'epithet';
+}
+
+/** `Price per pair` is the price column only where no column has the price of one fish. */
+function claimSetPriceColumns(columns: Column[]): void {
+  for (const field of ['costEach', 'askingPrice'] as const) {
+    const column = columns.find(
+      ({ header, role }) =>
+        role === 'extra' && listFieldHeaders(field).includes(findSetPriceHeader(header) ?? '')
+    );
+    if (column && !columns.some(({ role }) => role === field)) column.role = field;
+  }
 }
 
 function guessRoles(columns: Column[]): void {
@@ -127,12 +170,15 @@ function guessRoles(columns: Column[]): void {
   }
   for (const field of FIELDS) listFieldHeaders(field).some((header) => claimColumn(field, header));
   if (!findColumn('sex')) claimColumn('sex', 'unit');
+  if (!findColumn('priceUnit')) claimColumn('priceUnit', 'unit');
+  claimSetPriceColumns(columns);
 
   // A keeper of one species may list only strains.
   const variantColumn = findColumn('variant');
   if (variantColumn && hasCounts && !findColumn('commonName') && !findColumn('scientificName')) {
     variantColumn.role = 'commonName';
   }
+  claimEpithetColumn(columns);
 }
 
 /** Guesses each column's field from the header at `headerIndex`. */
@@ -181,5 +227,5 @@ export function listUncountedColumns({ columns }: Layout): Column[] {
 }
 
 export function hasNameColumn({ columns }: Layout): boolean {
-  return columns.some(({ role }) => ['tank', 'commonName', 'scientificName'].includes(role));
+  return columns.some(({ role }) => ['tank', ...SPECIES_FIELDS].includes(role));
 }

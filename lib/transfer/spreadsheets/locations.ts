@@ -2,18 +2,24 @@ import { MAX_NAME_LENGTH } from '@/lib/domain/limits';
 import { getNameKey } from '@/lib/domain/spreadsheets/tankKeys';
 
 import { DITTO_MARKER } from './cellText';
+import { SPECIES_FIELDS } from './layout';
 import type { RowReader, SheetContext } from './RowReader';
+import { isEpithet } from './scientificNames';
 
 const DEFAULT_TANK_NAME = 'Imported fish';
 
 /**
  * Returns a function to call on each data row in order. It replaces ditto marks, and the blank
- * room, rack and tank cells that continue the row above, with that row's cells.
+ * room, rack, tank and genus cells that continue the row above, with that row's cells.
  */
 export function createCellFiller({ columnIndexes, conventions }: SheetContext) {
-  const [roomIndex = -1, rackIndex = -1, tankIndex = -1] = ['room', 'rack', 'tank'].map((field) =>
-    columnIndexes.get(field)
-  );
+  const [roomIndex = -1, rackIndex = -1, tankIndex = -1, genusIndex = -1, epithetIndex = -1] = [
+    'room',
+    'rack',
+    'tank',
+    'genus',
+    'epithet',
+  ].map((field) => columnIndexes.get(field));
   let previousCells: readonly string[] = [];
   return (sourceCells: readonly string[]): string[] => {
     const cells = sourceCells.map((text, index) =>
@@ -30,6 +36,8 @@ export function createCellFiller({ columnIndexes, conventions }: SheetContext) {
     if (isSameTank || conventions.isRoomContinued) continueCell(roomIndex);
     if (isSameRoom) continueCell(rackIndex);
     if (isSameTank) continueCell(tankIndex);
+    const epithet = cells[epithetIndex] ?? '';
+    if (/^[a-z]/.test(epithet) && isEpithet(epithet)) continueCell(genusIndex);
     previousCells = cells;
     return cells;
   };
@@ -47,12 +55,16 @@ export function areTankNamesPerRack(rows: readonly RowReader[]): boolean {
   });
 }
 
+/** Empty for the names that stand for no room. */
+export function parseRoomName(text: string): string {
+  return /^(?:unassigned|no room)$/i.test(text) ? '' : text;
+}
+
 /** `name` is empty when the row names no tank. */
 export function readLocation(row: RowReader, hasRackPrefix: boolean) {
-  const roomText = row.getLabel('room', MAX_NAME_LENGTH);
-  const roomName = /^(?:unassigned|no room)$/i.test(roomText) ? '' : roomText;
+  const roomName = parseRoomName(row.getLabel('room', MAX_NAME_LENGTH));
   const ordinal = Number(row.getCell('tankOrdinal')) || 1;
-  if (!row.hasColumn('tank') && row.getCell('commonName') + row.getCell('scientificName')) {
+  if (!row.hasColumn('tank') && SPECIES_FIELDS.some((field) => row.getCell(field))) {
     const message = `No column names a tank, so the fish go into a tank called “${DEFAULT_TANK_NAME}”.`;
     row.sheet.addAssumption('tank', message);
     return { roomName, name: DEFAULT_TANK_NAME, ordinal };

@@ -2,17 +2,12 @@ import { parseDecimal, roundTo, type DecimalMark } from '@/lib/utils/numbers';
 import type { CapacityUnit, TemperatureUnit } from '@/lib/utils/units';
 
 const LITERS_PER_IMPERIAL_GALLON = 4.546;
-const MAX_MEASURE_LENGTH = 40;
-const NUMBER = String.raw`[-−]?(?:\d[\d.,'’\s]*\d|\d|[.,]\d+)`;
+export const MAX_MEASURE_LENGTH = 40;
+export const NUMBER = String.raw`[-−]?(?:\d[\d.,'’\s]*\d|\d|[.,]\d+)`;
 const CAPACITY = new RegExp(String.raw`^~?(${NUMBER})[\s-]*(\D*)$`);
 const DEGREES = String.raw`\s*(?:[°º]|deg(?:rees)?)?\s*([cf])?`;
 const TEMPERATURE = new RegExp(
   String.raw`^~?(${NUMBER})${DEGREES}(?:\s*(?:[-–—/]|to)\s*(${NUMBER})${DEGREES})?$`,
-  'i'
-);
-const CURRENCY = String.raw`[a-z]{0,2}[$€£¥₹]|usd|eur|euros?|gbp|cad|aud|nzd|chf|sek|nok|dkk|pln|jpy|kr\.?|zł`;
-const MONEY = new RegExp(
-  String.raw`^(-)?(${CURRENCY})?\s*(${NUMBER})(?:[.,]-)?\s*(${CURRENCY})?\s*(?:\/?\s*(?:each|ea\.?)|(?:\/|per)\s*fish)?$`,
   'i'
 );
 
@@ -76,13 +71,4 @@ export function parseTemperature(text: string, decimalMark: DecimalMark) {
   const unit = findTemperatureUnit(secondUnit ?? '');
   const hasTwoUnits = firstUnit && findTemperatureUnit(firstUnit) !== unit;
   return min === undefined || max === undefined || hasTwoUnits ? undefined : { min, max, unit };
-}
-
-/** Reads a price per fish, such as `$6.50`, `6,50 €` or `4 each`. */
-export function parseMoney(text: string, decimalMark: DecimalMark) {
-  if (/^(?:free|gift)$/i.test(text)) return { amount: 0, currency: undefined };
-  if (text.length > MAX_MEASURE_LENGTH) return undefined;
-  const [, sign = '', prefix, digits = '', suffix] = MONEY.exec(text) ?? [];
-  const amount = parseSignedDecimal(sign + digits, decimalMark);
-  return amount === undefined ? undefined : { amount, currency: prefix ?? suffix };
 }

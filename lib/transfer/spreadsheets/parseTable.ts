@@ -16,6 +16,8 @@ export interface TableRow {
   line: number;
   /** Trimmed. */
   cells: string[];
+  /** The row as it is written, with its delimiters and quotation marks. */
+  text: string;
   hasUnclosedQuote?: boolean;
 }
 
@@ -62,7 +64,7 @@ function splitLooseLine(text: string, delimiter: string): Omit<TableRow, 'line'>
     cells.push(cell);
   }
   const unquoteCell = (cell: string) => /^"(.*)"\s*$/.exec(cell)?.[1]?.replace(/""/g, '"') ?? cell;
-  return { cells: cells.map(unquoteCell), hasUnclosedQuote };
+  return { cells: cells.map(unquoteCell), text, hasUnclosedQuote };
 }
 
 /** Splits delimited text, from a file or pasted, into rows. */
@@ -91,14 +93,15 @@ export function parseTable(source: string): Table {
     delimiter,
     newline: '\n',
     step({ data: cells, errors, meta }) {
-      const rowLines = text.slice(offset, meta.cursor).split('\n');
+      const rowText = text.slice(offset, meta.cursor);
+      const rowLines = rowText.split('\n');
       const hasSpacedQuote = cells.some((cell) => /^ +"/.test(cell));
       if (errors.length > 0 || hasSpacedQuote || hasMergedDittos(cells, delimiter)) {
         rowLines.forEach((rowLine, index) =>
           addRow({ line: line + index, ...splitLooseLine(rowLine, delimiter) })
         );
       } else {
-        addRow({ line, cells });
+        addRow({ line, cells, text: rowText });
       }
       line += rowLines.length - 1;
       offset = meta.cursor;

@@ -1,14 +1,15 @@
-import { MAX_FISH_COUNT, MAX_LABEL_LENGTH, MAX_NOTES_LENGTH, RANGES } from '@/lib/domain/limits';
+import { MAX_FISH_COUNT, MAX_LABEL_LENGTH, MAX_NOTES_LENGTH } from '@/lib/domain/limits';
 import type { AgeClass, Counts } from '@/lib/domain/schemas';
 import type { ImportedGroup } from '@/lib/domain/spreadsheets/importedStock';
 import { sumCounts } from '@/lib/domain/stock/counts';
 
-import { EMPTY_TANK_MARKER, unescapeText } from './cellText';
+import { unescapeText } from './cellText';
 import { findDateOrder, getDefaultDateOrder, parseCalendarDate } from './dates';
 import { quoteText, RowError } from './errors';
-import { parseMoney } from './measures';
-import { parseAgeClass, parseCount, parseQuantity, parseUnit } from './quantities';
+import { parseAgeClass, parseCount, parseQuantity } from './quantities';
 import { readCounts } from './readCounts';
+import { readPrice } from './readPrice';
+import { readSpeciesNames } from './readSpeciesNames';
 import type { RowReader } from './RowReader';
 
 export function joinNotes(lines: string[]): string {
@@ -22,24 +23,6 @@ export function joinNotes(lines: string[]): string {
 /** The row's notes column, then its unreadable cells, then its columns that have no field. */
 export function listNoteLines(row: RowReader): string[] {
   return [unescapeText(row.getRawCell('notes')), ...row.takeNoteLines(), ...row.listExtraLines()];
-}
-
-function readPrice(row: RowReader, field: 'askingPrice' | 'costEach'): number | null {
-  const money = row.parseOptional(field, 'a price per fish', parseMoney);
-  if (!money) return null;
-  row.assertInRange(field, money.amount, RANGES.price);
-  const unit = row.sheet.conventions.isUnitColumn && parseUnit(row.getCell('sex'));
-  if (unit && sumCounts(unit) > 1) {
-    row.keepWithWarning(field, 'isn’t a price per fish');
-    return null;
-  }
-  const { format, currencyNames, addAssumption } = row.sheet;
-  const { currency } = money;
-  if (currency && !currencyNames.includes(currency.toUpperCase())) {
-    const message = `Prices in ${currency} are recorded as ${format.currency}, with no conversion. You can change the currency in Settings.`;
-    addAssumption(`currency ${currency}`, message);
-  }
-  return money.amount;
 }
 
 function parseBirthDate(row: RowReader, text: string): string | undefined {
@@ -76,11 +59,7 @@ function readSaleQuantity(row: RowReader): number | null {
 
 /** Undefined for a row that names no fish. */
 export function readGroup(row: RowReader): ImportedGroup | undefined {
-  const scientificName = row.getLabel('scientificName', MAX_LABEL_LENGTH);
-  const isMarkedEmpty = EMPTY_TANK_MARKER.test(row.getRawCell('commonName'));
-  const commonName = isMarkedEmpty
-    ? ''
-    : row.getLabel('commonName', MAX_LABEL_LENGTH) || scientificName;
+  const { commonName, scientificName } = readSpeciesNames(row);
   const variant = row.getLabel('variant', MAX_LABEL_LENGTH);
   const counts = readCounts(row);
   if (!commonName) {
@@ -100,8 +79,8 @@ export function readGroup(row: RowReader): ImportedGroup | undefined {
     bornAt:
       row.parseOptional('bornAt', 'a clear date', (text) => parseBirthDate(row, text)) ?? null,
     source: row.getLabel('source', MAX_LABEL_LENGTH),
-    costEach: readPrice(row, 'costEach'),
-    askingPrice: readPrice(row, 'askingPrice'),
+    costEach: readPrice(row, 'costEach', counts),
+    askingPrice: readPrice(row, 'askingPrice', counts),
     listForSale: /^(?:y|yes|true|x|1)$/i.test(row.getCell('listForSale')),
     saleQuantity: readSaleQuantity(row),
   };

@@ -10,22 +10,14 @@ import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import { unescapeText } from './cellText';
 import { detectConventions } from './conventions';
+import { listDataRows, type LineMessage } from './dataRows';
 import { quoteText, RowError } from './errors';
 import { listUncountedColumns, type Layout } from './layout';
-import { areTankNamesPerRack, createCellFiller, readLocation } from './locations';
-import type { Table, TableRow } from './parseTable';
+import { areTankNamesPerRack, readLocation } from './locations';
+import type { Table } from './parseTable';
 import { joinNotes, listNoteLines, readGroup } from './readGroup';
 import { readTankFields } from './readTankFields';
-import { classifyRow } from './rowKinds';
-import { RowReader, type SheetContext } from './RowReader';
-
-const SKIPPED_ROW_NAMES = { total: 'a total', comment: 'a comment', repeatedHeader: 'headings' };
-
-/** `message` is in the keeper's words. */
-export interface LineMessage {
-  line: number;
-  message: string;
-}
+import type { RowReader, SheetContext } from './RowReader';
 
 export interface StockReading extends ImportedStock {
   /** The groups of `tanks`, in the spreadsheet's order. */
@@ -37,45 +29,20 @@ export interface StockReading extends ImportedStock {
   assumptions: string[];
 }
 
-function describeSkippedRow({ line, cells }: TableRow, name: string): LineMessage {
-  return { line, message: `${quoteText(cells.find(Boolean) ?? '')} is skipped as ${name}.` };
-}
-
-function findStructureError(row: TableRow, columnCount: number): string | undefined {
-  if (row.hasUnclosedQuote) return 'A quotation mark is opened and never closed.';
-  if (!row.cells.slice(columnCount).some(Boolean)) return undefined;
-  return 'The row has more cells than there are headings. Put quotation marks around text or numbers that hold a comma.';
-}
-
-/** Separates the data rows from the others, which it reports in `reading`. */
-async function listDataRows(table: Table, sheet: SheetContext, reading: StockReading) {
-  const { headerIndex, dataIndex, columns } = sheet.layout;
-  const yieldIfDue = createTimeSlicer();
-  const fillCells = createCellFiller(sheet);
-  const dataRows: { line: number; row: RowReader }[] = [];
-  let secondTableError: string | undefined;
-  for (const row of table.rows.slice(0, headerIndex ?? 0)) {
-    reading.warnings.push(describeSkippedRow(row, 'a title'));
-  }
-
-  for (const tableRow of table.rows.slice(dataIndex)) {
-    const { line, cells } = tableRow;
-    const kind = classifyRow(new RowReader(sheet, cells), cells);
-    if (kind === 'repeatedHeader') secondTableError = undefined;
-    if (kind === 'otherHeader') {
-      secondTableError = `A table with other columns starts on line ${line}. Import it separately.`;
-    }
-    if (kind === 'data' || kind === 'otherHeader') {
-      const row = new RowReader(sheet, fillCells(cells));
-      const message = secondTableError ?? findStructureError(tableRow, columns.length);
-      if (message) reading.errors.push({ line, message });
-      else dataRows.push({ line, row });
-    } else if (kind !== 'rule') {
-      reading.warnings.push(describeSkippedRow(tableRow, SKIPPED_ROW_NAMES[kind]));
-    }
-    await yieldIfDue();
-  }
-  return dataRows;
+/** The names that version 1.0.0 read, for a row below a heading or with a genus column. */
+function findFormerNames(row: RowReader, tank: ImportedTank, group: ImportedGroup) {
+  const { room, rack } = row.section;
+  const commonName =
+    row.getCell('commonName') ||
+    row.getCell('scientificName') ||
+    row.getCell('epithet') ||
+    group.commonName;
+  if (!room && !rack && !row.hasColumn('genus')) return undefined;
+  return {
+    roomName: row.hasColumn('room') ? tank.roomName : '',
+    tankName: rack ? row.getCell('tank') : tank.name,
+    commonName,
+  };
 }
 
 /** The first row that states a value sets it. Returns false when `fields` contradict one. */
@@ -96,10 +63,6 @@ function addTankNotes(tank: ImportedTank, lines: string[]): void {
 
 /** Reads the table's rows into tanks and groups. Yields to the event loop as it goes. */
 export async function readStock(table: Table, layout: Layout, format: Formatter) {
-  const reading: StockReading = {
-    ...{ emptyRoomNames: [], tanks: [], rows: [] },
-    ...{ errors: [], warnings: [], assumptions: [] },
-  };
   const assumptions = new Map<string, string>();
   const sheet: SheetContext = {
     layout,
@@ -114,7 +77,11 @@ export async function readStock(table: Table, layout: Layout, format: Formatter)
     const message = `The numbers under ${quoteText(header)} are kept as notes, not counted as fish. You can change that in Columns.`;
     sheet.addAssumption(`uncounted ${header}`, message);
   }
-  const dataRows = await listDataRows(table, sheet, reading);
+  const { dataRows, roomNames, errors, warnings } = await listDataRows(table, sheet);
+  const reading: StockReading = {
+    ...{ emptyRoomNames: roomNames, tanks: [], rows: [], formerNames: new Map() },
+    ...{ errors, warnings, assumptions: [] },
+  };
   const hasRackPrefix = areTankNamesPerRack(dataRows.map(({ row }) => row));
   const tanks = new Map<string, ImportedTank>();
 
@@ -143,6 +110,8 @@ export async function readStock(table: Table, layout: Layout, format: Formatter)
     if (group) {
       tank.groups.push(group);
       reading.rows.push({ line, tank, group });
+      const formerNames = findFormerNames(row, tank, group);
+      if (formerNames) reading.formerNames.set(group, formerNames);
     } else {
       addTankNotes(tank, listNoteLines(row));
     }

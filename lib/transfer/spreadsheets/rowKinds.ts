@@ -10,7 +10,7 @@ export function classifyRow(row: RowReader, cells: readonly string[]): RowKind {
   const [firstCell = ''] = filledCells;
   if (filledCells.every((text) => /^(?:[-–—=_:*\s]+|```\w*)$/.test(text))) return 'rule';
 
-  const species = row.getRawCell('commonName');
+  const species = row.getRawCell('commonName') || row.getRawCell('epithet');
   if (TOTAL_LABEL.test(species)) return 'total';
   const tank = row.getRawCell('tank');
   const labels = species ? (tank ? [] : [species]) : [firstCell, tank];

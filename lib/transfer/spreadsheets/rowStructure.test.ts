@@ -1,0 +1,52 @@
+import { readSheet } from '@/dev/testing/spreadsheets';
+
+test.each([
+  ['a blank last cell', 'Qty,Notes', '3,', '1,200,', '1,200'],
+  ['a blank price', 'Qty,Price', '3,4', '1,200,', '1,200'],
+  ['later cells', 'Qty,Price,Notes', '3,4,Shy', '1,200,2.50,', '1,200'],
+  ['gender columns', 'M,F,Unsexed,Notes', '1,2,3,', ',,12,500,', '12,500'],
+  ['a comma after every row', 'Qty,Price', '3,4,', '1,200,,', '1,200'],
+  ['no last cell', 'Qty,Notes', '3', '1,200', '1,200'],
+  ['no last cell below full rows', 'Qty,Notes', '3,Shy', '1,200', '1,200'],
+  ['no price', 'Qty,Price', '3,4', '1,000', '1,000'],
+  ['an approximate count', 'Qty,Notes', '3,', '~1,200+,', '~1,200+'],
+  ['a price', 'Qty,Price,Notes', '3,4,', '1,$1,250.00,', '$1,250.00'],
+  ['a decimal comma', 'Qty,Price,Notes', '3,4,', '1,6,50,', '6,50'],
+])('an unquoted comma with %s is an error', async (_name, headers, sound, split, number) => {
+  const { rows, errors } = await readSheet(
+    `Tank,Fish,${headers}\nA,Guppy,${sound}\nB,Koi,${split}`
+  );
+  expect(errors).toEqual([{ line: 3, message: expect.stringContaining(`“${number}” could be`) }]);
+  expect(rows).toHaveLength(1);
+});
+
+test.each([
+  ['tank numbers with leading zeros', 'Fish,Qty,Tank\nGuppy,3,001\nKoi,1,002'],
+  ['fry that only one row has', 'Tank,Fish,M,F,Fry\nA,Guppy,3,4\nB,Molly,8,14,100'],
+  ['yen prices and a short row', 'Tank,Fish,Qty,Price\nA1\nB,Koi,3,500\nC,Medaka,20,150'],
+  ['a count after a capacity', 'Tank,Fish,Gallons,Qty\nA,Guppy,20,12,\nB,Molly,10,5,'],
+])('a sheet with %s has no split number', async (_name, text) => {
+  expect((await readSheet(text)).errors).toEqual([]);
+});
+
+test('a split number in the only row is an error', async () => {
+  expect((await readSheet('Tank,Fish,Qty,Price\nA,Shrimp,1,200,')).errors).toHaveLength(1);
+});
+
+test('an unquoted comma in text is an error when the last cell is blank', async () => {
+  const { errors } = await readSheet('Tank,Fish,Qty,Source,Notes\nA,Guppy,3,,\nB,Koi,1,Lee, Ann,');
+  expect(errors).toEqual([{ line: 3, message: expect.stringContaining('more cells') }]);
+});
+
+test.each([
+  ['a quoted number', 'Qty,Notes', '3,', '"1,200",', 1200],
+  ['two quoted cells', 'Qty,Notes', '3', '"1","200"', 1],
+  ['a price of three digits', 'Qty,Price', '3,4', '1,200', 1],
+  ['a price before a blank cell', 'Qty,Price,Notes', '3,4,', '1,200,', 1],
+  ['a price and a comma after every row', 'Qty,Price', '3,4,', '1,200,', 1],
+  ['a note that is a number', 'Qty,Notes', '3,', '1,200', 1],
+  ['a stray comma', 'Qty,Price', '3,4', '12,20,', 12],
+])('a row with %s is read', async (_name, headers, first, second, expectedCount) => {
+  const { rows } = await readSheet(`Tank,Fish,${headers}\nA,Guppy,${first}\nB,Koi,${second}`);
+  expect(rows[1]?.group.counts.unsexed).toBe(expectedCount);
+});

@@ -1,0 +1,103 @@
+import { readSheet } from '@/dev/testing/spreadsheets';
+
+const HEADER = 'Tank,Species,Qty';
+
+/** `locations` has "room/tank" for each tank. */
+async function readLocations(...lines: string[]) {
+  const reading = await readSheet(lines.join('\n'));
+  expect(reading.errors).toEqual([]);
+  return { ...reading, locations: reading.tanks.map((tank) => `${tank.roomName}/${tank.name}`) };
+}
+
+test.each([
+  ['Garage,,', 'Basement,,'],
+  ['Garage', 'Basement'],
+  ['Garage:', 'Basement:'],
+  ['Room: Garage', 'Room: Basement'],
+  ['Room:,Garage,', 'Room:,Basement,'],
+  ['== Garage ==', '== Basement =='],
+  ['*** Garage ***', '*** Basement ***'],
+  ['# Garage', '# Basement'],
+  ['[Garage]', '[Basement]'],
+  ['Garage (2 tanks)', 'Basement (1 tank)'],
+])('%s is the room of the tanks below it', async (first, second) => {
+  const { locations, assumptions } = await readLocations(
+    ...[HEADER, first, '1,Guppy,3', '2,Platy,4', second, '1,Molly,5']
+  );
+  expect(locations).toEqual(['Garage/1', 'Garage/2', 'Basement/1']);
+  expect(assumptions).toEqual([]);
+});
+
+test.each([
+  ['in the species column', 'Species,Tank,Qty\nGarage,,\nGuppy,1,3\nShed,,\nMolly,1,5'],
+  ['above each header', `Garage\n${HEADER}\n1,Guppy,3\n\nShed\n${HEADER}\n1,Molly,5`],
+  ['between totals', `${HEADER}\nGarage\n1,Guppy,3\nTotal,,3\nShed\n---\n1,Molly,5`],
+  ['above tank headings', `${HEADER}\nGarage\n1\n,Guppy,3\nShed\n1\n,Molly,5`],
+  ['in the rack column', `Rack,${HEADER}\nGarage\nA,1,Guppy,3\nShed\nA,1,Molly,5`],
+  ['beside a room column', `${HEADER},Room\nGarage\n1,Guppy,3,Garage\nShed\n1,Molly,5,Shed`],
+])('room headings can be %s', async (_layout, text) => {
+  expect((await readLocations(text)).locations).toEqual(['Garage/1', 'Shed/1']);
+});
+
+test('headings with unknown names are rooms, and the preview says so', async () => {
+  const { locations, assumptions } = await readLocations(
+    ...[HEADER, 'North', 'A1,Guppy,3', 'South', 'B1,Molly,5']
+  );
+  expect(locations).toEqual(['North/A1', 'South/B1']);
+  expect(assumptions).toEqual([expect.stringContaining('“North” on line 2 is read as the room')]);
+});
+
+test('rooms can hold tanks that have names instead of numbers', async () => {
+  const { locations } = await readLocations(
+    ...[HEADER, 'Office', 'Display,Guppy,3', 'Lounge', 'Display,Molly,5']
+  );
+  expect(locations).toEqual(['Office/Display', 'Lounge/Display']);
+});
+
+test('empty tanks stay tanks within a section', async () => {
+  const { locations } = await readLocations(
+    ...[HEADER, 'Garage', 'A1,,', 'Hospital,,', 'A2,Guppy,3', 'Shed', 'A1,Molly,5']
+  );
+  expect(locations).toEqual(['Garage/A1', 'Garage/Hospital', 'Garage/A2', 'Shed/A1']);
+});
+
+test('a heading with no tanks is an empty room', async () => {
+  const { locations, emptyRoomNames } = await readLocations(HEADER, 'Shed', '1,Guppy,3', 'Attic');
+  expect(locations).toEqual(['Shed/1']);
+  expect(emptyRoomNames).toContain('Attic');
+});
+
+test('rack headings keep repeated tank numbers apart', async () => {
+  const { locations } = await readLocations(
+    ...[HEADER, 'Garage', 'Rack A', '1,Guppy,3', 'Rack B', '1,Molly,5']
+  );
+  expect(locations).toEqual(['Garage/Rack A-1', 'Garage/Rack B-1']);
+});
+
+test('headings that sort the fish are neither rooms nor tanks', async () => {
+  const { locations } = await readLocations(
+    ...[HEADER, 'Livebearers', '1,Guppy,3', '2,Molly,3', 'Catfish', '1,Panda cory,5']
+  );
+  expect(locations).toEqual(['/1', '/2']);
+});
+
+test.each([
+  ['a numbered tank', 'A1,,\nA2,Guppy,3', ['/A1', '/A2']],
+  ['a tank of a series', 'Rack A,,\nRack B,Guppy,3', ['/Rack A', '/Rack B']],
+  ['a named tank', 'Nemo,,\nDory,Guppy,3', ['/Nemo', '/Dory']],
+  ['a tank above its fish', 'Office,,\n,Guppy,3', ['/Office']],
+  ['a tank named after its room', 'Office,,\nKitchen,Guppy,3', ['/Office', '/Kitchen']],
+  ['a tank marked empty', 'Office,empty,\n1,Guppy,3', ['/Office', '/1']],
+])('%s is not a heading', async (_name, rows, expectedLocations) => {
+  expect((await readLocations(HEADER, rows)).locations).toEqual(expectedLocations);
+});
+
+test('a name that could be either stays an empty tank, and the preview says so', async () => {
+  const { locations, assumptions } = await readLocations(HEADER, '1,Guppy,3', 'Bob', '2,Molly,5');
+  expect(locations).toEqual(['/1', '/Bob', '/2']);
+  expect(assumptions).toEqual([expect.stringContaining('write “Room: Bob”')]);
+});
+
+test('a title is not a room in a sheet without other headings', async () => {
+  expect((await readLocations('Garage', HEADER, '1,Guppy,3')).locations).toEqual(['/1']);
+});
