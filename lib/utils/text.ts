@@ -16,7 +16,7 @@ export function compareStrings(left: string, right: string): number {
 }
 
 /** Keys are cached because Hermes calls into the OS for `normalize` and for `Intl.Collator`. */
-function getSortKey(name: string): string {
+export function getSortKey(name: string): string {
   let key = sortKeys.get(name);
   if (key === undefined) {
     if (sortKeys.size >= MAX_CACHED_KEYS) sortKeys.clear();

@@ -2,10 +2,10 @@ import { listAdjustmentsByGroup, listSalesByGroup } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
 import type { Brood, StockAdjustment, StoredStockGroup } from '@/lib/domain/schemas';
 import { groupBy, memoizeSelector } from '@/lib/domain/selectors';
+import { compareByCreation } from '@/lib/domain/sortedList';
 import { sumCounts } from '@/lib/domain/stock/counts';
 import { countFish, findGroup, type StockGroup } from '@/lib/domain/stock/selectors';
 import { roundMoney, sumMoney, type Money } from '@/lib/utils/money';
-import { compareStrings } from '@/lib/utils/text';
 
 import { listLineageParents } from './ancestry';
 import { listGroupsByBrood, selectUnsortedBroods, sortByStartDate } from './selectors';
@@ -63,7 +63,7 @@ export function listOffspring(records: Records, broods: readonly Brood[]): Stock
     .flatMap((brood) =>
       listGroupsByBrood(records, brood.id)
         .flatMap(({ id }) => findGroup(records, id) ?? [])
-        .sort((left, right) => compareStrings(left.createdAt + left.id, right.createdAt + right.id))
+        .sort(compareByCreation)
     )
     .sort((left, right) => Number(right.total > 0) - Number(left.total > 0));
 }

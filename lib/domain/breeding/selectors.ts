@@ -4,6 +4,7 @@ import { listAdjustmentsByGroup, listBroodsByTank } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
 import type { Brood, StoredStockGroup } from '@/lib/domain/schemas';
 import { createIndex, memoizeByIdentity, memoizeSelector } from '@/lib/domain/selectors';
+import { compareByCreation } from '@/lib/domain/sortedList';
 import { sumCounts } from '@/lib/domain/stock/counts';
 import { compareStrings } from '@/lib/utils/text';
 
@@ -59,9 +60,7 @@ export const selectOpenBroods = memoizeSelector(['brood'], (records) =>
 );
 
 const filterOpenBroods = memoizeByIdentity((broods: readonly Brood[]) =>
-  broods
-    .filter((brood) => !brood.closed)
-    .sort((left, right) => compareStrings(left.createdAt + left.id, right.createdAt + right.id))
+  broods.filter((brood) => !brood.closed).sort(compareByCreation)
 );
 
 /** Keeps its identity until a brood of the tank changes. */

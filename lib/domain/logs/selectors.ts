@@ -2,6 +2,7 @@ import { listLogEntriesByTank } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
 import type { LogEntry } from '@/lib/domain/schemas';
 import { memoizeByIdentity } from '@/lib/domain/selectors';
+import { compareByCreation } from '@/lib/domain/sortedList';
 import { compareStrings } from '@/lib/utils/text';
 
 import {
@@ -24,11 +25,7 @@ export interface CareSummary {
 }
 
 function compareNewestFirst(left: LogEntry, right: LogEntry): number {
-  return (
-    compareStrings(right.date, left.date) ||
-    compareStrings(right.createdAt, left.createdAt) ||
-    compareStrings(right.id, left.id)
-  );
+  return compareStrings(right.date, left.date) || compareByCreation(right, left);
 }
 
 const sortEntries = memoizeByIdentity((entries: readonly LogEntry[]): readonly LogEntry[] =>

@@ -2,16 +2,13 @@ import { listPhotosByOwner } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
 import type { Photo } from '@/lib/domain/schemas';
 import { groupBy, memoizeByIdentity, memoizeSelector } from '@/lib/domain/selectors';
+import { compareByCreation } from '@/lib/domain/sortedList';
 import { findGroup, getGroupName } from '@/lib/domain/stock/selectors';
 import { compareStrings } from '@/lib/utils/text';
 
 import type { PhotoOwner } from './commands';
 
 const NO_PHOTOS: readonly Photo[] = [];
-
-function compareByCreation(left: Photo, right: Photo): number {
-  return compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
-}
 
 const sortByCreation = memoizeByIdentity((photos: readonly Photo[]): readonly Photo[] =>
   [...photos].sort(compareByCreation)

@@ -1,6 +1,7 @@
 import type { Records } from '@/lib/domain/records';
 import type { Reminder, Tank } from '@/lib/domain/schemas';
 import { groupBy, memoizeSelector } from '@/lib/domain/selectors';
+import { createSortedList } from '@/lib/domain/sortedList';
 import { findTank, listTanksInRoom, TANK_SOURCE_TYPES } from '@/lib/domain/tanks/selectors';
 import { compareNames, compareStrings } from '@/lib/utils/text';
 
@@ -33,23 +34,24 @@ export function findReminder(records: Records, reminderId: string): Reminder | u
   return reminder && isReminderVisible(records, reminder) ? reminder : undefined;
 }
 
+const selectSortedReminders = createSortedList(
+  'reminder',
+  (left, right) =>
+    compareStrings(getEffectiveDueAt(left), getEffectiveDueAt(right)) ||
+    compareNames(left.title, right.title) ||
+    compareStrings(left.id, right.id)
+);
+
 /** Visible reminders that are not done, by effective due time. */
 export const selectOpenReminders = memoizeSelector(REMINDER_SOURCE_TYPES, (records) =>
-  records.reminder
-    .listAll()
-    .filter((reminder) => !reminder.done && isReminderVisible(records, reminder))
-    .sort(
-      (left, right) =>
-        compareStrings(getEffectiveDueAt(left), getEffectiveDueAt(right)) ||
-        compareNames(left.title, right.title) ||
-        compareStrings(left.id, right.id)
-    )
+  selectSortedReminders(records).filter(
+    (reminder) => !reminder.done && isReminderVisible(records, reminder)
+  )
 );
 
 /** Visible one-time reminders that were completed or skipped, the latest first. */
 export const selectDoneReminders = memoizeSelector(REMINDER_SOURCE_TYPES, (records) =>
-  records.reminder
-    .listAll()
+  selectSortedReminders(records)
     .filter((reminder) => reminder.done && isReminderVisible(records, reminder))
     .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt))
 );

@@ -7,7 +7,8 @@ import { subDays } from 'date-fns/subDays';
 import type { CommandContext } from '@/lib/domain/command';
 import { listLogEntriesByTank } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
-import type { LogEntry, Reminder } from '@/lib/domain/schemas';
+import type { LogEntry, Reminder, Tank } from '@/lib/domain/schemas';
+import { groupBy } from '@/lib/domain/selectors';
 
 import { advanceReminder, getPeriodDays } from './schedule';
 import { isWaterChangeReminder, listReminderTanks, selectOpenReminders } from './selectors';
@@ -38,19 +39,18 @@ export function completeWaterChangeReminders(
 ): Reminder[] {
   const waterChanges = newEntries.filter((entry) => entry.waterChangePct !== null);
   if (waterChanges.length === 0) return [];
+  const waterChangesByTank = groupBy(waterChanges, (entry) => entry.tankId);
   const endOfToday = endOfDay(context.now).toISOString();
 
   function isSatisfied(reminder: Reminder): boolean {
-    const isForOccurrence = createOccurrenceMatcher(reminder, context.now);
-    const changedTankIds = new Set(
-      waterChanges.filter(isForOccurrence).map(({ tankId }) => tankId)
-    );
     const tanks = listReminderTanks(records, reminder);
+    if (!tanks.some(({ id }) => waterChangesByTank.has(id))) return false;
+    const isForOccurrence = createOccurrenceMatcher(reminder, context.now);
+    const isChangedNow = ({ id }: Tank) => waterChangesByTank.get(id)?.some(isForOccurrence);
     return (
-      tanks.some(({ id }) => changedTankIds.has(id)) &&
+      tanks.some(isChangedNow) &&
       tanks.every(
-        ({ id }) =>
-          changedTankIds.has(id) || listLogEntriesByTank(records, id).some(isForOccurrence)
+        (tank) => isChangedNow(tank) || listLogEntriesByTank(records, tank.id).some(isForOccurrence)
       )
     );
   }

@@ -1,7 +1,8 @@
 import type { Records } from '@/lib/domain/records';
 import type { StoredStockGroup, Tank } from '@/lib/domain/schemas';
 import { groupBy, memoizeByIdentity, memoizeSelector } from '@/lib/domain/selectors';
-import { compareNames, createSearchMatcher, normalizeText } from '@/lib/utils/text';
+import { selectTanks, TANK_SOURCE_TYPES } from '@/lib/domain/tanks/selectors';
+import { createSearchMatcher, getSortKey, normalizeText } from '@/lib/utils/text';
 
 import {
   countFish,
@@ -35,15 +36,18 @@ const getGroupSearchText = memoizeByIdentity(
 
 const getTankSearchText = memoizeByIdentity((tank: Tank) => normalizeText(tank.name));
 
+const getVariantKey = memoizeByIdentity(
+  (group: StockGroup) => `${getSortKey(group.commonName)}\n${getSortKey(group.variant)}`
+);
+
 /** The active groups by species, variant and tank name. */
-export const selectOverviewGroups = memoizeSelector([...GROUP_SOURCE_TYPES, 'tank'], (records) => {
-  const getTankName = (group: StockGroup) => records.tank.get(group.tankId)?.name ?? '';
-  return [...selectActiveGroups(records)].sort(
-    (left, right) =>
-      compareNames(left.commonName, right.commonName) ||
-      compareNames(left.variant, right.variant) ||
-      compareNames(getTankName(left), getTankName(right))
-  );
+export const selectOverviewGroups = memoizeSelector(TANK_SOURCE_TYPES, (records) => {
+  const tankIndexes = new Map(selectTanks(records).map((tank, index) => [tank.id, index]));
+  const getTankIndex = (group: StockGroup) => tankIndexes.get(group.tankId) ?? -1;
+  // The groups are already in species and variant order, so each variant is sorted on its own.
+  return Array.from(groupBy(selectActiveGroups(records), getVariantKey).values(), (groups) =>
+    groups.sort((left, right) => getTankIndex(left) - getTankIndex(right))
+  ).flat();
 });
 
 /** Keeps the groups whose species, variant and tank name contain every word of `query`. */

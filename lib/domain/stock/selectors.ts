@@ -3,6 +3,7 @@ import { listAdjustmentsByGroup, listSalesByGroup } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
 import type { Counts, StoredStockGroup } from '@/lib/domain/schemas';
 import { groupBy, memoizeSelector } from '@/lib/domain/selectors';
+import { compareByCreation, createSortedList } from '@/lib/domain/sortedList';
 import { compareNames } from '@/lib/utils/text';
 
 import { NO_FISH, sumCounts } from './counts';
@@ -58,11 +59,14 @@ function deriveGroup(records: Records, stored: StoredStockGroup): StockGroup {
   return group;
 }
 
-/** A deleted group that gained shared history in a merge is returned as archived. */
+/** A deleted group that gained shared history in a merge is visible, as archived. */
+function isGroupVisible(records: Records, stored: StoredStockGroup): boolean {
+  return !stored.deleted || hasSharedHistory(records, stored.id);
+}
+
 export function findGroup(records: Records, groupId: string): StockGroup | undefined {
   const stored = records.stockGroup.get(groupId);
-  if (!stored || (stored.deleted && !hasSharedHistory(records, groupId))) return undefined;
-  return deriveGroup(records, stored);
+  return stored && isGroupVisible(records, stored) ? deriveGroup(records, stored) : undefined;
 }
 
 export function requireGroup(records: Records, groupId: string): StockGroup {
@@ -78,23 +82,22 @@ export function getGroupName({
   return variant ? `${commonName} · ${variant}` : commonName;
 }
 
-const selectSortedGroupIds = memoizeSelector(['stockGroup'], (records) =>
-  records.stockGroup
-    .listAll()
-    .sort(
-      (left, right) =>
-        compareNames(left.commonName, right.commonName) ||
-        compareNames(left.variant, right.variant) ||
-        (left.createdAt + left.id < right.createdAt + right.id ? -1 : 1)
-    )
-    .map((group) => group.id)
+function compareGroupNames(left: StoredStockGroup, right: StoredStockGroup): number {
+  return (
+    compareNames(left.commonName, right.commonName) || compareNames(left.variant, right.variant)
+  );
+}
+
+const selectSortedGroups = createSortedList(
+  'stockGroup',
+  (left, right) => compareGroupNames(left, right) || compareByCreation(left, right)
 );
 
 /** Active and archived groups, by species and then variant. */
 export const selectGroups = memoizeSelector(GROUP_SOURCE_TYPES, (records) =>
-  selectSortedGroupIds(records)
-    .map((groupId) => findGroup(records, groupId))
-    .filter((group) => group !== undefined)
+  selectSortedGroups(records)
+    .filter((stored) => isGroupVisible(records, stored))
+    .map((stored) => deriveGroup(records, stored))
 );
 
 export const selectActiveGroups = memoizeSelector(GROUP_SOURCE_TYPES, (records) =>

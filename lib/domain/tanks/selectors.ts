@@ -2,6 +2,7 @@ import { createNotFoundError } from '@/lib/domain/command';
 import type { Records } from '@/lib/domain/records';
 import type { Room, Tank } from '@/lib/domain/schemas';
 import { groupBy, memoizeSelector } from '@/lib/domain/selectors';
+import { compareByCreation, createSortedList } from '@/lib/domain/sortedList';
 import {
   countFish,
   GROUP_SOURCE_TYPES,
@@ -45,8 +46,9 @@ export function getCapacityLiters({ capacityValue, capacityUnit }: Tank): number
   return convertToLiters(capacityValue ?? 0, capacityUnit);
 }
 
-const selectSortedTanks = memoizeSelector(['tank'], (records) =>
-  records.tank.listAll().sort((left, right) => compareNames(left.name, right.name))
+const selectSortedTanks = createSortedList(
+  'tank',
+  (left, right) => compareNames(left.name, right.name) || compareByCreation(left, right)
 );
 
 /** Visible tanks, in natural name order. */
