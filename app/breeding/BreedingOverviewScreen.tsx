@@ -2,20 +2,23 @@ import Archive from 'lucide-react-native/icons/archive';
 import Egg from 'lucide-react-native/icons/egg';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/routes';
 import { BroodList } from '@/components/breeding/BroodList';
-import { ParentCard } from '@/components/breeding/ParentCard';
+import { ParentList } from '@/components/breeding/ParentList';
 import { HeaderStats } from '@/components/ui/HeaderStats';
-import { useListContentStyle } from '@/components/ui/layout';
 import { MessageView } from '@/components/ui/MessageView';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { HeaderButton, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
-import { useBreedingOverview } from '@/hooks/breeding/useBreedingOverview';
+import {
+  selectOpenCounts,
+  selectOpenSections,
+  selectPastSections,
+} from '@/hooks/breeding/overviewSelectors';
 import { useFormat } from '@/hooks/useFormat';
 import { useAreLogsLoaded, useRecords } from '@/hooks/useRecords';
+import { selectOpenBroods, selectUnsortedBroods } from '@/lib/domain/breeding/selectors';
 import { selectActiveGroups } from '@/lib/domain/stock/selectors';
 
 const TABS = [
@@ -26,12 +29,12 @@ const TABS = [
 
 export function BreedingOverviewScreen({ navigation }: ScreenProps<'Breeding'>) {
   const format = useFormat();
-  const contentStyle = useListContentStyle();
   const areLogsLoaded = useAreLogsLoaded();
   const hasStock = useRecords((records) => selectActiveGroups(records).length > 0);
-  const overview = useBreedingOverview();
+  const broodCount = useRecords(selectUnsortedBroods).length;
+  const openCount = useRecords(selectOpenBroods).length;
+  const { eggCount, fryCount } = useRecords(selectOpenCounts);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('open');
-  const { broodCount, openCount } = overview;
   const hasLists = areLogsLoaded && broodCount > 0;
   const startBrood = () => navigation.navigate('BroodForm');
 
@@ -65,8 +68,8 @@ export function BreedingOverviewScreen({ navigation }: ScreenProps<'Breeding'>) 
           <HeaderStats
             stats={[
               { label: openCount === 1 ? 'Open brood' : 'Open broods', value: openCount },
-              { label: 'Eggs', value: overview.eggCount },
-              { label: 'Fry', value: overview.fryCount },
+              { label: 'Eggs', value: eggCount },
+              { label: 'Fry', value: fryCount },
             ]}
           />
         )}
@@ -78,11 +81,11 @@ export function BreedingOverviewScreen({ navigation }: ScreenProps<'Breeding'>) 
       )}
       {hasLists && <TabStrip tabs={TABS} value={tab} onChange={setTab} />}
       {hasLists && tab === 'open' && (
-        <BroodList sections={overview.openSections} emptyView={startView} />
+        <BroodList selectSections={selectOpenSections} emptyView={startView} />
       )}
       {hasLists && tab === 'past' && (
         <BroodList
-          sections={overview.pastSections}
+          selectSections={selectPastSections}
           emptyView={
             <MessageView
               icon={Archive}
@@ -93,16 +96,7 @@ export function BreedingOverviewScreen({ navigation }: ScreenProps<'Breeding'>) 
           }
         />
       )}
-      {hasLists && tab === 'parents' && (
-        <FlatList
-          data={overview.parents}
-          keyExtractor={({ group }) => group.id}
-          contentContainerStyle={contentStyle}
-          initialNumToRender={6}
-          windowSize={5}
-          renderItem={({ item }) => <ParentCard {...item} />}
-        />
-      )}
+      {hasLists && tab === 'parents' && <ParentList />}
     </Screen>
   );
 }

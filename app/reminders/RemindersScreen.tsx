@@ -32,10 +32,10 @@ export function RemindersScreen() {
   const date = futureDay?.date ?? today;
 
   // Leaving the tab resets the day, so that the badge and the overdue banner lead to today.
-  const isActiveTab = useNavigationState(
-    (state) => state.routes[state.index]?.name === 'Reminders'
+  const shouldResetDate = useNavigationState(
+    (state) => selectedDate !== null && state.routes[state.index]?.name !== 'Reminders'
   );
-  if (!isActiveTab && selectedDate !== null) setSelectedDate(null);
+  if (shouldResetDate) setSelectedDate(null);
 
   const sections = futureDay
     ? [{ title: formatLongDay(format, date), items: futureDay.items }]

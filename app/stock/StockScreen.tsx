@@ -2,21 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
 
-import { ArchivedGroupsLink } from '@/components/stock/ArchivedGroupsLink';
-import { GroupRow } from '@/components/stock/GroupRow';
 import { GroupSelectionBar } from '@/components/stock/GroupSelectionBar';
-import { NoGroupMatches } from '@/components/stock/NoGroupMatches';
-import { useListContentStyle } from '@/components/ui/layout';
-import { MessageView } from '@/components/ui/MessageView';
+import { StockList } from '@/components/stock/StockList';
 import { Screen } from '@/components/ui/Screen';
 import { HeaderButton, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getSelectionHeaderProps } from '@/components/ui/SelectionBar';
 import { useSelection } from '@/components/ui/useSelection';
-import { describeFishCount, getTankName } from '@/hooks/stock/wording';
+import { describeFishCount } from '@/hooks/stock/wording';
 import { useFormat } from '@/hooks/useFormat';
 import { useAllRecords } from '@/hooks/useRecords';
 import { listSpeciesSections, searchGroups, selectOverviewGroups } from '@/lib/domain/stock/search';
@@ -26,7 +20,6 @@ export function StockScreen() {
   const navigation = useNavigation();
   const format = useFormat();
   const records = useAllRecords();
-  const contentStyle = useListContentStyle();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const groups = selectOverviewGroups(records);
@@ -35,10 +28,6 @@ export function StockScreen() {
     [deferredQuery, groups, records]
   );
   const sections = useMemo(() => listSpeciesSections(matches), [matches]);
-  const rows = useMemo(
-    () => sections.flatMap((section) => [section, ...section.groups]),
-    [sections]
-  );
   const selection = useSelection(
     useMemo(() => groups.map((group) => group.id), [groups]),
     useMemo(() => matches.map((group) => group.id), [matches])
@@ -78,42 +67,13 @@ export function StockScreen() {
           />
         )}
       </ScreenHeader>
-      <FlatList
+      <StockList
         // A new list starts at the top, and renders one screen of matches before the rest.
         key={deferredQuery}
-        data={rows}
-        extraData={selection}
-        initialNumToRender={6}
-        windowSize={3}
-        keyExtractor={(row) => ('groups' in row ? `species ${row.key}` : row.id)}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={contentStyle}
-        ListEmptyComponent={
-          hasStock ? (
-            <NoGroupMatches onClear={() => setQuery('')} />
-          ) : (
-            <MessageView
-              title="No fish in stock"
-              message="The fish of every tank show here, with a total for each species."
-              action={{ label: 'Add fish', icon: Plus, onPress: addFish }}
-            />
-          )
-        }
-        ListFooterComponent={selection.isActive ? null : <ArchivedGroupsLink />}
-        renderItem={({ item }) =>
-          'groups' in item ? (
-            <SectionHeader title={item.name} detail={describeFishCount(item.fishCount, format)} />
-          ) : (
-            <GroupRow
-              group={item}
-              title={item.variant || item.commonName}
-              tankName={getTankName(records, item.tankId)}
-              isSelected={selection.getIsSelected(item.id)}
-              onToggle={selection.toggleId}
-            />
-          )
-        }
+        sections={sections}
+        selection={selection}
+        hasStock={hasStock}
+        onQueryChange={setQuery}
       />
       <GroupSelectionBar selection={selection} />
     </Screen>

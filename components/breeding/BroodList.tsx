@@ -3,16 +3,20 @@ import { FlatList } from 'react-native';
 
 import { getRowPosition, useListContentStyle } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { BroodSection } from '@/hooks/breeding/useBreedingOverview';
+import type { BroodSection } from '@/hooks/breeding/overviewSelectors';
+import { useRecords } from '@/hooks/useRecords';
+import type { Selector } from '@/lib/domain/selectors';
 
 import { BroodRow } from './BroodRow';
 
 interface BroodListProps {
-  sections: readonly BroodSection[];
+  /** Must be memoized. */
+  selectSections: Selector<readonly BroodSection[]>;
   emptyView: ReactElement;
 }
 
-export function BroodList({ sections, emptyView }: BroodListProps) {
+export function BroodList({ selectSections, emptyView }: BroodListProps) {
+  const sections = useRecords(selectSections);
   const contentStyle = useListContentStyle({ gap: 0 });
   const rows = useMemo(
     () =>
@@ -27,7 +31,7 @@ export function BroodList({ sections, emptyView }: BroodListProps) {
       keyExtractor={({ brood }) => brood.id}
       contentContainerStyle={contentStyle}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
       ListEmptyComponent={emptyView}
       renderItem={({ item: { section, brood, rowIndex }, index }) => (
         <>

@@ -22,24 +22,25 @@ export function TankPicker({ tankId, onChange, accessory }: TankPickerProps) {
   const today = useToday();
   const options = useMemo(
     () =>
-      selectTanks(records).map((tank) => {
-        const changeDate = getLastWaterChangeDate(records, tank.id);
-        return {
-          value: tank.id,
-          label: tank.name,
-          detail: joinDetails(
+      selectTanks(records).map((tank) => ({
+        value: tank.id,
+        label: tank.name,
+        // A getter, because only the open list shows it.
+        get detail() {
+          const changeDate = getLastWaterChangeDate(records, tank.id);
+          return joinDetails(
             findRoomOfTank(records, tank)?.name,
             changeDate && `Changed ${formatDaysAgo(format, changeDate, today)}`
-          ),
-          leading: (
-            <RecordThumbnail
-              ownerId={tank.id}
-              isEmpty={countFishInTank(records, tank.id) === 0}
-              className="size-8 rounded-lg"
-            />
-          ),
-        };
-      }),
+          );
+        },
+        leading: (
+          <RecordThumbnail
+            ownerId={tank.id}
+            isEmpty={countFishInTank(records, tank.id) === 0}
+            className="size-8 rounded-lg"
+          />
+        ),
+      })),
     [format, records, today]
   );
   return (

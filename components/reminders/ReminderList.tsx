@@ -48,7 +48,7 @@ export function ReminderList({ sections, date, header, emptyView }: ReminderList
       <FlatList
         data={sections.flatMap(flattenSection)}
         initialNumToRender={8}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyView}

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { useThemeColors, type ColorToken } from './theme';
 
@@ -9,6 +10,11 @@ interface AppIconProps {
   strokeWidth?: number;
 }
 
-export function AppIcon({ icon: Glyph, color = 'muted', size = 20, strokeWidth }: AppIconProps) {
+export const AppIcon = memo(function AppIcon({
+  icon: Glyph,
+  color = 'muted',
+  size = 20,
+  strokeWidth,
+}: AppIconProps) {
   return <Glyph color={useThemeColors()[color]} size={size} strokeWidth={strokeWidth} />;
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppIcon } from './AppIcon';
@@ -14,7 +14,12 @@ interface PillProps {
   accessibilityLabel?: string;
 }
 
-export function Pill({ label, tone = 'gray', icon, accessibilityLabel }: PillProps) {
+export const Pill = memo(function Pill({
+  label,
+  tone = 'gray',
+  icon,
+  accessibilityLabel,
+}: PillProps) {
   const { backgroundColor } = useToneColors(tone);
   return (
     <View
@@ -38,7 +43,7 @@ export function Pill({ label, tone = 'gray', icon, accessibilityLabel }: PillPro
       </AppText>
     </View>
   );
-}
+});
 
 export function PillRow({ children, className = '' }: { children: ReactNode; className?: string }) {
   return <View className={`flex-row flex-wrap gap-1.5 ${className}`}>{children}</View>;

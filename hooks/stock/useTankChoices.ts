@@ -15,12 +15,16 @@ export function useTankChoices(excludedTankId?: string) {
     () =>
       selectTanks(records)
         .filter((tank) => tank.id !== excludedTankId)
-        .map((tank) => {
-          const fishCount = countFishInTank(records, tank.id);
-          const stockText = fishCount === 0 ? 'Empty' : describeFishCount(fishCount, format);
-          const detail = joinDetails(findRoomOfTank(records, tank)?.name, stockText);
-          return { value: tank.id, label: tank.name, detail };
-        }),
+        .map((tank) => ({
+          value: tank.id,
+          label: tank.name,
+          // A getter, because only the open list shows it.
+          get detail() {
+            const fishCount = countFishInTank(records, tank.id);
+            const stockText = fishCount === 0 ? 'Empty' : describeFishCount(fishCount, format);
+            return joinDetails(findRoomOfTank(records, tank)?.name, stockText);
+          },
+        })),
     [excludedTankId, format, records]
   );
 }

@@ -1,13 +1,10 @@
-import { useMemo } from 'react';
-
-import { useAllRecords } from '@/hooks/useRecords';
 import { selectBroods, selectOpenBroods, sortByStartDate } from '@/lib/domain/breeding/selectors';
-import { listParentStatistics } from '@/lib/domain/breeding/statistics';
 import { getStartDate, getTimeline, isEggStage } from '@/lib/domain/breeding/timeline';
-import type { Records } from '@/lib/domain/records';
 import type { Brood, BreedingEvent } from '@/lib/domain/schemas';
-import { groupBy } from '@/lib/domain/selectors';
+import { groupBy, memoizeSelector } from '@/lib/domain/selectors';
 import { parseDate } from '@/lib/utils/dates';
+
+const SOURCE_TYPES = ['brood', 'stockGroup', 'logEntry'] as const;
 
 const STAGE_TITLES: Record<BreedingEvent, string> = {
   spawn: 'Spawned',
@@ -22,7 +19,8 @@ export interface BroodSection {
   broods: readonly Brood[];
 }
 
-function listOpenSections(records: Records): BroodSection[] {
+/** The open broods by stage, oldest first. */
+export const selectOpenSections = memoizeSelector(SOURCE_TYPES, (records): BroodSection[] => {
   const broodsByTitle = groupBy(
     sortByStartDate(records, selectOpenBroods(records)),
     (brood) => STAGE_TITLES[getTimeline(records, brood.id).stage ?? 'spawn']
@@ -31,9 +29,10 @@ function listOpenSections(records: Records): BroodSection[] {
     const broods = broodsByTitle.get(title);
     return broods ? { title, broods } : [];
   });
-}
+});
 
-function listPastSections(records: Records): BroodSection[] {
+/** The closed broods by year, newest first. */
+export const selectPastSections = memoizeSelector(SOURCE_TYPES, (records): BroodSection[] => {
   const broodsByYear = groupBy(
     selectBroods(records)
       .filter((brood) => brood.closed)
@@ -41,10 +40,10 @@ function listPastSections(records: Records): BroodSection[] {
     (brood) => parseDate(getStartDate(records, brood)).getFullYear()
   );
   return Array.from(broodsByYear, ([year, broods]) => ({ title: String(year), broods }));
-}
+});
 
 /** The latest counts of the open broods. The egg count of a hatched brood is neither. */
-function sumOpenCounts(records: Records) {
+export const selectOpenCounts = memoizeSelector(SOURCE_TYPES, (records) => {
   const totals = { eggCount: 0, fryCount: 0 };
   for (const brood of selectOpenBroods(records)) {
     const { latestCount, bornAt } = getTimeline(records, brood.id);
@@ -53,20 +52,4 @@ function sumOpenCounts(records: Records) {
     else if (!bornAt) totals.eggCount += latestCount.count;
   }
   return totals;
-}
-
-/** Open broods by stage, oldest first; past broods by year, newest first; and the parents. */
-export function useBreedingOverview() {
-  const records = useAllRecords();
-  return useMemo(
-    () => ({
-      ...sumOpenCounts(records),
-      broodCount: selectBroods(records).length,
-      openCount: selectOpenBroods(records).length,
-      openSections: listOpenSections(records),
-      pastSections: listPastSections(records),
-      parents: listParentStatistics(records),
-    }),
-    [records]
-  );
-}
+});
