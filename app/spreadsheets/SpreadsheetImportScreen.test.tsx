@@ -44,6 +44,23 @@ test('nothing is imported when the snapshot cannot be written', async () => {
   expect(selectActiveGroups(getRecords())).toEqual([]);
 });
 
+test('a cancelled import adds nothing and returns to the preview', async () => {
+  const services = createTestServices();
+  const { getRecords } = await previewCells(CELLS, services);
+  const { move } = services.documents;
+  let finishSnapshot = () => {};
+  const snapshotGate = new Promise<void>((resolve) => (finishSnapshot = resolve));
+  services.documents.move = (...paths) => snapshotGate.then(() => move(...paths));
+
+  await pressControl('Import 1 tank and 12 fish');
+  await screen.findByRole('progressbar', { name: 'Importing' });
+  await pressControl('Cancel');
+  finishSnapshot();
+
+  expect(await screen.findByText('Guppy')).toBeOnTheScreen();
+  expect(selectActiveGroups(getRecords())).toEqual([]);
+});
+
 test('a changed column changes the preview', async () => {
   await previewCells(CELLS);
 

@@ -2,12 +2,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { TaskProgressCard } from '@/components/backup/TaskProgressCard';
 import { Button } from '@/components/ui/Button';
 import { FooterBar } from '@/components/ui/FooterBar';
 import { HeaderStats } from '@/components/ui/HeaderStats';
 import { useIsLargeText } from '@/components/ui/layout';
-import { MessageView } from '@/components/ui/MessageView';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { HeaderButton, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { useHardwareBack } from '@/components/ui/useHardwareBack';
@@ -40,7 +40,8 @@ export function ImportReview({ spreadsheet, onBack, onImported }: ImportReviewPr
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>(
     hasNameColumn(guessedLayout) ? 'preview' : 'columns'
   );
-  const { preview, isImporting, commitImport } = useImportPreview(table, layout);
+  const { preview, readProgress, isImporting, importStatus, commitImport, cancelImport } =
+    useImportPreview(table, layout);
   const additions = preview && describeAdditions(preview.summary, format);
 
   function goBack() {
@@ -49,8 +50,24 @@ export function ImportReview({ spreadsheet, onBack, onImported }: ImportReviewPr
   useHardwareBack(true, goBack);
 
   function renderTab() {
+    if (importStatus) {
+      return (
+        <ScreenScrollView>
+          <TaskProgressCard status={importStatus} onCancel={cancelImport} />
+        </ScreenScrollView>
+      );
+    }
     if (tab === 'columns') return <ColumnsTab table={table} layout={layout} onChange={setLayout} />;
-    if (!preview) return <MessageView kind="loading" title="Reading your spreadsheet" />;
+    if (!preview) {
+      return (
+        <ScreenScrollView>
+          <TaskProgressCard
+            status={{ title: 'Reading your spreadsheet', progress: readProgress }}
+            onCancel={onBack}
+          />
+        </ScreenScrollView>
+      );
+    }
     if (tab === 'messages') return <MessagesTab reading={preview.reading} />;
     return <PreviewTab preview={preview} onShowMessages={() => setTab('messages')} />;
   }

@@ -7,6 +7,7 @@ import { addPhotos } from '@/lib/domain/photos/commands';
 import { EMPTY_RECORDS, mapRecordTypes, type Records } from '@/lib/domain/records';
 import type { RestoreMode } from '@/lib/domain/restore';
 import type { BaseRecord, RecordType } from '@/lib/domain/schemas';
+import { ignoreProgress } from '@/lib/domain/slicedTask';
 import type { FileStore } from '@/lib/services/files';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 import { SCHEMA_VERSION } from '@/lib/store/migrations';
@@ -21,7 +22,6 @@ import {
 import { readBackup } from '@/lib/transfer/backup/readBackup';
 import { createStoreTarget } from '@/lib/transfer/backup/restoreTarget';
 import { createSnapshotStore } from '@/lib/transfer/backup/snapshots';
-import { ignoreProgress } from '@/lib/transfer/backup/streams';
 import { compareStrings } from '@/lib/utils/text';
 
 import { FishRoomBuilder } from './FishRoomBuilder';

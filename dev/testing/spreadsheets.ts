@@ -10,8 +10,8 @@ import type { FishRoomBuilder } from './FishRoomBuilder';
 import { US_LOCALE } from './locales';
 
 /** Reads `text` with the guessed columns. */
-export function readSheet(text: string, locale: DeviceLocale = US_LOCALE) {
-  const table = parseTable(text);
+export async function readSheet(text: string, locale: DeviceLocale = US_LOCALE) {
+  const table = await parseTable(text);
   return readStock(table, guessLayout(table), createFormatter(locale));
 }
 

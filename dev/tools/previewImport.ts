@@ -20,7 +20,9 @@ async function printPreview(filePath: string | undefined): Promise<void> {
   if (!filePath) throw new Error('usage: npm run --silent import:preview -- FILE');
   // npm runs scripts in the project's root, and sets INIT_CWD to the caller's directory.
   const bytes = readFileSync(path.resolve(process.env.INIT_CWD ?? '.', filePath));
-  const table = parseTable(await readText(createReadableFile(path.basename(filePath), bytes)));
+  const table = await parseTable(
+    await readText(createReadableFile(path.basename(filePath), bytes))
+  );
   const layout = guessLayout(table);
   if (!hasNameColumn(layout)) throw new Error('no header names a tank or a species column');
 

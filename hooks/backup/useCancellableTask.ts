@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { ProgressListener } from '@/lib/transfer/backup/streams';
+import type { ProgressListener } from '@/lib/domain/slicedTask';
 
 class CancellationError extends Error {
   override name = 'CancellationError';

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { isEmpty } from '@/lib/domain/records';
 import type { RestoreMode } from '@/lib/domain/restore';
+import { runInSlices, scaleProgress } from '@/lib/domain/slicedTask';
 import { showToast } from '@/lib/store/feedback';
 import type { Backup, ReadOptions } from '@/lib/transfer/backup/backup';
 import { OutdatedPreviewError } from '@/lib/transfer/backup/errors';
@@ -55,16 +56,27 @@ export function useRestoreFlow(target: RestoreTarget) {
   ) {
     return runTask('Checking the backup', async (onProgress) => {
       const records = await target.readRecords();
-      const backup = await read({ knownRecords: records, onProgress });
+      const backup = await read({
+        knownRecords: records,
+        onProgress: scaleProgress(onProgress, 0, 0.8),
+      });
       const { recordCounts } = await summarizeRecords(backup.records);
       const current = { records, storedPhotoPaths: await listStoredPhotoPaths(documents) };
       const context = { now: new Date(), generateId };
       // Both modes do the same to an empty database.
       const modes: RestoreMode[] =
         isEmpty(records) || target.isRecovery ? ['merge'] : ['merge', 'revert'];
-      const plans = new Map(
-        modes.map((mode) => [mode, planRestore(current, backup, mode, context)])
-      );
+      const plans = new Map<RestoreMode, RestorePlan>();
+      const onPlanProgress = scaleProgress(onProgress, 0.8, 1);
+      for (const [index, mode] of modes.entries()) {
+        const task = planRestore(current, backup, mode, context);
+        const listener = scaleProgress(
+          onPlanProgress,
+          index / modes.length,
+          (index + 1) / modes.length
+        );
+        plans.set(mode, await runInSlices(task, listener));
+      }
       onProgress(1);
       setPreview({
         backup,

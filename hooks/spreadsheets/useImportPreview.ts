@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
 
+import { useCancellableTask } from '@/hooks/backup/useCancellableTask';
 import { useCreateSnapshot } from '@/hooks/backup/useCreateSnapshot';
 import { showError } from '@/hooks/errorMessages';
 import { useCommand } from '@/hooks/useCommand';
 import { useFormat } from '@/hooks/useFormat';
 import { useAllRecords } from '@/hooks/useRecords';
+import { createSlicedCommand } from '@/lib/domain/command';
+import { scaleProgress, type ProgressListener } from '@/lib/domain/slicedTask';
 import { applyImportPlan } from '@/lib/domain/spreadsheets/commands';
 import {
   planImport,
@@ -16,6 +19,9 @@ import type { Layout } from '@/lib/transfer/spreadsheets/layout';
 import type { Table } from '@/lib/transfer/spreadsheets/parseTable';
 import { readStock, type StockReading } from '@/lib/transfer/spreadsheets/readStock';
 import type { Formatter } from '@/lib/utils/formatter';
+
+/** The reading's progress bar moves in this many steps, since each one renders the screen. */
+const PROGRESS_STEP_COUNT = 20;
 
 export interface ImportPreview {
   reading: StockReading;
@@ -39,18 +45,27 @@ export function useImportPreview(table: Table, layout: Layout) {
   const format = useFormat();
   const createSnapshot = useCreateSnapshot();
   const runCommand = useCommand({ isSingleUse: true });
+  const { status: importStatus, runTask, cancelTask: cancelImport } = useCancellableTask();
   const [isImporting, setIsImporting] = useState(false);
+  const [readProgress, setReadProgress] = useState(0);
   const [result, setResult] = useState<{ layout: Layout; preview: ImportPreview }>();
 
   useEffect(() => {
     if (isImporting) return;
     let isCurrent = true;
+    let displayedProgress = 0;
+    const onProgress: ProgressListener = (exactProgress) => {
+      const progress = Math.floor(exactProgress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+      if (isCurrent && progress !== displayedProgress) setReadProgress(progress);
+      displayedProgress = progress;
+    };
     async function computePreview() {
-      const reading = await readStock(table, layout, format);
+      const reading = await readStock(table, layout, format, scaleProgress(onProgress, 0, 0.7));
       if (!isCurrent) return;
-      const plan = await planImport(records, reading);
-      if (isCurrent)
-        setResult({ layout, preview: { reading, plan, summary: summarizePlan(plan) } });
+      const plan = await planImport(records, reading, scaleProgress(onProgress, 0.7, 1));
+      if (!isCurrent) return;
+      setResult({ layout, preview: { reading, plan, summary: summarizePlan(plan) } });
+      setReadProgress(0);
     }
     computePreview().catch(showError);
     return () => {
@@ -60,14 +75,29 @@ export function useImportPreview(table: Table, layout: Layout) {
 
   const preview = result?.layout === layout ? result.preview : undefined;
 
+  async function writeImport({ plan, summary }: ImportPreview, onProgress: ProgressListener) {
+    await createSnapshot('import', scaleProgress(onProgress, 0, 0.4));
+    // The plan is not the input, which `runCommand` would serialize in one block.
+    const command = createSlicedCommand<null>(
+      (currentRecords, _input, context) =>
+        applyImportPlan.createTask(currentRecords, plan, context),
+      scaleProgress(onProgress, 0.4, 1)
+    );
+    return runCommand(command, null, {
+      message: `Imported ${describeAdditions(summary, format)}`,
+      onError(error) {
+        // `runTask` must see a cancellation.
+        throw error;
+      },
+    });
+  }
+
   /** Writes a snapshot and then commits the preview. Resolves with true on success. */
   async function commitImport(): Promise<boolean> {
-    if (!preview) return false;
+    if (!preview || isImporting) return false;
     setIsImporting(true);
     try {
-      await createSnapshot();
-      const message = `Imported ${describeAdditions(preview.summary, format)}`;
-      if (await runCommand(applyImportPlan, preview.plan, { message })) return true;
+      if (await runTask('Importing', (onProgress) => writeImport(preview, onProgress))) return true;
     } catch (error) {
       showError(error);
     }
@@ -75,5 +105,5 @@ export function useImportPreview(table: Table, layout: Layout) {
     return false;
   }
 
-  return { preview, isImporting, commitImport };
+  return { preview, readProgress, isImporting, importStatus, commitImport, cancelImport };
 }

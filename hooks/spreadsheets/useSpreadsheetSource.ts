@@ -22,9 +22,9 @@ export function useSpreadsheetSource() {
   const [failure, setFailure] = useState<FailureText | null>(null);
   const [isReadingFile, setIsReadingFile] = useState(false);
 
-  function openText(name: string, text: string): void {
+  async function openText(name: string, text: string): Promise<void> {
     try {
-      const table = parseTable(text);
+      const table = await parseTable(text);
       setSpreadsheet({ name, table, guessedLayout: guessLayout(table) });
       setFailure(null);
     } catch (error) {
@@ -37,7 +37,7 @@ export function useSpreadsheetSource() {
       const file = await filePicker.pickFile();
       if (!file) return;
       setIsReadingFile(true);
-      openText(file.name, await readText(file));
+      await openText(file.name, await readText(file));
     } catch (error) {
       setFailure(describeReadFailure(error));
     }

@@ -1,6 +1,12 @@
 import { DomainError } from './errors';
 import { applyChanges, mapRecordTypes, type RecordChanges, type Records } from './records';
 import { RECORD_SCHEMAS, type FieldsOf, type RecordOf, type RecordType } from './schemas';
+import {
+  ignoreProgress,
+  runToCompletion,
+  type ProgressListener,
+  type SlicedTask,
+} from './slicedTask';
 
 export interface CommandContext {
   now: Date;
@@ -13,6 +19,29 @@ export type Command<Input> = (
   input: Input,
   context: CommandContext
 ) => RecordChanges;
+
+export type CommandTask<Input> = (
+  ...parameters: Parameters<Command<Input>>
+) => SlicedTask<RecordChanges>;
+
+/** A command for large inputs. A call runs it in one block; a commit runs it in time slices. */
+export interface SlicedCommand<Input> extends Command<Input> {
+  createTask: CommandTask<Input>;
+  /** Receives the progress of a whole commit. It is last called, with 1, before the write. */
+  onProgress: ProgressListener;
+}
+
+export function createSlicedCommand<Input>(
+  createTask: CommandTask<Input>,
+  onProgress = ignoreProgress
+): SlicedCommand<Input> {
+  const command: Command<Input> = (...parameters) => runToCompletion(createTask(...parameters));
+  return Object.assign(command, { createTask, onProgress });
+}
+
+export function isSlicedCommand<Input>(command: Command<Input>): command is SlicedCommand<Input> {
+  return 'createTask' in command;
+}
 
 export type CommandStep = (records: Records) => RecordChanges;
 

@@ -1,8 +1,8 @@
 import stringifyCanonically from 'fast-json-stable-stringify';
 
-import type { Command } from './command';
-import { mapRecordTypes, type RecordChanges } from './records';
-import type { BaseRecord } from './schemas';
+import { createSlicedCommand } from './command';
+import { mapRecordTypes, visitChanges, type RecordChanges } from './records';
+import type { BaseRecord, RecordType } from './schemas';
 
 /**
  * A total order on the versions of one record, so that every device picks the same one: the latest
@@ -17,15 +17,13 @@ export function isNewerRecord(candidate: BaseRecord, current: BaseRecord | undef
 
 /**
  * Takes each incoming record that is newer than the stored one, with its own timestamps. The input
- * must be validated, and may hold several versions of a record. A tie is the slow comparison, so
- * filter a large input with `isNewerRecord` in time slices first.
+ * must be validated, and may hold several versions of a record.
  */
-export const mergeRecords: Command<RecordChanges> = (records, incoming) =>
-  mapRecordTypes<RecordChanges>((type) => {
-    const winners = new Map<string, BaseRecord>();
-    for (const record of incoming[type] ?? []) {
-      const current = winners.get(record.id) ?? records[type].get(record.id);
-      if (isNewerRecord(record, current)) winners.set(record.id, record);
-    }
-    return [...winners.values()];
+export const mergeRecords = createSlicedCommand<RecordChanges>(function* (records, incoming) {
+  const winners = mapRecordTypes<Record<RecordType, Map<string, BaseRecord>>>(() => new Map());
+  yield* visitChanges(incoming, (type, record) => {
+    const current = winners[type].get(record.id) ?? records[type].get(record.id);
+    if (isNewerRecord(record, current)) winners[type].set(record.id, record);
   });
+  return mapRecordTypes<RecordChanges>((type) => [...winners[type].values()]);
+});

@@ -1,5 +1,6 @@
 import { RecordTable } from './recordTable';
-import { RECORD_TYPES, type RecordOf, type RecordType } from './schemas';
+import { RECORD_TYPES, type BaseRecord, type RecordOf, type RecordType } from './schemas';
+import { scaleTask, visitItems, type SlicedTask } from './slicedTask';
 
 export type Records = { readonly [Type in RecordType]: RecordTable<RecordOf<Type>> };
 
@@ -28,6 +29,30 @@ export function applyChanges(records: Records, changes: RecordChanges): Records 
 
 export function countChanges(changes: RecordChanges): number {
   return RECORD_TYPES.reduce((count, type) => count + (changes[type]?.length ?? 0), 0);
+}
+
+/** `applyChanges` with a pause before each record type. */
+export function* applyChangesByType(records: Records, changes: RecordChanges): SlicedTask<Records> {
+  let result = records;
+  for (const [index, type] of RECORD_TYPES.entries()) {
+    yield index / RECORD_TYPES.length;
+    result = applyChanges(result, { [type]: changes[type] });
+  }
+  return result;
+}
+
+export function* visitChanges(
+  changes: RecordChanges,
+  visit: (type: RecordType, record: BaseRecord) => void
+): SlicedTask<void> {
+  const totalCount = countChanges(changes);
+  let visitedCount = 0;
+  for (const type of RECORD_TYPES) {
+    const items: readonly BaseRecord[] = changes[type] ?? [];
+    const task = visitItems(items, (record) => visit(type, record));
+    yield* scaleTask(task, visitedCount / totalCount, (visitedCount + items.length) / totalCount);
+    visitedCount += items.length;
+  }
 }
 
 /** True when there is no record at all, not even a tombstone. */

@@ -4,6 +4,7 @@ import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { updateRecord, type Command } from './command';
 import { countChanges } from './records';
 import { mergeBackup, revertToBackup, summarizeChanges } from './restore';
+import { runToCompletion } from './slicedTask';
 import { countFish, selectActiveGroups } from './stock/selectors';
 
 const LATER = new Date('2027-02-01T00:00:00.000Z');
@@ -93,7 +94,7 @@ it('summarizes what is added, changed and removed', () => {
   device.runCommand(deleteAllLogEntries, null);
   device.addTank('Hospital');
   const changes = revertToBackup(device.records, backup, device.context);
-  expect(summarizeChanges(device.records, changes)).toMatchObject({
+  expect(runToCompletion(summarizeChanges(device.records, changes))).toMatchObject({
     tank: { addedCount: 0, changedCount: 1, removedCount: 1 },
     logEntry: { addedCount: 2, changedCount: 0, removedCount: 0 },
     sale: { addedCount: 0, changedCount: 0, removedCount: 0 },

@@ -9,7 +9,7 @@ import {
   openDevice,
 } from '@/dev/testing/backupTesting';
 import { failEachWrite, FAULT_KINDS } from '@/dev/testing/writeFaults';
-import { createRecord, type Command } from '@/lib/domain/command';
+import { createRecord, createSlicedCommand, type Command } from '@/lib/domain/command';
 import { DEFAULT_LOG_FIELDS } from '@/lib/domain/logs/entryFields';
 import { DomainError } from '@/lib/domain/errors';
 import { mergeBackup } from '@/lib/domain/restore';
@@ -27,6 +27,55 @@ const addLogEntry: Command<null> = (_records, _input, context) => {
   const fields = { ...DEFAULT_LOG_FIELDS, id, tankId: stored.tankId, date: stored.date };
   return { logEntry: [createRecord('logEntry', fields, context)] };
 };
+
+describe('commit of a sliced command', () => {
+  /** Advances the clock past the time slice before it pauses. */
+  function createSlowCommand(onProgress?: (progress: number) => void) {
+    return createSlicedCommand<string>(function* (currentRecords, name, context) {
+      jest.setSystemTime(Date.now() + 100);
+      yield 0.5;
+      return createRoom(currentRecords, { name }, context);
+    }, onProgress);
+  }
+
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['setTimeout'] }));
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+  });
+
+  it('lets timers run, with memory unchanged', async () => {
+    const { store } = await createDevice();
+    const roomCounts: number[] = [];
+    setTimeout(() => roomCounts.push(store.state.getState().records.room.size), 0);
+    await store.commit(createSlowCommand(), 'Shed');
+    expect(roomCounts).toEqual([0]);
+  });
+
+  it('keeps its turn while it pauses', async () => {
+    const { store } = await createDevice();
+    void store.commit(createSlowCommand(), 'Shed');
+    const { previousRecords } = await store.commit(createRoom, { name: 'Loft' });
+    expect(previousRecords.room.listAll()).toMatchObject([{ name: 'Shed' }]);
+  });
+
+  it('writes nothing when its progress listener throws', async () => {
+    const { store, storage } = await createDevice();
+    const setMany = jest.spyOn(storage, 'setMany');
+    const command = createSlowCommand((progress) => {
+      if (progress === 1) throw new Error('cancelled');
+    });
+    await expect(store.commit(command, 'Shed')).rejects.toThrow('cancelled');
+    expect(setMany).not.toHaveBeenCalled();
+  });
+
+  it('sets no timer when it fits in one time slice', async () => {
+    const { store } = await createDevice();
+    const setTimer = jest.spyOn(globalThis, 'setTimeout');
+    await store.commit(mergeBackup, records);
+    expect(setTimer).not.toHaveBeenCalled();
+  });
+});
 
 describe('commit', () => {
   it('runs each command against the result of the one before it', async () => {

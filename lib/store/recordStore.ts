@@ -1,8 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Command } from '@/lib/domain/command';
+import {
+  isSlicedCommand,
+  type Command,
+  type CommandContext,
+  type SlicedCommand,
+} from '@/lib/domain/command';
 import {
   applyChanges,
+  applyChangesByType,
   countChanges,
   EMPTY_RECORDS,
   mapRecordTypes,
@@ -10,6 +16,12 @@ import {
   type Records,
 } from '@/lib/domain/records';
 import { RECORD_TYPES, type RecordType } from '@/lib/domain/schemas';
+import {
+  runInSlices,
+  scaleProgress,
+  scaleTask,
+  type ProgressListener,
+} from '@/lib/domain/slicedTask';
 import type { CommitResult } from '@/lib/domain/undo';
 import type { FileStore } from '@/lib/services/files';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
@@ -37,7 +49,10 @@ export interface RecordStore {
   state: StoreApi<RecordState>;
   /** Resolves when everything has loaded or `status` names the failure. A second call retries. */
   open(): Promise<void>;
-  /** Runs `command` in its turn and stores the result in one write; memory changes after that. */
+  /**
+   * Runs `command` in its turn and stores the result in one write; memory changes after that. A
+   * `SlicedCommand` yields to the event loop, and keeps its turn meanwhile.
+   */
   commit<Input>(command: Command<Input>, input: Input): Promise<CommitResult>;
   /** The complete records, once the log entries and all earlier commits are in. */
   readAllRecords(): Promise<Records>;
@@ -53,6 +68,36 @@ export interface RecordStoreOptions {
   /** Receives the snapshot that precedes a migration. Without it, no migration runs. */
   documents?: FileStore;
   migrations?: readonly Migration[];
+}
+
+interface PreparedCommit {
+  changes: RecordChanges;
+  records: Records;
+  onWriteProgress?: ProgressListener;
+}
+
+function prepareCommit<Input>(
+  command: Command<Input>,
+  records: Records,
+  input: Input,
+  context: CommandContext
+): PreparedCommit {
+  const changes = command(records, input, context);
+  return { changes, records: applyChanges(records, changes) };
+}
+
+async function prepareSlicedCommit<Input>(
+  { createTask, onProgress }: SlicedCommand<Input>,
+  records: Records,
+  input: Input,
+  context: CommandContext
+): Promise<PreparedCommit> {
+  function* computeChanges() {
+    const changes = yield* scaleTask(createTask(records, input, context), 0, 0.6);
+    return { changes, records: yield* scaleTask(applyChangesByType(records, changes), 0.6, 0.7) };
+  }
+  const result = await runInSlices(computeChanges(), onProgress);
+  return { ...result, onWriteProgress: scaleProgress(onProgress, 0.7, 1) };
 }
 
 export function createRecordStore(options: RecordStoreOptions): RecordStore {
@@ -84,8 +129,12 @@ export function createRecordStore(options: RecordStoreOptions): RecordStore {
   }
 
   /** Writes the shards that differ from `previousRecords`, or all shards without it. */
-  async function write(records: Records, previousRecords?: Records): Promise<void> {
-    const entries = await serializeShards(records, previousRecords);
+  async function write(
+    records: Records,
+    previousRecords?: Records,
+    onProgress?: ProgressListener
+  ): Promise<void> {
+    const entries = await serializeShards(records, previousRecords, onProgress);
     try {
       await storage.setMany({ ...entries, [SCHEMA_VERSION_KEY]: String(schemaVersion) });
     } catch (cause) {
@@ -99,7 +148,9 @@ export function createRecordStore(options: RecordStoreOptions): RecordStore {
     try {
       if (!documents) throw new Error('options.documents is required for the snapshot');
       const snapshotStore = createSnapshotStore(documents, getNow);
-      await snapshotStore.writeSnapshot(storedRecords, 'migration', storedVersion);
+      await snapshotStore.writeSnapshot(storedRecords, 'migration', {
+        schemaVersion: storedVersion,
+      });
       const tables = mapRecordTypes<UntypedTables>((type) => storedRecords[type].listAll());
       const migratedTables = migrateTables(tables, storedVersion, migrations);
       await write(applyChanges(EMPTY_RECORDS, migratedTables as RecordChanges));
@@ -141,11 +192,13 @@ export function createRecordStore(options: RecordStoreOptions): RecordStore {
     commit: (command, input) =>
       enqueue(async () => {
         const previousRecords = requireRecords();
-        const changes = command(previousRecords, input, { now: getNow(), generateId });
+        const context = { now: getNow(), generateId };
+        const { changes, records, onWriteProgress } = isSlicedCommand(command)
+          ? await prepareSlicedCommit(command, previousRecords, input, context)
+          : prepareCommit(command, previousRecords, input, context);
         const result = { previousRecords, changes };
         if (countChanges(changes) === 0) return result;
-        const records = applyChanges(previousRecords, changes);
-        await write(records, previousRecords);
+        await write(records, previousRecords, onWriteProgress);
         state.setState({ records });
         commitListeners.forEach((listener) => listener(result));
         return result;

@@ -1,6 +1,7 @@
-import { RecordTable } from '@/lib/domain/recordTable';
+import { RecordTable, type Shard } from '@/lib/domain/recordTable';
 import { getShardCount, type Records } from '@/lib/domain/records';
 import { RECORD_TYPES, type BaseRecord, type RecordType } from '@/lib/domain/schemas';
+import { ignoreProgress } from '@/lib/domain/slicedTask';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 import { createTimeSlicer } from '@/lib/utils/scheduling';
 
@@ -42,17 +43,28 @@ export async function readTable(
 /** The storage entries of the shards that differ from `previous`, or of all shards without it. */
 export async function serializeShards(
   records: Records,
-  previous?: Records
+  previous?: Records,
+  onProgress = ignoreProgress
 ): Promise<Record<string, string>> {
-  const entries: Record<string, string> = {};
-  const yieldIfDue = createTimeSlicer();
+  const shardsByKey = new Map<string, Shard<BaseRecord>>();
+  let totalCount = 0;
   for (const type of RECORD_TYPES) {
     if (records[type] === previous?.[type]) continue;
     for (const [index, shard] of records[type].shards.entries()) {
       if (shard === previous?.[type].shards[index]) continue;
-      entries[getShardKey(type, index)] = JSON.stringify([...shard.values()]);
-      await yieldIfDue();
+      shardsByKey.set(getShardKey(type, index), shard);
+      totalCount += shard.size;
     }
+  }
+
+  const entries: Record<string, string> = {};
+  const yieldIfDue = createTimeSlicer();
+  let serializedCount = 0;
+  for (const [key, shard] of shardsByKey) {
+    entries[key] = JSON.stringify([...shard.values()]);
+    serializedCount += shard.size;
+    onProgress(serializedCount / Math.max(1, totalCount));
+    await yieldIfDue();
   }
   return entries;
 }

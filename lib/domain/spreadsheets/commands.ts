@@ -1,7 +1,9 @@
-import { runSteps, type Command } from '@/lib/domain/command';
+import { createSlicedCommand } from '@/lib/domain/command';
 import { DomainError } from '@/lib/domain/errors';
-import type { RecordChanges, Records } from '@/lib/domain/records';
+import { applyChanges, type Records } from '@/lib/domain/records';
 import { createRoom } from '@/lib/domain/rooms/commands';
+import type { Room, StockAdjustment, StoredStockGroup, Tank } from '@/lib/domain/schemas';
+import { scaleTask, visitItems } from '@/lib/domain/slicedTask';
 import { reconcileDerivedAdjustments } from '@/lib/domain/stock/adjustments';
 import { createGroup } from '@/lib/domain/stock/groups';
 import { createTank } from '@/lib/domain/tanks/commands';
@@ -28,39 +30,42 @@ function assertUnusedIds(
  * Creates the plan's new rooms, tanks and groups. The commands of one record type all run against
  * the same records: running each on the result of the last would take quadratic time.
  */
-export const applyImportPlan: Command<ImportPlan> = (records, plan, context) => {
+export const applyImportPlan = createSlicedCommand<ImportPlan>(function* (records, plan, context) {
   const newTanks = plan.tanks.filter((tank) => tank.isNew);
   const newGroups = listNewGroups(plan);
   assertUnusedIds(records, 'room', plan.newRooms);
   assertUnusedIds(records, 'tank', newTanks);
   assertUnusedIds(records, 'stockGroup', newGroups);
 
-  const createRooms = (current: Records): RecordChanges => ({
-    room: plan.newRooms
-      .flatMap((room) => createRoom(current, room, context).room ?? [])
-      .map((room, index) => ({ ...room, sortOrder: room.sortOrder + index })),
+  const rooms: Room[] = [];
+  const createRooms = visitItems(plan.newRooms, (fields, index) => {
+    for (const room of createRoom(records, fields, context).room ?? []) {
+      rooms.push({ ...room, sortOrder: room.sortOrder + index });
+    }
   });
-  const createTanks = (current: Records): RecordChanges => ({
-    tank: newTanks.flatMap(
-      ({ id, roomId, source: { name, fields } }) =>
-        createTank(current, { ...fields, id, roomId, name }, context).tank ?? []
-    ),
+  yield* scaleTask(createRooms, 0, 0.01);
+
+  const recordsWithRooms = applyChanges(records, { room: rooms });
+  const tanks: Tank[] = [];
+  const createTanks = visitItems(newTanks, ({ id, roomId, source: { name, fields } }) => {
+    const changes = createTank(recordsWithRooms, { ...fields, id, roomId, name }, context);
+    tanks.push(...(changes.tank ?? []));
   });
-  const createGroups = (current: Records): RecordChanges => {
-    const changeSets = newGroups.map(({ id, adjustmentId, tankId, source }) =>
-      createGroup(
-        current,
-        { ...source, id, tankId },
-        { ...context, generateId: () => adjustmentId }
-      )
-    );
-    return {
-      stockGroup: changeSets.flatMap((changes) => changes.stockGroup ?? []),
-      stockAdjustment: changeSets
-        .flatMap((changes) => changes.stockAdjustment ?? [])
-        .map((adjustment) => ({ ...adjustment, createdAt: FIRST_EVENT_TIMESTAMP })),
-    };
-  };
-  const changes = runSteps(records, [createRooms, createTanks, createGroups]);
+  yield* scaleTask(createTanks, 0.01, 0.1);
+
+  const recordsWithTanks = applyChanges(recordsWithRooms, { tank: tanks });
+  const groups: StoredStockGroup[] = [];
+  const adjustments: StockAdjustment[] = [];
+  const createGroups = visitItems(newGroups, ({ id, adjustmentId, tankId, source }) => {
+    const groupContext = { ...context, generateId: () => adjustmentId };
+    const changes = createGroup(recordsWithTanks, { ...source, id, tankId }, groupContext);
+    groups.push(...(changes.stockGroup ?? []));
+    for (const adjustment of changes.stockAdjustment ?? []) {
+      adjustments.push({ ...adjustment, createdAt: FIRST_EVENT_TIMESTAMP });
+    }
+  });
+  yield* scaleTask(createGroups, 0.1, 1);
+
+  const changes = { room: rooms, tank: tanks, stockGroup: groups, stockAdjustment: adjustments };
   return reconcileDerivedAdjustments(records, changes, context);
-};
+});

@@ -2,10 +2,16 @@ import { listAdjustmentsByGroup } from '@/lib/domain/indexes';
 import type { Records } from '@/lib/domain/records';
 import { selectRooms } from '@/lib/domain/rooms/selectors';
 import { groupBy } from '@/lib/domain/selectors';
+import {
+  ignoreProgress,
+  runInSlices,
+  scaleTask,
+  visitItems,
+  type SlicedTask,
+} from '@/lib/domain/slicedTask';
 import { sumCounts } from '@/lib/domain/stock/counts';
 import { findGroup, selectGroups, type StockGroup } from '@/lib/domain/stock/selectors';
 import { findTank, selectTanks } from '@/lib/domain/tanks/selectors';
-import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import {
   getTankKey,
@@ -79,19 +85,21 @@ function createGroupIdResolver(records: Records) {
  * Pairs rows with the groups that an import created under their `formerNames`. Those names lack the
  * room, so the matches count only when most rows have one: a few can come from another spreadsheet.
  */
-async function matchFormerImport(records: Records, stock: ImportedStock, rows: PlannedGroup[]) {
+function* matchFormerImport(
+  records: Records,
+  stock: ImportedStock,
+  rows: PlannedGroup[]
+): SlicedTask<void> {
   if (records.stockGroup.size === 0 || stock.formerNames.size === 0) return;
-  const yieldIfDue = createTimeSlicer();
   const resolveGroupId = createGroupIdResolver(records);
   const formerGroups = new Map<ImportedGroup, StockGroup | undefined>();
-  for (const [source, { roomName, tankName, commonName }] of stock.formerNames) {
+  yield* visitItems([...stock.formerNames], ([source, { roomName, tankName, commonName }]) => {
     const tankKey = getTankKey({ roomName, name: tankName, ordinal: 1 });
     formerGroups.set(
       source,
       findGroup(records, resolveGroupId(tankKey, { ...source, commonName }))
     );
-    await yieldIfDue();
-  }
+  });
   const unmatchedRows = rows.filter((row) => !row.recordedGroup && formerGroups.has(row.source));
   const matchCount = unmatchedRows.filter(({ source }) => formerGroups.get(source)).length;
   if (matchCount * 2 <= unmatchedRows.length) return;
@@ -102,24 +110,24 @@ async function matchFormerImport(records: Records, stock: ImportedStock, rows: P
  * Pairs each row that no earlier import created with a group of its species that is or was in its
  * tank. Groups of the same age pair first, and a group pairs with one row per tank.
  */
-function matchRecordedGroups(records: Records, plannedGroups: PlannedGroup[]): void {
-  const placements = selectGroups(records).flatMap((group) => {
-    const pastTankIds = listAdjustmentsByGroup(records, group.id).map(({ tankId }) => tankId);
-    return Array.from(new Set([group.tankId, ...pastTankIds]), (tankId) => ({ tankId, group }));
-  });
-  if (placements.length === 0) return;
-
+function* matchRecordedGroups(records: Records, rows: PlannedGroup[]): SlicedTask<void> {
   for (const getKey of [getCohortKey, getSpeciesKey]) {
-    const unmatchedGroups = plannedGroups.filter(({ recordedGroup }) => !recordedGroup);
-    if (unmatchedGroups.length === 0) return;
-    const matchedKeys = new Set(plannedGroups.map((row) => row.tankId + row.recordedGroup?.id));
-    const candidates = groupBy(
-      placements.filter(({ tankId, group }) => !matchedKeys.has(tankId + group.id)),
-      ({ tankId, group }) => tankId + getKey(group)
-    );
-    for (const row of unmatchedGroups) {
-      row.recordedGroup = candidates.get(row.tankId + getKey(row.source))?.pop()?.group;
-    }
+    const unmatchedRows = rows.filter(({ recordedGroup }) => !recordedGroup);
+    if (unmatchedRows.length === 0 || records.stockGroup.size === 0) return;
+    const matchedKeys = new Set(rows.map((row) => row.tankId + row.recordedGroup?.id));
+    const candidates = new Map<string, StockGroup[]>();
+    yield* visitItems(selectGroups(records), (group) => {
+      const pastTankIds = listAdjustmentsByGroup(records, group.id).map(({ tankId }) => tankId);
+      for (const tankId of new Set([group.tankId, ...pastTankIds])) {
+        if (matchedKeys.has(tankId + group.id)) continue;
+        const key = tankId + getKey(group);
+        if (!candidates.has(key)) candidates.set(key, []);
+        candidates.get(key)?.push(group);
+      }
+    });
+    yield* visitItems(unmatchedRows, (row) => {
+      row.recordedGroup = candidates.get(row.tankId + getKey(row.source))?.pop();
+    });
   }
 }
 
@@ -143,37 +151,45 @@ function planRooms(records: Records, tanks: PlannedTank[], emptyRoomNames: strin
   return newRooms;
 }
 
-/** Decides which rooms, tanks and groups are new. Yields to the event loop as it goes. */
-export async function planImport(records: Records, stock: ImportedStock): Promise<ImportPlan> {
-  const yieldIfDue = createTimeSlicer();
+function* createPlan(records: Records, stock: ImportedStock): SlicedTask<ImportPlan> {
   const resolveTankId = createTankIdResolver(records);
   const resolveGroupId = createGroupIdResolver(records);
   const tanks: PlannedTank[] = [];
 
-  for (const tank of stock.tanks) {
+  for (const [index, tank] of stock.tanks.entries()) {
     const tankId = resolveTankId(tank);
     const tankKey = getTankKey(tank);
     const groups: PlannedGroup[] = [];
-    for (const source of tank.groups) {
+    const progress = (0.9 * index) / stock.tanks.length;
+    const planGroups = visitItems(tank.groups, (source) => {
       const id = resolveGroupId(tankKey, source);
       // Two devices that import one file before they sync then write one adjustment, not two.
       const adjustmentId = deriveImportId('stockAdjustment', id);
       groups.push({ id, adjustmentId, tankId, source, recordedGroup: findGroup(records, id) });
-      await yieldIfDue();
-    }
+    });
+    yield* scaleTask(planGroups, progress, progress);
     tanks.push({ id: tankId, roomId: null, source: tank, isNew: false, groups });
-    await yieldIfDue();
+    yield progress;
   }
 
   const rows = tanks.flatMap((tank) => tank.groups);
-  await matchFormerImport(records, stock, rows);
-  matchRecordedGroups(records, rows);
+  yield* scaleTask(matchFormerImport(records, stock, rows), 0.9, 1);
+  yield* scaleTask(matchRecordedGroups(records, rows), 1, 1);
   for (const tank of tanks) {
     // A tank that was deleted after its fish left stays deleted.
     const isNeeded = tank.groups.length === 0 || tank.groups.some((row) => !row.recordedGroup);
     tank.isNew = isNeeded && !findTank(records, tank.id);
   }
   return { newRooms: planRooms(records, tanks, stock.emptyRoomNames), tanks };
+}
+
+/** Decides which rooms, tanks and groups are new. Yields to the event loop as it goes. */
+export function planImport(
+  records: Records,
+  stock: ImportedStock,
+  onProgress = ignoreProgress
+): Promise<ImportPlan> {
+  return runInSlices(createPlan(records, stock), onProgress);
 }
 
 export function listNewGroups(plan: ImportPlan): PlannedGroup[] {

@@ -8,6 +8,7 @@ import {
   type BaseRecord,
   type RecordType,
 } from '@/lib/domain/schemas';
+import { ignoreProgress, type ProgressListener } from '@/lib/domain/slicedTask';
 import {
   getSchemaVersion,
   migrateTables,
@@ -17,7 +18,7 @@ import {
 import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import { BackupError } from './errors';
-import { ignoreProgress, type ByteSource, type ProgressListener } from './streams';
+import type { ByteSource } from './streams';
 
 const VALIDATION_BATCH_SIZE = 50;
 

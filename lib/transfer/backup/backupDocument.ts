@@ -1,5 +1,6 @@
 import type { Records } from '@/lib/domain/records';
 import { RECORD_TYPES, type RecordOf, type RecordType } from '@/lib/domain/schemas';
+import type { ProgressListener } from '@/lib/domain/slicedTask';
 import { NO_FISH, pickCounts } from '@/lib/domain/stock/counts';
 import { findGroup } from '@/lib/domain/stock/selectors';
 import { SCHEMA_VERSION } from '@/lib/store/migrations';
@@ -7,7 +8,7 @@ import { SCHEMA_VERSION } from '@/lib/store/migrations';
 import { COLLECTION_NAMES } from './backup';
 import { createJsonArraySource, createTextSource } from './json';
 import { assertWithinLimit, MAX_JSON_BYTES } from './limits';
-import type { ByteSink, ByteSource, ProgressListener } from './streams';
+import type { ByteSink, ByteSource } from './streams';
 
 export const BACKUP_FORMAT = 'shoalbook-backup';
 /** The name of the JSON document inside a ZIP backup. */

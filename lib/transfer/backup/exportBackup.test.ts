@@ -6,11 +6,11 @@ import {
   createDevice,
   listPhotoFiles,
 } from '@/dev/testing/backupTesting';
+import { ignoreProgress } from '@/lib/domain/slicedTask';
 import { StorageWriteError } from '@/lib/store/errors';
 
 import { OFFLINE_DEVICE_FIELDS } from './backupDocument';
 import { exportJsonBackup, exportZipBackup } from './exportBackup';
-import { ignoreProgress } from './streams';
 
 const { records } = buildBackupRoom();
 

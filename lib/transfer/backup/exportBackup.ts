@@ -1,3 +1,4 @@
+import { scaleProgress, type ProgressListener } from '@/lib/domain/slicedTask';
 import type { FileStore, ReadableFile } from '@/lib/services/files';
 import type { SharedFile } from '@/lib/services/sharing';
 import { toCalendarDate } from '@/lib/utils/dates';
@@ -10,13 +11,7 @@ import {
   type DocumentInput,
 } from './backupDocument';
 import { assertWithinLimit, MAX_ARCHIVE_BYTES, MAX_PHOTO_BYTES } from './limits';
-import {
-  createFileSource,
-  scaleProgress,
-  writeFileAtomically,
-  type ByteSource,
-  type ProgressListener,
-} from './streams';
+import { createFileSource, writeFileAtomically, type ByteSource } from './streams';
 import { createZipSource, type ZipInput } from './zipWriter';
 
 const EXPORT_DIRECTORY = 'backup-export';

@@ -2,10 +2,18 @@ import { strToU8 } from 'fflate';
 
 import type { RecordTable } from '@/lib/domain/recordTable';
 import type { BaseRecord } from '@/lib/domain/schemas';
+import {
+  ignoreProgress,
+  runInSlices,
+  scaleProgress,
+  type ProgressListener,
+  type SlicedTask,
+} from '@/lib/domain/slicedTask';
 
 import { BackupError } from './errors';
 import { assertWithinLimit, MAX_JSON_BYTES } from './limits';
-import { ignoreProgress, type ByteSource, type ProgressListener } from './streams';
+import { parseJson } from './parseJson';
+import type { ByteSource } from './streams';
 
 const CHUNK_LENGTH = 32 * 1024;
 
@@ -34,6 +42,14 @@ export function createJsonArraySource<Item extends BaseRecord>(
   };
 }
 
+function* parseDocument(name: string, text: string): SlicedTask<unknown> {
+  try {
+    return yield* parseJson(text);
+  } catch {
+    throw new BackupError('damaged', `${name} is not valid JSON`);
+  }
+}
+
 /** Parses UTF-8 JSON, with or without a byte order mark. */
 export async function readJson(
   { name, size, source }: { name: string; size: number; source: ByteSource },
@@ -46,11 +62,8 @@ export async function readJson(
   await source(async (chunk) => {
     parts.push(decoder.decode(chunk, { stream: true }));
     byteCount += chunk.length;
-    onProgress(byteCount / size);
+    onProgress(byteCount / size / 2);
   });
-  try {
-    return JSON.parse(parts.splice(0).join(''));
-  } catch {
-    throw new BackupError('damaged', `${name} is not valid JSON`);
-  }
+  const task = parseDocument(name, parts.splice(0).join(''));
+  return runInSlices(task, scaleProgress(onProgress, 0.5, 1));
 }

@@ -1,3 +1,4 @@
+import { ignoreProgress, scaleProgress } from '@/lib/domain/slicedTask';
 import type { ReadableFile } from '@/lib/services/files';
 
 import { parseCollections, parseHeader, type Backup, type ReadOptions } from './backup';
@@ -5,7 +6,7 @@ import { BACKUP_FORMAT, DOCUMENT_ENTRY_NAME } from './backupDocument';
 import { BackupError } from './errors';
 import { readJson } from './json';
 import { assertWithinLimit, MAX_PHOTO_BYTES } from './limits';
-import { createFileSource, ignoreProgress, scaleProgress, type ByteSource } from './streams';
+import { createFileSource, type ByteSource } from './streams';
 import { isZipFile, openZip, type ZipEntry } from './zipReader';
 
 const PROBE_BYTES = 256;

@@ -9,12 +9,12 @@ import {
 } from '@/dev/testing/backupTesting';
 import { failEachWrite, FAULT_KINDS } from '@/dev/testing/writeFaults';
 import { EMPTY_RECORDS } from '@/lib/domain/records';
+import { ignoreProgress } from '@/lib/domain/slicedTask';
 import type { Services } from '@/lib/services/services';
 import { createRecordStore } from '@/lib/store/recordStore';
 import { getShardKey } from '@/lib/store/shards';
 
 import { createRecoveryTarget, exportRawCopy, RECOVERY_DIRECTORY } from './recovery';
-import { ignoreProgress } from './streams';
 
 const builder = buildBackupRoom();
 const backup = {

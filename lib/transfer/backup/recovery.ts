@@ -1,4 +1,9 @@
-import { applyChanges, EMPTY_RECORDS, type Records } from '@/lib/domain/records';
+import {
+  applyChanges,
+  applyChangesByType,
+  EMPTY_RECORDS,
+  type Records,
+} from '@/lib/domain/records';
 import { mergeBackup } from '@/lib/domain/restore';
 import {
   RECORD_SCHEMAS,
@@ -6,6 +11,7 @@ import {
   type BaseRecord,
   type RecordType,
 } from '@/lib/domain/schemas';
+import { runInSlices } from '@/lib/domain/slicedTask';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 import type { Services } from '@/lib/services/services';
 import type { SharedFile } from '@/lib/services/sharing';
@@ -94,8 +100,10 @@ export function createRecoveryTarget(
     async restoreBackup({ backup }, onProgress) {
       const now = new Date();
       const records = await readRecords();
-      const changes = mergeBackup(records, backup.records, { now, generateId });
-      const restoredRecords = applyChanges(records, changes);
+      const changes = await runInSlices(
+        mergeBackup.createTask(records, backup.records, { now, generateId })
+      );
+      const restoredRecords = await runInSlices(applyChangesByType(records, changes));
       await restoreWithPhotos({ documents, backup, restoredRecords, onProgress }, async () => {
         const path = `${RECOVERY_DIRECTORY}/${now.getTime()}.zip`;
         const temporaryPath = `${RECOVERY_DIRECTORY}/partial.tmp`;

@@ -1,26 +1,22 @@
 import type { Records } from '@/lib/domain/records';
+import { ignoreProgress, scaleProgress, type ProgressListener } from '@/lib/domain/slicedTask';
 import type { FileStore } from '@/lib/services/files';
 import { notifyPhotoFileArrived } from '@/lib/sync/photoFilesArrivals';
 
 import type { Backup } from './backup';
 import { listPhotosWithoutFile, listStoredPhotoPaths } from './restorePlan';
-import {
-  ignoreProgress,
-  scaleProgress,
-  writeFileAtomically,
-  type ProgressListener,
-} from './streams';
+import { writeFileAtomically } from './streams';
 
 /** Outside the photo directory, so that a partial file is never displayed or synced. */
 const TEMPORARY_PATH = 'restore-photo.tmp';
 /** The rest of the progress bar is for `writeRecords`. */
-const PHOTO_PROGRESS_SHARE = 0.8;
+const PHOTO_PROGRESS_SHARE = 0.6;
 
 interface PhotoRestore {
   documents: FileStore;
   backup: Backup;
-  /** The records as they will be after the restore. */
-  restoredRecords: Records;
+  /** The photos as they will be after the restore. */
+  restoredRecords: Pick<Records, 'photo'>;
   onProgress: ProgressListener;
 }
 
@@ -30,7 +26,7 @@ interface PhotoRestore {
  */
 export async function restoreWithPhotos(
   { documents, backup, restoredRecords, onProgress }: PhotoRestore,
-  writeRecords: () => Promise<unknown>
+  writeRecords: (onProgress: ProgressListener) => Promise<unknown>
 ): Promise<void> {
   const writtenPaths: string[] = [];
 
@@ -48,8 +44,9 @@ export async function restoreWithPhotos(
   }
 
   try {
-    await writeMissingFiles(scaleProgress(onProgress, 0, PHOTO_PROGRESS_SHARE));
-    await writeRecords();
+    const photoShare = backup.photoSources.size > 0 ? PHOTO_PROGRESS_SHARE : 0;
+    await writeMissingFiles(scaleProgress(onProgress, 0, photoShare));
+    await writeRecords(scaleProgress(onProgress, photoShare, 1));
   } catch (error) {
     await Promise.allSettled(writtenPaths.map((path) => documents.remove(path)));
     throw error;

@@ -13,6 +13,7 @@ import { failEachWrite, FAULT_KINDS } from '@/dev/testing/writeFaults';
 import { EMPTY_RECORDS } from '@/lib/domain/records';
 import { revertToBackup } from '@/lib/domain/restore';
 import { createRoom } from '@/lib/domain/rooms/commands';
+import { runToCompletion } from '@/lib/domain/slicedTask';
 
 import { OutdatedPreviewError } from './errors';
 import { readBackup } from './readBackup';
@@ -81,9 +82,9 @@ it('changes nothing when the last photo is damaged', async () => {
 
 it('does not go back over a commit that happens during the restore', async () => {
   const device = await createDevice(records);
-  const commitRoom = (progress: number) => {
-    if (progress === 1) void device.store.commit(createRoom, { name: 'Basement' });
-  };
+  const commitRoom = jest.fn().mockImplementationOnce(() => {
+    void device.store.commit(createRoom, { name: 'Basement' });
+  });
   await expect(device.restoreBytes(zip, 'revert', commitRoom)).rejects.toThrow(
     OutdatedPreviewError
   );
@@ -138,18 +139,17 @@ describe('planRestore', () => {
     const backup = await readBackup(
       createReadableFile('backup', await original.exportBytes('json'))
     );
-    const plan = planRestore(
-      { records: EMPTY_RECORDS, storedPhotoPaths },
-      backup,
-      'merge',
-      context
+    const plan = runToCompletion(
+      planRestore({ records: EMPTY_RECORDS, storedPhotoPaths }, backup, 'merge', context)
     );
     expect(plan).toMatchObject({ fishCounts: { before: 0, after: 10 }, missingPhotoCount: 2 });
   });
 
   it('counts missing photo files as a change when the records are equal', async () => {
     const backup = await readBackup(createReadableFile('backup', zip));
-    const plan = planRestore({ records, storedPhotoPaths }, backup, 'merge', context);
+    const plan = runToCompletion(
+      planRestore({ records, storedPhotoPaths }, backup, 'merge', context)
+    );
     expect(plan).toMatchObject({ hasChanges: true, repairedPhotoCount: 2, missingPhotoCount: 0 });
   });
 });

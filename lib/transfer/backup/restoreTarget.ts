@@ -1,6 +1,7 @@
-import type { Command } from '@/lib/domain/command';
-import { applyChanges, type Records } from '@/lib/domain/records';
+import { createSlicedCommand, type CommandTask } from '@/lib/domain/command';
+import { applyChanges, EMPTY_RECORDS, type Records } from '@/lib/domain/records';
 import { RESTORE_COMMANDS, type RestoreMode } from '@/lib/domain/restore';
+import { scaleProgress, type ProgressListener } from '@/lib/domain/slicedTask';
 import type { Services } from '@/lib/services/services';
 import type { RecordStore } from '@/lib/store/recordStore';
 
@@ -8,7 +9,6 @@ import type { Backup } from './backup';
 import { OutdatedPreviewError } from './errors';
 import { restoreWithPhotos } from './restorePhotos';
 import type { SnapshotStore } from './snapshots';
-import type { ProgressListener } from './streams';
 
 export interface RestoreRequest {
   backup: Backup;
@@ -35,21 +35,34 @@ export function createStoreTarget(
     isRecovery: false,
     readRecords: recordStore.readAllRecords,
     async restoreBackup({ backup, mode, previewedRecords }, onProgress) {
-      const command: Command<Records> = (currentRecords, backupRecords, context) => {
-        if (mode === 'revert' && currentRecords !== previewedRecords) {
+      function assertCurrentPreview(records: Records): void {
+        if (mode === 'revert' && records !== previewedRecords) {
           throw new OutdatedPreviewError('a commit has replaced previewedRecords');
         }
-        return RESTORE_COMMANDS[mode](currentRecords, backupRecords, context);
+      }
+      const createTask: CommandTask<Records> = (currentRecords, backupRecords, context) => {
+        assertCurrentPreview(currentRecords);
+        return RESTORE_COMMANDS[mode].createTask(currentRecords, backupRecords, context);
       };
+
       const records = await recordStore.readAllRecords();
-      const changes = command(records, backup.records, { now: new Date(), generateId });
-      const restoredRecords = applyChanges(records, changes);
-      await restoreWithPhotos({ documents, backup, restoredRecords, onProgress }, async () => {
-        // Read again: a sync may have committed while the photos were unpacked.
-        await snapshotStore.writeSnapshot(await recordStore.readAllRecords(), 'restore');
-        onProgress(1);
-        await recordStore.commit(command, backup.records);
-      });
+      assertCurrentPreview(records);
+      // Unpacking the photo files needs no other table.
+      const backupPhotos = { ...EMPTY_RECORDS, photo: backup.records.photo };
+      const photos = { ...EMPTY_RECORDS, photo: records.photo };
+      const changes = RESTORE_COMMANDS[mode](photos, backupPhotos, { now: new Date(), generateId });
+      const restoredRecords = applyChanges(photos, changes);
+      await restoreWithPhotos(
+        { documents, backup, restoredRecords, onProgress },
+        async (onWriteProgress) => {
+          // Read again: a sync may have committed while the photos were unpacked.
+          await snapshotStore.writeSnapshot(await recordStore.readAllRecords(), 'restore', {
+            onProgress: scaleProgress(onWriteProgress, 0, 0.5),
+          });
+          const command = createSlicedCommand(createTask, scaleProgress(onWriteProgress, 0.5, 1));
+          await recordStore.commit(command, backup.records);
+        }
+      );
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Records } from '@/lib/domain/records';
 import { RECORD_TYPES, type RecordType } from '@/lib/domain/schemas';
+import { ignoreProgress, scaleProgress } from '@/lib/domain/slicedTask';
 import type { ReadableFile } from '@/lib/services/files';
 
 import {
@@ -9,10 +10,11 @@ import {
   type Backup,
   type ReadOptions,
 } from './backup';
+import { countRecords } from './backupDocument';
 import { BackupError } from './errors';
 import { createJsonArraySource, createTextSource, readJson } from './json';
 import { summarySchema, type SnapshotSummary } from './snapshotSummary';
-import { ignoreProgress, scaleProgress, type ByteSource } from './streams';
+import type { ByteSource } from './streams';
 import { openZip, type ZipEntry } from './zipReader';
 import { createZipSource } from './zipWriter';
 
@@ -21,14 +23,21 @@ const MANIFEST_NAME = 'manifest.json';
 
 export function createSnapshotSource(
   records: Records,
-  manifest: SnapshotSummary & { version: number; createdAt: string }
+  manifest: SnapshotSummary & { version: number; createdAt: string },
+  onProgress = ignoreProgress
 ): ByteSource {
+  const totalCount = countRecords(records);
+  let writtenCount = 0;
+  function reportRecord(record: object): object {
+    onProgress(writtenCount++ / totalCount);
+    return record;
+  }
   const manifestText = JSON.stringify({ format: SNAPSHOT_FORMAT, ...manifest });
   return createZipSource([
     { name: MANIFEST_NAME, source: createTextSource(manifestText) },
     ...RECORD_TYPES.map(<Type extends RecordType>(type: Type) => ({
       name: `${COLLECTION_NAMES[type]}.json`,
-      source: createJsonArraySource(records[type]),
+      source: createJsonArraySource(records[type], reportRecord),
     })),
   ]);
 }

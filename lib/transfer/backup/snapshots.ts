@@ -1,4 +1,5 @@
 import type { Records } from '@/lib/domain/records';
+import type { ProgressListener } from '@/lib/domain/slicedTask';
 import type { FileStore } from '@/lib/services/files';
 import { SCHEMA_VERSION } from '@/lib/store/migrations';
 import { toCalendarDate } from '@/lib/utils/dates';
@@ -37,9 +38,14 @@ export interface SnapshotInfo extends SnapshotLocation {
   summary: SnapshotSummary | null;
 }
 
+interface WriteOptions {
+  schemaVersion?: number;
+  onProgress?: ProgressListener;
+}
+
 export interface SnapshotStore {
   /** Does nothing when every record is a tombstone. Throws `StorageWriteError`. */
-  writeSnapshot(records: Records, reason: SnapshotReason, schemaVersion?: number): Promise<void>;
+  writeSnapshot(records: Records, reason: SnapshotReason, options?: WriteOptions): Promise<void>;
   /** Writes a snapshot unless the local calendar day has one. */
   writeDailySnapshot(records: Records): Promise<void>;
   /** Writes a snapshot unless the latest one holds exactly `records`. */
@@ -81,7 +87,8 @@ export function createSnapshotStore(
     }
   }
 
-  async function write(records: Records, reason: SnapshotReason, version = SCHEMA_VERSION) {
+  async function write(records: Records, reason: SnapshotReason, options: WriteOptions = {}) {
+    const { schemaVersion: version = SCHEMA_VERSION, onProgress } = options;
     const summary = await summarizeRecords(records);
     if (Object.values(summary.recordCounts).every((count) => count === 0)) return;
     const now = getNow();
@@ -89,7 +96,11 @@ export function createSnapshotStore(
     await writeFileAtomically(
       documents,
       { path: `${LATEST_DIRECTORY}/${fileName}`, temporaryPath: TEMPORARY_PATH },
-      createSnapshotSource(records, { version, createdAt: now.toISOString(), ...summary })
+      createSnapshotSource(
+        records,
+        { version, createdAt: now.toISOString(), ...summary },
+        onProgress
+      )
     );
     // The snapshot is complete, and the next one repeats a rotation that fails.
     await rotateSnapshots(fileName, reason, records).catch(() => undefined);
@@ -104,8 +115,7 @@ export function createSnapshotStore(
   }
 
   return {
-    writeSnapshot: (records, reason, schemaVersion) =>
-      enqueue(() => write(records, reason, schemaVersion)),
+    writeSnapshot: (records, reason, options) => enqueue(() => write(records, reason, options)),
     writeDailySnapshot: (records) =>
       enqueue(async () => {
         const today = toCalendarDate(getNow());

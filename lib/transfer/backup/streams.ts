@@ -10,20 +10,6 @@ export type ByteSink = (chunk: Uint8Array) => Promise<void>;
 /** Passes its bytes to `sink` in order, and resolves after the last chunk. */
 export type ByteSource = (sink: ByteSink) => Promise<void>;
 
-/** Receives a fraction from 0 to 1. An error that it throws cancels the task. */
-export type ProgressListener = (progress: number) => void;
-
-export const ignoreProgress: ProgressListener = () => undefined;
-
-/** Maps a step's progress onto the range from `start` to `end` of the whole task. */
-export function scaleProgress(
-  listener: ProgressListener,
-  start: number,
-  end: number
-): ProgressListener {
-  return (progress) => listener(start + (end - start) * progress);
-}
-
 export function createFileSource(file: ReadableFile, start = 0, length = file.size): ByteSource {
   return async (sink) => {
     const yieldIfDue = createBackgroundSlicer();

@@ -6,6 +6,7 @@ import type { Table, TableRow } from './parseTable';
 import { classifyRow } from './rowKinds';
 import { RowReader, type Section, type SheetContext } from './RowReader';
 import { createStructureChecker } from './rowStructure';
+import { parseLabel } from './sectionLabels';
 import { findHeadings, type ClassifiedRow, type Heading } from './sections';
 
 const SKIPPED_ROW_NAMES = { total: 'a total', comment: 'a comment', repeatedHeader: 'headings' };
@@ -52,6 +53,13 @@ export async function listDataRows(table: Table, sheet: SheetContext) {
 
   function startSection(row: TableRow, { kind, name }: Heading): void {
     if (kind === 'category') warnings.push(describeSkippedRow(row, 'a heading'));
+    const details = parseLabel(row.cells)
+      ? []
+      : row.cells.filter((text) => text && !text.includes(name));
+    if (kind !== 'category' && details.length > 0) {
+      const message = `${quoteText(details.join(', '))} is skipped, since ${quoteText(name)} is a heading.`;
+      warnings.push({ line: row.line, message });
+    }
     if (kind === 'rack') section = { ...section, rack: name };
     if (kind === 'room') {
       section = { room: name };

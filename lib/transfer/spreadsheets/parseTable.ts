@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import { createTimeSlicer } from '@/lib/utils/scheduling';
+
 import { DITTO_MARKER } from './cellText';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, SpreadsheetError } from './errors';
 import { countKnownHeaders } from './headers';
@@ -8,6 +10,7 @@ import { assertWithinSizeLimit } from './readText';
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SEPARATOR_LINE = /^"?sep=(.)"?.*\n/i;
 const SAMPLE_LENGTH = 20_000;
+const BATCH_LENGTH = 32 * 1024;
 /** The header is looked for in this many non-blank rows. */
 export const MAX_PREAMBLE_ROWS = 30;
 
@@ -67,10 +70,10 @@ function splitLooseLine(text: string, delimiter: string): Omit<TableRow, 'line'>
   return { cells: cells.map(unquoteCell), text, hasUnclosedQuote };
 }
 
-/** Splits delimited text, from a file or pasted, into rows. */
-export function parseTable(source: string): Table {
+/** Splits delimited text, from a file or pasted, into rows. Yields to the event loop as it goes. */
+export async function parseTable(source: string): Promise<Table> {
   assertWithinSizeLimit(source.length);
-  const fullText = source.replace(/^\ufeff+|\x1a$/g, '').replace(/\r\n?/g, '\n');
+  const fullText = source.replace(/\ufeff|\x1a$/g, '').replace(/\r\n?/g, '\n');
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(fullText) ?? [];
   const text = fullText.slice(separatorLine.length);
   const delimiter = declaredDelimiter ?? detectDelimiter(text.trimStart());
@@ -89,24 +92,37 @@ export function parseTable(source: string): Table {
 
   let line = separatorLine ? 2 : 1;
   let offset = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data: cells, errors, meta }) {
-      const rowText = text.slice(offset, meta.cursor);
-      const rowLines = rowText.split('\n');
-      const hasSpacedQuote = cells.some((cell) => /^ +"/.test(cell));
-      if (errors.length > 0 || hasSpacedQuote || hasMergedDittos(cells, delimiter)) {
-        rowLines.forEach((rowLine, index) =>
-          addRow({ line: line + index, ...splitLooseLine(rowLine, delimiter) })
-        );
-      } else {
-        addRow({ line, cells, text: rowText });
-      }
-      line += rowLines.length - 1;
-      offset = meta.cursor;
-    },
-  });
+
+  /** Adds the rows from `start` on, until one ends beyond `BATCH_LENGTH`. */
+  function addBatch(start: number): void {
+    Papa.parse<string[]>(text.slice(start), {
+      delimiter,
+      newline: '\n',
+      // The fast mode would split the whole remaining text for each batch.
+      fastMode: false,
+      step({ data: cells, errors, meta }, parser) {
+        const rowText = text.slice(offset, start + meta.cursor);
+        const rowLines = rowText.split('\n');
+        const hasSpacedQuote = cells.some((cell) => /^ +"/.test(cell));
+        if (errors.length > 0 || hasSpacedQuote || hasMergedDittos(cells, delimiter)) {
+          rowLines.forEach((rowLine, index) =>
+            addRow({ line: line + index, ...splitLooseLine(rowLine, delimiter) })
+          );
+        } else {
+          addRow({ line, cells, text: rowText });
+        }
+        line += rowLines.length - 1;
+        offset = start + meta.cursor;
+        if (meta.cursor > BATCH_LENGTH) parser.abort();
+      },
+    });
+  }
+
+  const yieldIfDue = createTimeSlicer();
+  while (offset < text.length) {
+    addBatch(offset);
+    await yieldIfDue();
+  }
   if (rows.length === 0) throw new SpreadsheetError('empty', 'the text has no non-blank row');
   return { delimiter, rows };
 }

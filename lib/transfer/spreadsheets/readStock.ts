@@ -1,3 +1,4 @@
+import { ignoreProgress } from '@/lib/domain/slicedTask';
 import {
   getTankKey,
   type ImportedGroup,
@@ -62,7 +63,12 @@ function addTankNotes(tank: ImportedTank, lines: string[]): void {
 }
 
 /** Reads the table's rows into tanks and groups. Yields to the event loop as it goes. */
-export async function readStock(table: Table, layout: Layout, format: Formatter) {
+export async function readStock(
+  table: Table,
+  layout: Layout,
+  format: Formatter,
+  onProgress = ignoreProgress
+) {
   const assumptions = new Map<string, string>();
   const sheet: SheetContext = {
     layout,
@@ -119,7 +125,8 @@ export async function readStock(table: Table, layout: Layout, format: Formatter)
   }
 
   const yieldIfDue = createTimeSlicer();
-  for (const { line, row } of dataRows) {
+  for (const [index, { line, row }] of dataRows.entries()) {
+    onProgress(index / dataRows.length);
     try {
       readRow(row, line);
     } catch (error) {

@@ -39,7 +39,7 @@ test('accepts the row limit, not counting the header', async () => {
   expect(tanks).toHaveLength(1);
 });
 
-test('rejects one row over the limit', () => {
+test('rejects one row over the limit', async () => {
   const text = `Tank,Gallons\n${'A,\n'.repeat(MAX_ROW_COUNT + 1)}`;
-  expect(() => readSheet(text)).toThrow('row count exceeds 20000');
+  await expect(readSheet(text)).rejects.toThrow('row count exceeds 20000');
 });

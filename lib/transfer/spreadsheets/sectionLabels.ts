@@ -34,8 +34,8 @@ function findMeaning(words: string): Label['meaning'] {
 /** Undefined unless `cells` hold one name, or `Room:` and a name. */
 export function parseLabel(cells: readonly string[]): Label | undefined {
   const filledCells = cells.filter(Boolean);
-  const text = filledCells.join(' ');
   if (filledCells.length > (/^room:$/i.test(filledCells[0] ?? '') ? 2 : 1)) return undefined;
+  const text = filledCells.join(' ');
   if (BLANK_MARKER.test(text) || DITTO_MARKER.test(text) || text.startsWith("'")) return undefined;
 
   const bareText = text.replace(DECORATION, '').replace(COUNT_SUFFIX, '').replace(/\s+/g, ' ');

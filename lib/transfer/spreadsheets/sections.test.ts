@@ -39,6 +39,14 @@ test.each([
   expect((await readLocations(text)).locations).toEqual(['Garage/1', 'Shed/1']);
 });
 
+test('a subtotal or a remark beside a heading is reported as skipped', async () => {
+  const { locations, warnings } = await readLocations(
+    ...[`${HEADER},Notes`, 'Garage,,3,', '1,Guppy,3,', 'Shed,,,Unheated', '1,Molly,5,']
+  );
+  expect(locations).toEqual(['Garage/1', 'Shed/1']);
+  expect(warnings.map(({ line }) => line)).toEqual([2, 4]);
+});
+
 test('headings with unknown names are rooms, and the preview says so', async () => {
   const { locations, assumptions } = await readLocations(
     ...[HEADER, 'North', 'A1,Guppy,3', 'South', 'B1,Molly,5']

@@ -2,10 +2,21 @@ import { createTimeSlicer } from '@/lib/utils/scheduling';
 
 import { DITTO_MARKER } from './cellText';
 import { quoteText } from './errors';
+import { COUNT_FIELDS, SPECIES_FIELDS, type ColumnRole } from './layout';
 import type { TableRow } from './parseTable';
 import type { RowKind } from './rowKinds';
 import type { SheetContext } from './RowReader';
 import { getNamePattern, parseLabel, type Label } from './sectionLabels';
+
+/** The columns in which a heading's row can have a remark, a subtotal or a formula's result. */
+const DETAIL_ROLES = new Set<ColumnRole>([
+  'extra',
+  'ignored',
+  'notes',
+  'askingPrice',
+  'costEach',
+  ...COUNT_FIELDS,
+]);
 
 export interface ClassifiedRow {
   row: TableRow;
@@ -32,10 +43,15 @@ interface Candidate extends Label {
 }
 
 /** Also returns the distinct tank names of the rows that are not candidates. */
-async function listCandidates(rows: readonly ClassifiedRow[], { columnIndexes }: SheetContext) {
+async function listCandidates(
+  rows: readonly ClassifiedRow[],
+  { columnIndexes, layout }: SheetContext
+) {
   const [roomIndex, rackIndex, tankIndex = -1] = ['room', 'rack', 'tank'].map((field) =>
     columnIndexes.get(field)
   );
+  const hasSpeciesColumn = SPECIES_FIELDS.some((field) => columnIndexes.has(field));
+  const isDetail = layout.columns.map(({ role }) => hasSpeciesColumn && DETAIL_ROLES.has(role));
   const yieldIfDue = createTimeSlicer();
   const candidates: Candidate[] = [];
   const tankNames = new Set<string>();
@@ -46,9 +62,12 @@ async function listCandidates(rows: readonly ClassifiedRow[], { columnIndexes }:
     { row, kind }: ClassifiedRow,
     next?: ClassifiedRow
   ): Candidate | undefined {
-    const label = parseLabel(row.cells);
-    const index = row.cells.findIndex(Boolean);
+    const plainLabel = parseLabel(row.cells);
+    const label = plainLabel ?? parseLabel(row.cells.filter((_text, index) => !isDetail[index]));
+    const index = row.cells.findIndex((text, index) => text && (plainLabel || !isDetail[index]));
     if (!label || index === roomIndex || (index !== tankIndex && index > 0)) return undefined;
+    if (!plainLabel && (index !== tankIndex || (label.meaning === 'unknown' && !label.isMarked)))
+      return undefined;
     if (kind === 'comment' && label.meaning !== 'room') return undefined;
     if (label.meaning === 'tank' && !label.isMarked) return undefined;
     const nextText = next?.row.cells[index] ?? '';
