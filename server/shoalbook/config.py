@@ -54,6 +54,7 @@ class Settings(BaseSettings):
     rate_limit_open_routes: RateLimit = "300/minute"
     rate_limit_code_per_email: RateLimit = "5/15 minutes;20/day"
     rate_limit_code_per_address: RateLimit = "30/hour"
+    rate_limit_code_burst_per_address: RateLimit = "30/minute"
     rate_limit_verify_per_address: RateLimit = "100/hour"
     rate_limit_uploads_per_account: RateLimit = "120/minute"
     max_listings_per_account: int = Field(2000, ge=1)

@@ -9,7 +9,7 @@ from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
 from redis import Redis
-from sqlalchemy import DateTime, Engine, Executable, MetaData, Text, orm
+from sqlalchemy import DateTime, Engine, Executable, MetaData, Text, orm, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase
 
@@ -43,6 +43,12 @@ def get_celery() -> Celery:
 
 def get_socketio() -> SocketIO:
     return cast(SocketIO, current_app.extensions["socketio"])
+
+
+def ping_database() -> None:
+    """Raise if PostgreSQL is unavailable. Holds no connection afterwards."""
+    with db.engine.connect() as connection:
+        connection.execute(select(1))
 
 
 def execute_statement(statement: Executable, parameters: dict[str, Any]) -> tuple[Any, ...] | None:

@@ -3,9 +3,8 @@
 from typing import Literal
 
 from apiflask import APIBlueprint
-from sqlalchemy import select
 
-from shoalbook.extensions import db, get_redis
+from shoalbook.extensions import get_redis, ping_database
 from shoalbook.schemas import ApiModel
 
 blueprint = APIBlueprint("health", __name__)
@@ -19,6 +18,6 @@ class Health(ApiModel):
 @blueprint.output(Health)
 def get_health() -> Health:
     """Check PostgreSQL and Redis."""
-    db.session.execute(select(1))
+    ping_database()
     get_redis().ping()
     return Health(status="ok")

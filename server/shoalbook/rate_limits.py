@@ -2,6 +2,8 @@
 
 import math
 import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import cache
 from ipaddress import IPv6Address, IPv6Network
 from threading import Lock
@@ -12,7 +14,7 @@ from limits.storage import RedisStorage
 from redis import Redis
 
 from shoalbook.config import Settings, get_settings
-from shoalbook.errors import ApiError
+from shoalbook.errors import DEPENDENCY_NAMES, ApiError
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 BATCH_SIZE = 10
@@ -40,6 +42,10 @@ class RateLimiter:
                 raise ApiError(429, "rate_limited", message, {"Retry-After": str(delay)})
             remaining_counts.append(limit.amount - total)
         return min(remaining_counts)
+
+    def refund_request(self, limits: str, scope: str, key: str) -> None:
+        for limit in parse_limits(limits):
+            self.storage.incr(limit.key_for(scope, key), limit.get_expiry(), amount=-1)
 
     def count_request_in_batch(self, limits: str, scope: str, key: str) -> None:
         """Count one request. While `key` is far from its limit, only one in a batch calls Redis.
@@ -87,6 +93,17 @@ def get_client_address() -> str:
 def enforce_rate_limit(limits: str, scope: str, key: str) -> None:
     """Count one request against each of `limits`, such as "5/hour;20/day", or respond with 429."""
     get_rate_limiter().count_requests(limits, scope, key)
+
+
+@contextmanager
+def enforce_refundable_rate_limit(limits: str, scope: str, key: str) -> Iterator[None]:
+    """Enforce `limits`, and refund the request if a dependency's outage fails the block."""
+    enforce_rate_limit(limits, scope, key)
+    try:
+        yield
+    except tuple(DEPENDENCY_NAMES):
+        get_rate_limiter().refund_request(limits, scope, key)
+        raise
 
 
 def limit_open_route() -> None:

@@ -22,7 +22,9 @@ UNREACHED_LIMIT = "10000/minute"
 @pytest.mark.parametrize(("path", "method"), OPERATIONS)
 def test_generated_requests_get_documented_responses(create_test_app, inbox, path, method):
     app = create_test_app(
-        rate_limit_code_per_address=UNREACHED_LIMIT, rate_limit_code_per_email=UNREACHED_LIMIT
+        rate_limit_code_per_address=UNREACHED_LIMIT,
+        rate_limit_code_per_email=UNREACHED_LIMIT,
+        rate_limit_code_burst_per_address=UNREACHED_LIMIT,
     )
     headers = create_account(app)
     schema = schemathesis.openapi.from_dict(SPEC)

@@ -1,6 +1,7 @@
 """Each dependency is reached through a proxy of the test's own, which is stopped and resumed."""
 
 import socket
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -30,12 +31,18 @@ def proxies(database_url, smtp_server):
 
 
 @pytest.fixture
-def app(proxies, create_test_app, inbox):
-    return create_test_app(
+def create_proxied_app(proxies, create_test_app, inbox):
+    return partial(
+        create_test_app,
         database_url=proxies["database"].url,
         redis_url=proxies["redis"].url,
         mail_port=proxies["mail"].port,
     )
+
+
+@pytest.fixture
+def app(create_proxied_app):
+    return create_proxied_app()
 
 
 @pytest.mark.parametrize(
@@ -117,3 +124,42 @@ def test_first_request_after_a_database_restart_succeeds(
     proxies["database"].resume()
 
     assert REQUESTS[request_name](client, auth_headers).status_code == 200
+
+
+@pytest.mark.parametrize("dependency", ["mail", "database"])
+def test_code_requests_during_an_outage_do_not_use_the_limits(
+    create_proxied_app, proxies, dependency
+):
+    limits = {"rate_limit_code_per_email": "1/hour;1/day", "rate_limit_code_per_address": "1/hour"}
+    client = create_proxied_app(**limits).test_client()
+    proxies[dependency].stop()
+    outage_statuses = [REQUESTS["code"](client, {}).status_code for _ in range(2)]
+    proxies[dependency].resume()
+
+    later_statuses = [REQUESTS["code"](client, {}).status_code for _ in range(2)]
+
+    assert (outage_statuses, later_statuses) == ([503, 503], [204, 429])
+
+
+def test_guesses_during_an_outage_do_not_use_the_limit(create_proxied_app, proxies):
+    client = create_proxied_app(rate_limit_verify_per_address="1/hour").test_client()
+    body = {"email": "breeder@example.com", "code": "000000"}
+    proxies["database"].stop()
+    client.post("/auth/verify", json=body)
+    proxies["database"].resume()
+
+    assert [client.post("/auth/verify", json=body).status_code for _ in range(2)] == [400, 429]
+
+
+def test_code_requests_during_an_outage_are_limited_to_30_a_minute(client, proxies):
+    proxies["mail"].stop()
+
+    assert [REQUESTS["code"](client, {}).status_code for _ in range(31)] == [503] * 30 + [429]
+
+
+def test_no_code_is_sent_without_the_database(client, proxies, inbox):
+    proxies["database"].stop()
+
+    REQUESTS["code"](client, {})
+
+    assert inbox.envelopes == []

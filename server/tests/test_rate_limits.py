@@ -36,6 +36,13 @@ def test_codes_are_limited_per_address_across_emails(create_test_app, inbox):
     assert statuses == [204, 429]
 
 
+def test_rejected_recipient_counts_against_the_limit(create_test_app, inbox):
+    client = create_test_app(rate_limit_code_per_address="1/hour").test_client()
+    inbox.recipient_reply = "550 Unknown"
+
+    assert [request_code(client, f"{name}@example.com").status_code for name in "ab"] == [422, 429]
+
+
 def test_guesses_are_limited_per_address(create_test_app):
     client = create_test_app(rate_limit_verify_per_address="1/hour").test_client()
     bodies = [{"email": f"{name}@example.com", "code": "000000"} for name in "ab"]

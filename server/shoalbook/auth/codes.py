@@ -23,9 +23,12 @@ def hash_code(email: str, code: str) -> str:
     return hmac.new(key.encode(), f"sign-in-code:{email}:{code}".encode(), "sha256").hexdigest()
 
 
-def create_code(email: str) -> str:
-    """Store a new code for `email`, replacing any earlier one, and return it."""
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+def generate_code() -> str:
+    return f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+
+
+def store_code(email: str, code: str) -> None:
+    """Make `code` the only valid one for `email`."""
     values = {
         "code_hash": hash_code(email, code),
         "attempt_count": 0,
@@ -37,7 +40,6 @@ def create_code(email: str) -> str:
         .on_conflict_do_update(index_elements=["email"], set_=values)
     )
     db.session.commit()
-    return code
 
 
 def consume_code(email: str, code: str) -> None:

@@ -171,6 +171,24 @@ def test_refused_recipient_is_reported(client, inbox, reply, expected):
     assert get_error(client.post("/auth/code", json={"email": EMAIL})) == expected
 
 
+def test_unsent_code_keeps_the_earlier_one(client, inbox, request_code, verify_code):
+    code = request_code()
+    inbox.recipient_reply = "451 Try later"
+    client.post("/auth/code", json={"email": EMAIL})
+
+    assert verify_code(code).status_code == 200
+
+
+def test_unsent_code_grants_no_new_attempts(client, inbox, request_code, verify_code):
+    code = request_code()
+    for wrong_code in build_wrong_codes(code, 5):
+        verify_code(wrong_code)
+    inbox.recipient_reply = "451 Try later"
+    client.post("/auth/code", json={"email": EMAIL})
+
+    assert get_error(verify_code(code)) == (400, "code_attempts_exceeded")
+
+
 def test_cleanup_deletes_only_expired_codes(engine, request_code, run_task):
     request_code("expired@example.com")
     advance_code_age(engine, 11)
