@@ -1,6 +1,6 @@
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 
-import { planNotifications } from './notificationPlan';
+import { isNotificationStale, planNotifications } from './notificationPlan';
 
 const createDate = (day, hour, minute = 0) => new Date(2027, 0, day, hour, minute);
 const NOW = createDate(10, 12);
@@ -67,4 +67,17 @@ test('done and overdue one-time reminders do not notify', () => {
   builder.addReminder('Overdue', createDate(9, 9));
 
   expect(createPlan()).toEqual([]);
+});
+
+describe('a due time that holds a DST shift', () => {
+  const date = createDate(11, 9);
+  beforeEach(() => void builder.addReminder('Feed', new Date(date.getTime() + 60)));
+
+  test('is notified in its own minute', () => {
+    expect(listDates()).toEqual([date]);
+  });
+
+  test('keeps its delivered notification', () => {
+    expect(isNotificationStale(builder.records, { id: 'a', date, reminderId: null })).toBe(false);
+  });
 });

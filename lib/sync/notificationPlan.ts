@@ -1,3 +1,4 @@
+import { startOfSecond } from 'date-fns/startOfSecond';
 import { v5 as createUuidV5 } from 'uuid';
 
 import type { Records } from '@/lib/domain/records';
@@ -44,7 +45,8 @@ export function planNotifications(records: Records, now: Date): ReminderNotifica
   function advanceCursor(cursor: OccurrenceCursor): void {
     const { value: date } = cursor.occurrences.next();
     if (!date) return;
-    const time = Math.ceil(date.getTime() / MINUTE_MS) * MINUTE_MS;
+    // The milliseconds can hold a DST shift, which must not delay the notification.
+    const time = Math.ceil(startOfSecond(date).getTime() / MINUTE_MS) * MINUTE_MS;
     const cursors = cursorsByTime.get(time);
     if (cursors) cursors.push(cursor);
     else cursorsByTime.set(time, [cursor]);
@@ -83,6 +85,6 @@ export function isNotificationStale(
   return !selectOpenReminders(records).some(
     (reminder) =>
       (reminderId === null || reminder.id === reminderId) &&
-      new Date(getEffectiveDueAt(reminder)) <= date
+      startOfSecond(getEffectiveDueAt(reminder)) <= date
   );
 }

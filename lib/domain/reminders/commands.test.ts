@@ -210,6 +210,12 @@ describe('other commands', () => {
     expect(getReminder()).toMatchObject({ dueAt: NEXT_DUE_AT, done: false });
   });
 
+  it('drops the milliseconds of a new dueAt, which would be read as a DST shift', () => {
+    const { builder, reminderId, getReminder } = setUp();
+    builder.runCommand(updateReminder, { reminderId, dueAt: '2027-03-28T01:45:00.060Z' });
+    expect(getReminder().dueAt).toBe('2027-03-28T01:45:00.000Z');
+  });
+
   it('deletes a reminder', () => {
     const { builder, reminderId } = setUp();
     builder.runCommand(deleteReminder, { reminderId });

@@ -1,4 +1,5 @@
 import { min } from 'date-fns/min';
+import { startOfSecond } from 'date-fns/startOfSecond';
 import { v5 as createUuidV5 } from 'uuid';
 
 import {
@@ -78,8 +79,12 @@ export const updateReminder: Command<{ reminderId: string } & Partial<ReminderFi
   context
 ) => {
   const previous = requireRecord(records, 'reminder', reminderId);
-  const isRescheduled = fields.dueAt !== undefined && fields.dueAt !== previous.dueAt;
-  const changedFields = isRescheduled ? { ...fields, snoozedUntil: null, done: false } : fields;
+  const { dueAt = previous.dueAt } = fields;
+  // A date picker keeps the previous milliseconds, which `addScheduleDays` would read as a shift.
+  const changedFields =
+    dueAt === previous.dueAt
+      ? fields
+      : { ...fields, dueAt: startOfSecond(dueAt).toISOString(), snoozedUntil: null, done: false };
   const reminder = updateRecord('reminder', previous, changedFields, context);
   return { reminder: [finalizeReminder(records, reminder)] };
 };

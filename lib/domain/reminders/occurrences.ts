@@ -1,8 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-
 import type { Reminder } from '@/lib/domain/schemas';
 
-import { getNextDueAt, getPeriodDays } from './schedule';
+import { addScheduleDays, getNextDueAt, getPeriodDays } from './schedule';
 import { getEffectiveDueAt } from './selectors';
 
 /** The times after `start` at which an open reminder is due if it is never completed. */
@@ -13,5 +11,5 @@ export function* iterateOccurrences(reminder: Reminder, start: Date): Generator<
   const periodDays = getPeriodDays(reminder);
   const nextDueAt = getNextDueAt(reminder, current > start ? current : start);
   if (periodDays === null || nextDueAt === null) return;
-  for (let date = new Date(nextDueAt); ; date = addDays(date, periodDays)) yield date;
+  for (let date = new Date(nextDueAt); ; date = addScheduleDays(date, periodDays)) yield date;
 }

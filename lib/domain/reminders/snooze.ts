@@ -1,11 +1,11 @@
-import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { max } from 'date-fns/max';
-import { set } from 'date-fns/set';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
 import type { Reminder } from '@/lib/domain/schemas';
 
+import { addScheduleDays } from './schedule';
 import { getEffectiveDueAt } from './selectors';
 
 export type SnoozeDuration = { hours: number } | { days: number };
@@ -18,6 +18,6 @@ export function getSnoozeEnd(reminder: Reminder, duration: SnoozeDuration, now: 
   const start = startOfMinute(max([now, getEffectiveDueAt(reminder)]));
   if ('hours' in duration) return addHours(start, duration.hours).toISOString();
   const dueDate = new Date(reminder.dueAt);
-  const timeOfDay = { hours: dueDate.getHours(), minutes: dueDate.getMinutes() };
-  return set(addDays(start, duration.days), timeOfDay).toISOString();
+  const dayCount = differenceInCalendarDays(start, dueDate) + duration.days;
+  return startOfMinute(addScheduleDays(dueDate, dayCount)).toISOString();
 }
