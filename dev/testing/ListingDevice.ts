@@ -23,7 +23,7 @@ export const MINUTE_MS = 60_000;
 let deviceCount = 0;
 
 /** Awaits `promise` under Jest's fake timers, which the record store needs in order to yield. */
-export async function settle<Result>(promise: Promise<Result>): Promise<Result> {
+export async function awaitWithFakeTimers<Result>(promise: Promise<Result>): Promise<Result> {
   let isSettled = false;
   const markSettled = () => void (isSettled = true);
   promise.then(markSettled, markSettled);
@@ -43,7 +43,7 @@ export class ListingDevice {
   static async create(server: MemoryServer, records: Records): Promise<ListingDevice> {
     const device = new ListingDevice();
     device.services = {
-      storage: await settle(createStorageWithRecords(records)),
+      storage: await awaitWithFakeTimers(createStorageWithRecords(records)),
       documents: createMemoryFileStore(),
       backend: server.createClient(),
       locale: US_LOCALE,
@@ -64,7 +64,7 @@ export class ListingDevice {
   async launch(): Promise<void> {
     this.scheduler?.stop();
     this.runtime = createRuntime(this.services);
-    await settle(this.runtime.recordStore.open());
+    await awaitWithFakeTimers(this.runtime.recordStore.open());
     this.sync = createListingSync(this.runtime);
     await this.sync.loading;
     this.updateScheduler();
@@ -106,7 +106,7 @@ export class ListingDevice {
   }
 
   commit<Input>(command: Command<Input>, input: Input) {
-    return settle(this.runtime.recordStore.commit(command, input));
+    return awaitWithFakeTimers(this.runtime.recordStore.commit(command, input));
   }
 
   async commitAndSync<Input>(command: Command<Input>, input: Input) {

@@ -1,4 +1,5 @@
 import { createServer } from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
 
 import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
 import { createFakeSecureStorage } from '@/dev/fakes/secureStorage';
@@ -36,9 +37,9 @@ beforeEach(async () => {
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
 });
 
-afterEach(() => {
+afterEach(async () => {
   server.closeAllConnections();
-  server.close();
+  await new Promise((resolve) => server.close(resolve));
 });
 
 test('the token from a sign-in is stored and sent on later calls', async () => {
@@ -66,6 +67,13 @@ test.each(['searchSpecies', 'proposeOperations'])('%s works with a stale token',
   handleRequest = rejectTokens;
   const { client } = await createClient('stale');
   await expect(client[method]('neon')).resolves.toEqual([]);
+});
+
+test.each(['updateAccount', 'proposeOperations'])('%s replaces half an emoji', async (method) => {
+  handleRequest = async (request, response) => sendJson(response, 200, await readJson(request));
+  const { client } = await createClient('valid');
+  const echo = await client[method]({ tanks: [{ name: '🐟\ud83d' }] });
+  expect(echo).toEqual({ tanks: [{ name: '🐟\ufffd' }] });
 });
 
 test('a late 401 does not clear the token of a newer sign-in', async () => {

@@ -57,6 +57,13 @@ interface BackendClientOptions {
   createFilePart: (fileUri: string) => Promise<Blob>;
 }
 
+/** One unpaired surrogate, such as half an emoji, makes the server reject a whole JSON body. */
+function replaceUnpairedSurrogates<Body>(body: Body): Body {
+  const replaceValue = (_key: string, value: unknown) =>
+    typeof value === 'string' ? value.replace(/[\ud800-\udfff]/gu, '\ufffd') : value;
+  return JSON.parse(JSON.stringify(body, replaceValue));
+}
+
 export function createBackendClient(options: BackendClientOptions): BackendClient {
   const { apiUrl, secureStorage, createFilePart } = options;
   const http = create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
@@ -108,7 +115,8 @@ export function createBackendClient(options: BackendClientOptions): BackendClien
     },
     hasToken: async () => (await tokenStore.getToken()) !== null,
     getAccount: () => sendRequest({ url: '/account' }),
-    updateAccount: (data) => sendRequest({ method: 'PATCH', url: '/account', data }),
+    updateAccount: (update) =>
+      sendRequest({ method: 'PATCH', url: '/account', data: replaceUnpairedSurrogates(update) }),
     async deleteAccount() {
       await sendRequest({ method: 'DELETE', url: '/account' });
       await tokenStore.clearToken();
@@ -126,7 +134,12 @@ export function createBackendClient(options: BackendClientOptions): BackendClien
       return sendRequest({ method: 'POST', url: '/photos', data, timeout: UPLOAD_TIMEOUT_MS });
     },
     deletePhoto: (remoteKey) => sendRequest({ method: 'DELETE', url: `/photos/${remoteKey}` }),
-    proposeOperations: (data) => sendOpenRequest({ method: 'POST', url: '/assistant', data }),
+    proposeOperations: (request) =>
+      sendOpenRequest({
+        method: 'POST',
+        url: '/assistant',
+        data: replaceUnpairedSurrogates(request),
+      }),
     searchSpecies: (query, signal) =>
       sendOpenRequest({ url: '/species', params: { q: query }, signal }),
     subscribeToTokenExpiry: tokenStore.subscribeToExpiry,

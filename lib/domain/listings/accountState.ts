@@ -10,6 +10,7 @@ export interface Acknowledgement {
   /** Of the listing that the server answered. Null while a request's outcome is unknown. */
   fingerprint: string | null;
   error: ListingError | null;
+  /** With an `error`, it identifies an outdated listing that is still to be removed. */
   remoteListingId: string | null;
   lastSyncedAt: string | null;
 }

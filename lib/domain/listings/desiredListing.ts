@@ -8,7 +8,7 @@ import { findGroup, GROUP_SOURCE_TYPES, type StockGroup } from '@/lib/domain/sto
 import type { AccountState } from './accountState';
 
 /** The server's limit. */
-export const MAX_LISTING_PHOTO_COUNT = 12;
+const MAX_LISTING_PHOTO_COUNT = 12;
 
 /** The fingerprint of a group that should have no listing. */
 export const UNLISTED = 'unlisted';
@@ -65,15 +65,15 @@ export function getFingerprint(listing: ListingInput | undefined): string {
   ]);
 }
 
-/** The server rejects control characters, which an imported name can hold. */
+/** The server rejects control characters and unpaired surrogates, which a stored name can hold. */
 function toSingleLine(text: string): string {
-  return text.replace(/[\x00-\x1f\x7f]+/g, ' ').trim();
+  return text.replace(/[\x00-\x1f\x7f-\x9f\ud800-\udfff]+/gu, ' ').trim();
 }
 
 function buildListingInput(group: StockGroup, currency: string, photoKeys: string[]): ListingInput {
   const { male, female, unsexed, saleQuantity, ageClass, askingPrice } = group;
   return {
-    commonName: toSingleLine(group.commonName),
+    commonName: toSingleLine(group.commonName) || 'Unnamed',
     scientificName: group.scientificName && toSingleLine(group.scientificName),
     variant: toSingleLine(group.variant),
     male,

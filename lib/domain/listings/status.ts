@@ -58,6 +58,18 @@ export function listPendingGroupIds(context: ListingContext): string[] {
   return listTrackedGroupIds(context).filter((id) => getSyncState(context, id) === 'pending');
 }
 
+export function listRejectedGroupIds(context: ListingContext): string[] {
+  return Object.entries(context.accountState.acknowledgements)
+    .filter(([groupId, { error }]) => error && getSyncState(context, groupId) === 'error')
+    .map(([groupId]) => groupId);
+}
+
+/** The rejected groups whose previous listing is still online, and may offer sold fish. */
+export function listOutdatedGroupIds(context: ListingContext): string[] {
+  const { acknowledgements } = context.accountState;
+  return listRejectedGroupIds(context).filter((id) => acknowledgements[id]?.remoteListingId);
+}
+
 const getRemoteFingerprint = memoizeByIdentity<Listing, string>(getFingerprint);
 
 export function matchesServer(

@@ -5,8 +5,14 @@ import {
   type Acknowledgement,
 } from '@/lib/domain/listings/accountState';
 import { getDesiredListing, type ListingContext } from '@/lib/domain/listings/desiredListing';
+import { listOutdatedGroupIds, type RemoteListings } from '@/lib/domain/listings/status';
 
-import { patchRemoteListings, saveAcknowledgements, type AccountScope } from './accountScope';
+import {
+  fetchRemoteListings,
+  patchRemoteListings,
+  saveAcknowledgements,
+  type AccountScope,
+} from './accountScope';
 
 /** Groups per storage write. */
 export const BATCH_SIZE = 40;
@@ -60,6 +66,7 @@ export async function sendListings(
 ): Promise<void> {
   const acknowledgements = new Map<string, Acknowledgement | null>();
   const listings = new Map<string, Listing | null>();
+  let remoteListings: Promise<RemoteListings> | undefined;
   try {
     await runConcurrently(groupIds, async (groupId) => {
       const { input, fingerprint } = getDesiredListing(context, groupId);
@@ -71,14 +78,37 @@ export async function sendListings(
       } catch (error) {
         scope.ownChangeGroupIds.delete(groupId);
         if (!isRejection(error)) throw error;
-        const previous = invalidateAcknowledgement(context.accountState.acknowledgements[groupId]);
-        acknowledgements.set(groupId, { ...previous, fingerprint, error: toListingError(error) });
+        // The stored id is missing when a timed-out request or another device made the listing.
+        remoteListings ??= fetchRemoteListings(scope);
+        acknowledgements.set(groupId, {
+          fingerprint,
+          error: toListingError(error),
+          remoteListingId: (await remoteListings).get(groupId)?.remoteListingId ?? null,
+          lastSyncedAt: context.accountState.acknowledgements[groupId]?.lastSyncedAt ?? null,
+        });
       }
     });
   } finally {
     patchRemoteListings(scope, listings);
     await saveAcknowledgements(scope, [...acknowledgements]);
   }
+}
+
+/** Unlists the rejected groups. One that is still for sale keeps its error. */
+export async function removeOutdatedListings(scope: AccountScope): Promise<void> {
+  const context = scope.getContext();
+  const groupIds = listOutdatedGroupIds(context);
+  if (groupIds.length === 0) return;
+  await fetchRemoteListings(scope);
+  await runConcurrently(groupIds, async (groupId) => {
+    await writeListing(scope, groupId, null);
+    patchRemoteListings(scope, new Map([[groupId, null]]));
+    const rejection = context.accountState.acknowledgements[groupId];
+    const keepsError = rejection && getDesiredListing(context, groupId).input;
+    await saveAcknowledgements(scope, [
+      [groupId, keepsError ? { ...rejection, remoteListingId: null } : null],
+    ]);
+  });
 }
 
 /** Unlists at the keeper's request, whatever the records say. */

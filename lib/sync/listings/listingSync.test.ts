@@ -3,7 +3,7 @@ import {
   EMAIL,
   ListingDevice,
   MINUTE_MS,
-  settle,
+  awaitWithFakeTimers,
 } from '@/dev/testing/ListingDevice';
 import { MemoryServer, SIGN_IN_CODE } from '@/dev/testing/MemoryServer';
 import { createCounts, StockFixture } from '@/dev/testing/stockFixtures';
@@ -36,9 +36,14 @@ describe('publishing', () => {
     });
   });
 
-  test('a line break in a name is sent as a space', async () => {
-    const { listings, groupId } = await connectDevice({ variant: 'Moscow\r\nBlue' });
-    expect(listings.get(groupId)?.variant).toBe('Moscow Blue');
+  test.each([
+    ['a line break', 'Moscow\r\nBlue', 'Moscow Blue'],
+    ['half an emoji', 'Guppy 🐟\ud83d', 'Guppy 🐟'],
+    ['a C1 control character', 'Guppy\x85', 'Guppy'],
+    ['only control characters', '\x01\x85', 'Unnamed'],
+  ])('a name with %s is sent as the server accepts it', async (_, commonName, expected) => {
+    const { listings, groupId } = await connectDevice({ commonName });
+    expect(listings.get(groupId)?.commonName).toBe(expected);
   });
 
   test('nothing is sent before the keeper agrees to publish', async () => {
@@ -60,6 +65,12 @@ describe('publishing', () => {
 
     expect(listings.get(groupId)?.male).toBe(7);
     expect(server.requests.map(({ route }) => route)).toEqual(['putListing']);
+  });
+
+  test('a sale does not lower saleQuantity', async () => {
+    const { device, listings, groupId } = await connectDevice({ saleQuantity: 4 });
+    await device.sellMales(groupId, 4);
+    expect(listings.get(groupId)).toMatchObject({ male: 6, saleQuantity: 4 });
   });
 
   test('ten quick edits are one request', async () => {
@@ -246,7 +257,9 @@ describe('accounts', () => {
   test('a failure to unlist leaves the account connected', async () => {
     const { device, server } = await connectDevice();
     server.isReachable = false;
-    await expect(settle(device.sync.unlistAndDisconnect())).rejects.toThrow('Network Error');
+    await expect(awaitWithFakeTimers(device.sync.unlistAndDisconnect())).rejects.toThrow(
+      'Network Error'
+    );
     expect(device.state.phase).toBe('connected');
   });
 

@@ -124,7 +124,7 @@ test('a device without the file keeps another device’s upload in the listing',
   expect(listings.get(groupId)).toMatchObject({ male: 7, photoKeys: [expect.any(String)] });
 });
 
-test('a deleted photo leaves the listing at once, and the server once Undo has lapsed', async () => {
+test('a deleted photo leaves the listing at once, and the server once Undo has expired', async () => {
   const { device, listings, photos, groupId } = await connectDevice();
   await device.commitAndSync(deletePhoto, { photoId: await device.addPhoto(groupId) });
   expect(listings.get(groupId).photoKeys).toEqual([]);

@@ -36,7 +36,7 @@ export function listWaitingPhotos(context: ListingContext): Photo[] {
     .filter(({ ownerId }) => getSyncState(context, ownerId) !== 'error');
 }
 
-/** The deleted photos that may have a server copy, and whose Undo has lapsed. */
+/** The deleted photos that may have a server copy, and whose Undo has expired. */
 export function listExpiredPhotoIds({ records, accountState }: ListingContext): string[] {
   return Object.keys(accountState.uploads).filter((photoId) => {
     const photo = records.photo.get(photoId);

@@ -6,7 +6,9 @@ import {
   type ListingContext,
 } from '@/lib/domain/listings/desiredListing';
 import {
+  listOutdatedGroupIds,
   listPendingGroupIds,
+  listRejectedGroupIds,
   listTrackedGroupIds,
   matchesServer,
 } from '@/lib/domain/listings/status';
@@ -18,7 +20,13 @@ import {
   saveUploads,
   type AccountScope,
 } from './accountScope';
-import { acknowledgeListing, BATCH_SIZE, invalidateGroups, sendListings } from './listingRequests';
+import {
+  acknowledgeListing,
+  BATCH_SIZE,
+  invalidateGroups,
+  removeOutdatedListings,
+  sendListings,
+} from './listingRequests';
 import {
   deleteExpiredPhotos,
   fetchRemotePhotos,
@@ -32,6 +40,7 @@ import {
 export function getWorkSignature(context: ListingContext): string {
   return [
     ...listPendingGroupIds(context).map((id) => id + getDesiredListing(context, id).fingerprint),
+    ...listOutdatedGroupIds(context),
     ...listWaitingPhotos(context).map((photo) => photo.id),
     ...listExpiredPhotoIds(context),
   ]
@@ -62,9 +71,10 @@ export async function sendPendingChanges(scope: AccountScope): Promise<void> {
   }
 
   /** The server lacks a stored key, so the group's photos are uploaded again, once per pass. */
-  async function dropUnknownKeys(groupIds: string[]): Promise<void> {
-    const { records, accountState } = scope.getContext();
-    const affectedIds = groupIds.filter(
+  async function dropUnknownKeys(): Promise<void> {
+    const context = scope.getContext();
+    const { records, accountState } = context;
+    const affectedIds = listRejectedGroupIds(context).filter(
       (id) =>
         accountState.acknowledgements[id]?.error?.code === 'photo_key_unknown' &&
         !repairedGroupIds.has(id)
@@ -88,7 +98,6 @@ export async function sendPendingChanges(scope: AccountScope): Promise<void> {
       hasFetchedListings = true;
     }
     await sendListings(scope, groupIds, context);
-    await dropUnknownKeys(groupIds);
   }
 
   /** Skips files that iCloud has not delivered. Failed photos go last, so that they block no other. */
@@ -105,11 +114,13 @@ export async function sendPendingChanges(scope: AccountScope): Promise<void> {
   }
 
   for (;;) {
+    await dropUnknownKeys();
     const groupIds = listPendingGroupIds(scope.getContext());
     if (groupIds.length > 0) {
       await sendBatch(groupIds.slice(0, BATCH_SIZE));
       continue;
     }
+    await removeOutdatedListings(scope);
     const photo = await findNextPhoto();
     if (!photo) return deleteExpiredPhotos(scope);
     await uploadPhoto(scope, photo);
