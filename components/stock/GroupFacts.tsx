@@ -8,8 +8,8 @@ import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { describeOfferedCount } from '@/hooks/listings/wording';
 import { useListForSale } from '@/hooks/stock/useListForSale';
-import { describeFishCount } from '@/hooks/stock/wording';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
 import type { StockGroup } from '@/lib/domain/stock/selectors';
@@ -22,9 +22,9 @@ export function GroupFacts({ group }: { group: StockGroup }) {
   const format = useFormat();
   const setListForSale = useListForSale();
   const tank = useRecords((records) => findTank(records, group.tankId));
-  const { askingPrice, bornAt, costEach, notes, saleQuantity, source, total } = group;
+  const { askingPrice, bornAt, costEach, notes, source, total } = group;
   const offer = joinDetails(
-    describeFishCount(Math.min(saleQuantity ?? total, total), format),
+    describeOfferedCount(group, format),
     askingPrice === null ? 'No asking price' : `${format.formatMoney(askingPrice)} each`
   );
 

@@ -3,6 +3,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Tag from 'lucide-react-native/icons/tag';
 import { useFormState, useWatch } from 'react-hook-form';
 
+import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { FieldRow } from '@/components/ui/FieldFrame';
@@ -20,9 +21,9 @@ import { joinDetails } from '@/lib/utils/text';
 export function OptionalGroupFields({ control }: Pick<GroupForm, 'control'>) {
   const format = useFormat();
   const { errors } = useFormState({ control });
-  const [listForSale, askingPrice, source, costEach, bornAt, notes] = useWatch({
+  const [listForSale, askingPrice, saleQuantity, source, costEach, bornAt, notes] = useWatch({
     control,
-    name: ['listForSale', 'askingPrice', 'source', 'costEach', 'bornAt', 'notes'],
+    name: ['listForSale', 'askingPrice', 'saleQuantity', 'source', 'costEach', 'bornAt', 'notes'],
   });
   const symbol = format.getCurrencySymbol();
   const saleSummary = joinDetails(
@@ -56,12 +57,19 @@ export function OptionalGroupFields({ control }: Pick<GroupForm, 'control'>) {
           <FormNumberField
             control={control}
             name="saleQuantity"
-            label="Number for sale"
+            label="Show at most"
             placeholder="All"
+            suffix="fish"
             isInteger
             className="flex-1"
           />
         </FieldRow>
+        {!!saleQuantity && (
+          <AppText variant="meta">
+            Sales don’t lower this number: the listing stays up until the whole group is sold. To
+            keep some fish back, list the others as their own group.
+          </AppText>
+        )}
         <FormSwitchRow
           control={control}
           name="listForSale"

@@ -50,7 +50,7 @@ export function showRequestError(error: unknown): void {
   showToast({ message: describeRequestError(error), tone: 'error' });
 }
 
-export function describeListingError({ code, field, message }: ListingError): string {
+function describeListingError({ code, field, message }: ListingError): string {
   return LISTING_MESSAGES[field ?? code] ?? `The server refused this listing: ${message}`;
 }
 
@@ -64,11 +64,19 @@ export function describeFailedPhotos(status: ListingStatus, format: Formatter): 
 
 type Offer = Pick<ListingInput, 'male' | 'female' | 'unsexed' | 'saleQuantity' | 'askingPrice'>;
 
+/** "22 fish", or "10 of 22 fish" while `saleQuantity` caps the listing. */
+export function describeOfferedCount(offer: Offer, format: Formatter): string {
+  const total = sumCounts(offer);
+  const shownCount = offer.saleQuantity ?? total;
+  const totalText = describeFishCount(total, format);
+  return shownCount < total ? `${format.formatNumber(shownCount)} of ${totalText}` : totalText;
+}
+
 /** "22 fish · $6 each". */
 export function describeOffer(offer: Offer, format: Formatter, currency?: string): string {
-  const { saleQuantity, askingPrice } = offer;
+  const { askingPrice } = offer;
   return joinDetails(
-    describeFishCount(Math.min(saleQuantity ?? Infinity, sumCounts(offer)), format),
+    describeOfferedCount(offer, format),
     askingPrice !== null && `${format.formatShortMoney(askingPrice, currency)} each`
   );
 }
