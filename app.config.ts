@@ -55,6 +55,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this one sees the entitlement that expo-notifications adds.
     './plugins/withoutPushEntitlement',
     './plugins/withSnapshotBackup',
+    './plugins/withoutMlKitTelemetry',
     'expo-localization',
     '@react-native-community/datetimepicker',
     ['react-native-cloud-storage', { iCloudContainerEnvironment: 'Production' }],

@@ -67,6 +67,14 @@ function checkAndroidProject(readText: (file: string) => string): void {
   // Only the image picker of Android 12 and earlier needs the storage permissions.
   assert.doesNotMatch(manifest, /EXTERNAL_STORAGE"(?![^>]*maxSdkVersion="32")/);
   assert.match(manifest, /<data android:scheme="shoalbook"/);
+  assert.match(manifest, /xmlns:tools=/);
+  assert.deepEqual(
+    listMatches(manifest, /<(?:service|meta-data) [^>]*name="([\w.]+)" tools:node="remove"/g),
+    [
+      'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+      'com.google.mlkit.vision.DEPENDENCIES',
+    ]
+  );
 
   const readRules = (attribute: string) => {
     const [resource] = listMatches(manifest, new RegExp(`android:${attribute}="@(xml/\\w+)"`, 'g'));
