@@ -11,6 +11,8 @@ const transformIgnorePatterns = [
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each test file, and Jest allows 500 ms to free it at exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       displayName: 'logic',

@@ -26,7 +26,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-async function launch(storage = createMemoryStorage()) {
+async function launchApp(storage = createMemoryStorage()) {
   const openSystemSettings = jest.fn();
   const runtime = createRuntime({
     storage,
@@ -37,7 +37,7 @@ async function launch(storage = createMemoryStorage()) {
   });
   await runtime.recordStore.open();
   const scheduler = createNotificationScheduler(runtime);
-  scheduler.startScheduling();
+  const stopScheduling = scheduler.startScheduling();
   await waitForTasks();
 
   async function commit(command, input) {
@@ -47,7 +47,7 @@ async function launch(storage = createMemoryStorage()) {
   }
   const addReminder = (fields) =>
     commit(createReminder, { title: 'Feed', dueAt: getFutureDate(1).toISOString(), ...fields });
-  return { ...runtime, storage, scheduler, commit, addReminder };
+  return { ...runtime, storage, scheduler, stopScheduling, commit, addReminder };
 }
 
 async function launchWithHourlyReminders(reminderCount) {
@@ -56,19 +56,19 @@ async function launchWithHourlyReminders(reminderCount) {
     builder.addReminder(`Task ${index + 1}`, getFutureDate(index + 1))
   );
   notifications.permission = 'granted';
-  return { ...(await launch(await createStorageWithRecords(builder.records))), reminderIds };
+  return { ...(await launchApp(await createStorageWithRecords(builder.records))), reminderIds };
 }
 
 const listTitles = () => [...notifications.scheduled.values()].map(({ title }) => title);
 
 test('permission is not requested at launch', async () => {
-  await launch();
+  await launchApp();
 
   expect(notifications.promptCount).toBe(0);
 });
 
 test('the first reminder requests permission and is scheduled', async () => {
-  const { addReminder } = await launch();
+  const { addReminder } = await launchApp();
 
   await addReminder();
 
@@ -77,16 +77,16 @@ test('the first reminder requests permission and is scheduled', async () => {
 
 test('a dismissed prompt is not repeated, even after a relaunch', async () => {
   notifications.promptResult = 'requestable';
-  const { addReminder, storage } = await launch();
+  const { addReminder, storage } = await launchApp();
   await addReminder();
 
-  await (await launch(storage)).addReminder();
+  await (await launchApp(storage)).addReminder();
 
   expect(notifications.promptCount).toBe(1);
 });
 
 test('a reminder that arrives from another device does not prompt', async () => {
-  const { commit } = await launch();
+  const { commit } = await launchApp();
   const otherDevice = new FishRoomBuilder(getFutureDate(-1));
   otherDevice.addReminder('Feed', getFutureDate(1));
 
@@ -97,7 +97,7 @@ test('a reminder that arrives from another device does not prompt', async () => 
 
 test('nothing is scheduled when permission is denied', async () => {
   notifications.promptResult = 'denied';
-  const { addReminder } = await launch();
+  const { addReminder } = await launchApp();
 
   await addReminder();
 
@@ -106,7 +106,7 @@ test('nothing is scheduled when permission is denied', async () => {
 
 test('requesting a denied permission opens the system settings', async () => {
   notifications.permission = 'denied';
-  const { scheduler, services } = await launch();
+  const { scheduler, services } = await launchApp();
 
   await scheduler.requestPermission();
 
@@ -117,7 +117,7 @@ test('the schedule refills on launch', async () => {
   const { storage } = await launchWithHourlyReminders(200);
   jest.setSystemTime(getFutureDate(100.5));
 
-  await launch(storage);
+  await launchApp(storage);
 
   expect(listTitles()).toEqual(Array.from({ length: 64 }, (_, index) => `Task ${101 + index}`));
 });
@@ -135,7 +135,7 @@ test('the schedule refills on a change, and unchanged notifications are not sche
 });
 
 test('deleting a tank cancels the notifications of its reminders', async () => {
-  const { commit, addReminder } = await launch();
+  const { commit, addReminder } = await launchApp();
   const [{ id: tankId }] = (await commit(createTank, { name: 'A1' })).tank;
   await addReminder({ tankId });
 
@@ -163,7 +163,7 @@ test('a rejection by the OS is reported', async () => {
 
 describe('a delivered notification', () => {
   async function deliverReminders(...titles) {
-    const { addReminder, commit } = await launch();
+    const { addReminder, commit } = await launchApp();
     const occurrences = [];
     for (const title of titles) {
       const [{ id, dueAt }] = (await addReminder({ title, repeat: 'daily' })).reminder;
@@ -190,4 +190,11 @@ describe('a delivered notification', () => {
 
     expect(notifications.delivered.size).toBe(1);
   });
+});
+
+test('stopping cancels a delayed refresh', async () => {
+  const { scheduler, stopScheduling } = await launchApp();
+  stopScheduling();
+  scheduler.startScheduling()();
+  expect(jest.getTimerCount()).toBe(0);
 });

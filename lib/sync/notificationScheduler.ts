@@ -35,7 +35,7 @@ export function createNotificationScheduler({ services, recordStore, settingsSto
   const state = createStore<NotificationState>(() => ({ permission: null, hasFailed: false }));
   const promptStore = createDeviceStore(services.storage, 'notifications', { hasPrompted: false });
   const enqueue = createTaskQueue();
-  let queuedRefresh: Promise<void> | undefined;
+  let refreshTimeout: ReturnType<typeof setTimeout> | undefined;
 
   const isEnabled = () => settingsStore.state.getState().areNotificationsEnabled;
 
@@ -71,14 +71,14 @@ export function createNotificationScheduler({ services, recordStore, settingsSto
     }
   }
 
-  /** Calls that arrive before a queued refresh has started share it. */
-  function refreshSchedule(): Promise<void> {
-    queuedRefresh ??= runTask(async () => {
-      await new Promise((resolve) => setTimeout(resolve, REFRESH_DELAY_MS));
-      queuedRefresh = undefined;
-      await applyPlan();
-    });
-    return queuedRefresh;
+  const refreshSchedule = () => runTask(applyPlan);
+
+  /** Calls that arrive during the delay share one refresh. */
+  function requestRefresh(): void {
+    refreshTimeout ??= setTimeout(() => {
+      refreshTimeout = undefined;
+      void refreshSchedule();
+    }, REFRESH_DELAY_MS);
   }
 
   /** Android would display the prompt a second time, so the first one is recorded. */
@@ -107,17 +107,19 @@ export function createNotificationScheduler({ services, recordStore, settingsSto
     const unsubscribeFromCommits = recordStore.subscribeToCommits((result) => {
       const { reminder, tank, room } = result.changes;
       if (isEnabled() && hasLocallyCreatedReminder(result)) void promptOnce();
-      else if (reminder?.length || tank?.length || room?.length) void refreshSchedule();
+      else if (reminder?.length || tank?.length || room?.length) requestRefresh();
     });
     const unsubscribeFromSettings = settingsStore.state.subscribe((settings, previous) => {
       if (settings.areNotificationsEnabled !== previous.areNotificationsEnabled) {
-        void refreshSchedule();
+        requestRefresh();
       }
     });
-    void refreshSchedule();
+    requestRefresh();
     return () => {
       unsubscribeFromCommits();
       unsubscribeFromSettings();
+      clearTimeout(refreshTimeout);
+      refreshTimeout = undefined;
     };
   }
 
