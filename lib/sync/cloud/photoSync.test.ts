@@ -52,7 +52,7 @@ test('uploads a photo once', async () => {
   expect(uploads.flatMap((upload) => upload.mock.calls)).toEqual([]);
 });
 
-test('removes a deleted photo’s copy only once Undo has lapsed', async () => {
+test('removes a deleted photo’s copy only once Undo has expired', async () => {
   const { phone, photoId } = await createUploadedPhoto();
   await phone.commit(deletePhoto, { photoId });
   await phone.cloudSync.syncNow();

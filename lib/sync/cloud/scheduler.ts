@@ -1,7 +1,7 @@
 export const LAUNCH_DELAY_MS = 1500;
 export const EDIT_DEBOUNCE_MS = 3000;
 export const MAX_EDIT_DELAY_MS = 20_000;
-export const MIN_POLL_INTERVAL_MS = 2000;
+const MIN_POLL_INTERVAL_MS = 2000;
 export const MAX_POLL_INTERVAL_MS = 60_000;
 
 export interface SyncScheduler {
