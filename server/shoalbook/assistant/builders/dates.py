@@ -57,7 +57,7 @@ def take_bare_hour(number: Span, clause: Clause) -> time | None:
         minute = int(number.following.value)
     if hour > 23 or minute > 59:
         return None
-    clause.consume(parts)
+    clause.consume_spans(parts)
     is_ambiguous = 0 < hour < 12 and not is_four_digits
     return (
         choose_meridiem(time(hour, minute), get_part_of_day(clause))
@@ -71,10 +71,10 @@ def take_clocks(clause: Clause) -> list[time]:
         choose_meridiem(span.time.clock, get_part_of_day(clause))
         if span.time.is_clock_ambiguous
         else span.time.clock
-        for span in clause.take(Kind.TIME, "clock")
+        for span in clause.take_spans(Kind.TIME, "clock")
         if span.time.clock
     ]
-    for number in clause.find(Kind.NUMBER, "", "hour"):
+    for number in clause.find_spans(Kind.NUMBER, "", "hour"):
         is_hour = number not in clause.consumed and is_bare_hour(
             number, clause.intent is Intent.REMINDER
         )
@@ -94,10 +94,12 @@ def take_record_time(clause: Clause, state: SentenceState) -> datetime:
     now = state.catalog.now
     check_not_future(clause, now)
     # "Did the weekly water change" is a record, and "every Sunday" is not.
-    if any(" " in span.text or span.time.past_date for span in clause.take(Kind.TIME, "repeat")):
+    if any(
+        " " in span.text or span.time.past_date for span in clause.take_spans(Kind.TIME, "repeat")
+    ):
         raise ClarificationError("is_plan")
-    days = [span.time for span in clause.take(Kind.TIME, "day")] or [TimeValue()]
-    if clause.has(Kind.TIME, "vague") or len({day.past_date for day in days}) > 1:
+    days = [span.time for span in clause.take_spans(Kind.TIME, "day")] or [TimeValue()]
+    if clause.has_span(Kind.TIME, "vague") or len({day.past_date for day in days}) > 1:
         raise ClarificationError("vague_date")
     is_exact = any(span.time.clock and not span.time.is_clock_ambiguous for span in clause.spans)
     default_clock = PART_OF_DAY_TIMES.get(get_part_of_day(clause), now.time())

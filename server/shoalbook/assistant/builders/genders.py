@@ -85,8 +85,8 @@ def take_stated_count(
     preceding: list[Span], available: int, clause: Clause, state: SentenceState
 ) -> int | None:
     """Consume the count that the spans before a gender give it, out of `available` fish."""
-    if numbers := [span for span in clause.find(Kind.NUMBER, "") if span in preceding]:
-        return get_whole_number(clause.consume(numbers[-1:])[0], state)
+    if numbers := [span for span in clause.find_spans(Kind.NUMBER, "") if span in preceding]:
+        return get_whole_number(clause.consume_spans(numbers[-1:])[0], state)
     if fractions := select_spans(preceding, Kind.FRACTION):
         return get_fraction(fractions[0], available, state)
     return available if has_span(preceding, Kind.QUANTIFIER, "all", "rest") else None
@@ -120,9 +120,9 @@ def take_target_counts(
 
 def get_implied_count(target: Span, source: Span | None, available: int, clause: Clause) -> int:
     """Return the count of "a guppy is male" or "both are male", or 0 if there is none."""
-    if clause.has(Kind.QUANTIFIER, "both"):
+    if clause.has_span(Kind.QUANTIFIER, "both"):
         return 2
-    if clause.has(Kind.QUANTIFIER, "vague"):
+    if clause.has_span(Kind.QUANTIFIER, "vague"):
         return 0
     nouns = [
         span for span in (*clause.spans, source) if span and span.kind in (Kind.GROUP, Kind.SEX)
@@ -142,18 +142,18 @@ def get_implied_count(target: Span, source: Span | None, available: int, clause:
 
 def build_gender_change(clause: Clause, state: SentenceState) -> list[Operation]:
     take_record_time(clause, state)
-    is_set_to_count = any(span.previous.text == "to" for span in clause.find(Kind.NUMBER, ""))
-    if is_set_to_count and not clause.has(Kind.SEXING, "verb"):
+    is_set_to_count = any(span.previous.text == "to" for span in clause.find_spans(Kind.NUMBER, ""))
+    if is_set_to_count and not clause.has_span(Kind.SEXING, "verb"):
         raise ClarificationError("unsupported_recount")
     group_id = take_group_id(clause, state)
     group_name = state.catalog.get_group_name(group_id)
-    genders = clause.take(Kind.SEX)
+    genders = clause.take_spans(Kind.SEX)
     # "From male to female" is complete, whatever genders an explanation mentions.
     explicit = [span for span in genders if span.get_preposition() in ("from", "to")]
     if [span.get_preposition() for span in explicit] == ["from", "to"]:
         genders = explicit
     sources = [span for span in genders if span.label != "each" and is_source(span, genders)]
-    targets = [span for span in genders if span not in sources] or clause.take(Kind.SET)
+    targets = [span for span in genders if span not in sources] or clause.take_spans(Kind.SET)
     if not targets or len({span.label for span in sources}) > 1:
         raise ClarificationError("missing_new_gender", group=group_name)
     from_gender: Gender = get_gender(sources[0]) if sources else "unsexed"
@@ -168,12 +168,12 @@ def build_gender_change(clause: Clause, state: SentenceState) -> list[Operation]
     # A total may accompany its breakdown: "sexed 10: 4 male, 6 female".
     totals = [
         span
-        for span in clause.find(Kind.NUMBER, "")
+        for span in clause.find_spans(Kind.NUMBER, "")
         if span.value in (total, available[from_gender], sum(available.values()))
     ]
-    clause.consume(totals[:1])
+    clause.consume_spans(totals[:1])
     # The "one" of "one is a male and one a female" repeats the article.
-    clause.consume(span for span in clause.find(Kind.NUMBER, "") if span.value == 1)
+    clause.consume_spans(span for span in clause.find_spans(Kind.NUMBER, "") if span.value == 1)
     available[from_gender] -= total
     for gender, count in counts.items():
         available[gender] += count

@@ -16,26 +16,28 @@ def filter_by_age(group_ids: list[str], clause: Clause, state: SentenceState) ->
         return [
             group.id for group in groups if is_one_species and group.age_class == "adult"
         ] or group_ids
-    ages = clause.find(Kind.AGE)
+    ages = clause.find_spans(Kind.AGE)
     if not ages:
         return group_ids
     for age_class in AGE_CLASSES[ages[0].label]:
         if matching := [group.id for group in groups if group.age_class == age_class]:
             return matching
     # Keepers often leave unsexed young in the parents' group, but "the fry" is never all of it.
-    is_part = clause.has(Kind.NUMBER, "") or clause.intent is Intent.PHOTO
+    is_part = clause.has_span(Kind.NUMBER, "") or clause.intent is Intent.PHOTO
     return [group.id for group in groups if is_part and (group.unsexed or ages[0].label != "fry")]
 
 
 def has_stated_genders(group_id: str, clause: Clause, state: SentenceState) -> bool:
     """Return whether the group has fish of each gender that the clause takes from it."""
     counts = state.get_counts(group_id)
-    labels = [span.label for span in clause.find(Kind.SEX)]
+    labels = [span.label for span in clause.find_spans(Kind.SEX)]
     if clause.intent is Intent.GENDER:
         labels = (
-            labels[:1] if len(labels) == 2 and len(clause.find(Kind.NUMBER)) < 2 else ["unsexed"]
+            labels[:1]
+            if len(labels) == 2 and len(clause.find_spans(Kind.NUMBER)) < 2
+            else ["unsexed"]
         )
-    elif clause.has(Kind.SET):
+    elif clause.has_span(Kind.SET):
         labels += ["male", "female"]
     return all(count for gender, count in counts.items() if gender in labels)
 
@@ -45,7 +47,7 @@ def filter_by_context(group_ids: list[str], clause: Clause, state: SentenceState
     if state.last_group_id in group_ids:
         return [state.last_group_id]
     is_parallel = clause.is_elliptical and state.last_intent is clause.intent
-    if is_parallel or state.is_tank_topic or clause.has(Kind.PRONOUN, "tank"):
+    if is_parallel or state.is_tank_topic or clause.has_span(Kind.PRONOUN, "tank"):
         recent_tank_ids = (*state.last_tank_ids, state.last_source_tank_id)
         group_ids = [
             item for item in group_ids if state.get_tank_id(item) in recent_tank_ids
@@ -91,19 +93,19 @@ def resolve_group(
 
 def take_source_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
     """Consume where the fish are. A group's name may still settle an ambiguous tank."""
-    tanks, rooms = clause.find(Kind.TANK), clause.take(Kind.ROOM)
+    tanks, rooms = clause.find_spans(Kind.TANK), clause.take_spans(Kind.ROOM)
     room_tank_ids = state.catalog.get_room_tank_ids(
         room_id for room in rooms for room_id in room.ids
     )
     if not tanks:
         return room_tank_ids
-    clause.consume(span for span in tanks if span.ids == tanks[0].ids)
+    clause.consume_spans(span for span in tanks if span.ids == tanks[0].ids)
     tank_ids = [tank_id for tank_id in tanks[0].ids if tank_id in room_tank_ids] or list(
         tanks[0].ids
     )
     if not tank_ids:
         raise ClarificationError("unknown_tank", text=state.get_source_text(tanks[:1]))
-    if len(tank_ids) > 1 and not clause.has(Kind.GROUP):
+    if len(tank_ids) > 1 and not clause.has_span(Kind.GROUP):
         raise state.create_ambiguous_tank_error(tank_ids)
     return tank_ids
 
@@ -121,7 +123,7 @@ def is_unknown_fish(word: Span) -> bool:
 
 def find_implied_group_id(clause: Clause, state: SentenceState, tank_ids: list[str]) -> str | None:
     """Return the last clause's group if a clause that names none continues with it."""
-    for word in clause.find(Kind.WORD) + clause.find(Kind.EQUIPMENT):
+    for word in clause.find_spans(Kind.WORD) + clause.find_spans(Kind.EQUIPMENT):
         if is_unknown_fish(word):
             raise ClarificationError("unknown_group", text=state.get_source_text([word]))
     if state.last_group_id is None or (
@@ -132,7 +134,7 @@ def find_implied_group_id(clause: Clause, state: SentenceState, tank_ids: list[s
     is_offspring = (
         state.last_intent is Intent.BREEDING
         and clause.intent is not Intent.BREEDING
-        and clause.has(Kind.AGE)
+        and clause.has_span(Kind.AGE)
     )
     return None if is_offspring else state.last_group_id
 
@@ -140,10 +142,12 @@ def find_implied_group_id(clause: Clause, state: SentenceState, tank_ids: list[s
 def take_group_id(clause: Clause, state: SentenceState, destination_id: str = "") -> str:
     """Resolve the clause's group: the one named, the last one, or its tank's only one."""
     tank_ids = take_source_tank_ids(clause, state)
-    spans = clause.find(Kind.GROUP)
+    spans = clause.find_spans(Kind.GROUP)
     span = spans[0] if spans else None
     if span:
-        clause.consume(item for item in spans if item is span or set(item.ids) & set(span.ids))
+        clause.consume_spans(
+            item for item in spans if item is span or set(item.ids) & set(span.ids)
+        )
     elif group_id := find_implied_group_id(clause, state, tank_ids):
         return group_id
     else:

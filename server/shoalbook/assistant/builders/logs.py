@@ -63,26 +63,32 @@ def check_is_water_change(percentage: Span, clause: Clause, state: SentenceState
         noun.kind in (Kind.WORD, Kind.EQUIPMENT, Kind.GROUP, Kind.EVENT)
         and noun.text not in WATER_WORDS
     )
-    is_setting = clause.has(Kind.SETTING, "lighting", "capacity", "target", "set")
-    if not clause.has(Kind.WATER_CHANGE) and (is_other_noun or is_setting):
+    is_setting = clause.has_span(Kind.SETTING, "lighting", "capacity", "target", "set")
+    if not clause.has_span(Kind.WATER_CHANGE) and (is_other_noun or is_setting):
         raise state.create_unclear_error(percentage)
 
 
 def take_water_change_percent(clause: Clause, state: SentenceState) -> float | None:
-    if percentages := clause.consume(clause.find(Kind.NUMBER, "percent")[:1]):
+    if percentages := clause.consume_spans(clause.find_spans(Kind.NUMBER, "percent")[:1]):
         check_is_water_change(percentages[0], clause, state)
         return percentages[0].value
     is_water_change = has_any_kind(clause.spans, Kind.WATER_CHANGE, Kind.REPLACE) or has_word(
         clause.spans, *WATER_WORDS
     )
-    fractions = list(filter(is_share_of_water, clause.find(Kind.FRACTION)))
+    fractions = list(filter(is_share_of_water, clause.find_spans(Kind.FRACTION)))
     if fractions and is_water_change:
         return round(float(fractions[0].label) * 100)
     numbers = [
-        span for span in clause.find(Kind.NUMBER, "") if span.following.kind not in COUNTED_KINDS
+        span
+        for span in clause.find_spans(Kind.NUMBER, "")
+        if span.following.kind not in COUNTED_KINDS
     ]
-    if len(numbers) == 1 and clause.has(Kind.WATER_CHANGE) and numbers[0].value >= MIN_BARE_PERCENT:
-        return clause.consume(numbers)[0].value
+    if (
+        len(numbers) == 1
+        and clause.has_span(Kind.WATER_CHANGE)
+        and numbers[0].value >= MIN_BARE_PERCENT
+    ):
+        return clause.consume_spans(numbers)[0].value
     return 100 if any(map(is_complete_change, clause.spans)) else None
 
 
@@ -90,7 +96,7 @@ def check_readings(
     clause: Clause, state: SentenceState, readings: dict[str, float], has_other_record: bool
 ) -> None:
     """Ask for a missing value, unless its label is only a remark: "nitrate was high so did 50%"."""
-    for label in clause.find(Kind.READING):
+    for label in clause.find_spans(Kind.READING):
         following = label.find_following(Kind.PREPOSITION, Kind.TANK, Kind.ARTICLE)
         is_remark = has_other_record and following.kind not in (*DELIMITERS, Kind.NUMBER)
         if label.label not in readings and not is_remark:
@@ -98,7 +104,7 @@ def check_readings(
 
 
 def build_maintenance(clause: Clause, state: SentenceState) -> list[Operation]:
-    for care in clause.find(Kind.CARE):
+    for care in clause.find_spans(Kind.CARE):
         # In "the kribs are cleaning a cave", the keeper did nothing.
         if (
             care.text.endswith("ing")
@@ -109,10 +115,10 @@ def build_maintenance(clause: Clause, state: SentenceState) -> list[Operation]:
     readings = take_readings(clause, state)
     date = take_record_time(clause, state)
     percent = take_water_change_percent(clause, state)
-    volumes = clause.take(Kind.NUMBER, *VOLUME_UNITS)
-    clause.consume(
+    volumes = clause.take_spans(Kind.NUMBER, *VOLUME_UNITS)
+    clause.consume_spans(
         span
-        for span in clause.find(Kind.NUMBER, "")
+        for span in clause.find_spans(Kind.NUMBER, "")
         if span.find_following(Kind.WORD).kind is Kind.EQUIPMENT
     )
     is_water_change = percent is not None or has_any_kind(
@@ -121,11 +127,11 @@ def build_maintenance(clause: Clause, state: SentenceState) -> list[Operation]:
     check_readings(clause, state, readings, is_water_change or bool(readings))
     # The keeper's words are kept where no field holds what was done.
     has_details = (
-        clause.has(Kind.CARE, "cleaning", "treatment")
-        or clause.has(Kind.EQUIPMENT)
+        clause.has_span(Kind.CARE, "cleaning", "treatment")
+        or clause.has_span(Kind.EQUIPMENT)
         or bool(volumes)
     )
-    if has_details or (clause.has(Kind.CARE) and not readings):
+    if has_details or (clause.has_span(Kind.CARE) and not readings):
         text = capitalize_first(
             state.get_source_text(sorted(clause.spans, key=lambda span: span.start))
         )
@@ -153,15 +159,15 @@ def take_note_tank_ids(text: Span, clause: Clause, state: SentenceState) -> list
 
 
 def build_note(clause: Clause, state: SentenceState) -> list[Operation]:
-    if clause.has(Kind.DELETE):
+    if clause.has_span(Kind.DELETE):
         raise ClarificationError("unsupported_deletion")
-    texts = clause.consume(clause.find(Kind.TEXT, "note")[:1])
+    texts = clause.consume_spans(clause.find_spans(Kind.TEXT, "note")[:1])
     if not texts or not texts[0].text:
         raise ClarificationError("missing_note")
     tank_ids = take_note_tank_ids(texts[0], clause, state)
     text = capitalize_first(texts[0].text)
     # "The tank's notes" are its notes field; "a note" is an entry in its log.
-    if has_word(clause.spans, "notes") and not clause.has(Kind.LOG):
+    if has_word(clause.spans, "notes") and not clause.has_span(Kind.LOG):
         return [UpdateTankOp(tank_id=tank_id, notes=text) for tank_id in tank_ids]
     date = take_record_time(clause, state)
     return [AddLogOp(tank_id=tank_id, type="note", date=date, text=text) for tank_id in tank_ids]

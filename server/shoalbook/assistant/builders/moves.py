@@ -19,19 +19,19 @@ SPECIFIC_KINDS = (Kind.GROUP, Kind.PRONOUN, Kind.AGE, Kind.SEX, Kind.WORD, Kind.
 
 def is_new_stock(clause: Clause) -> bool:
     """Return whether fish arrive from outside: "added 10 neons to A1", "put 5 new rams in A1"."""
-    has_source = any(span.get_preposition() == "from" for span in clause.find(Kind.TANK))
-    if has_source or clause.has(Kind.MOVE, "verb") or clause.has(Kind.PRONOUN):
+    has_source = any(span.get_preposition() == "from" for span in clause.find_spans(Kind.TANK))
+    if has_source or clause.has_span(Kind.MOVE, "verb") or clause.has_span(Kind.PRONOUN):
         return False
-    is_acquired = has_word(clause.spans, "got", "picked up", "arrived") and not clause.has(
+    is_acquired = has_word(clause.spans, "got", "picked up", "arrived") and not clause.has_span(
         Kind.MOVE
     )
-    return is_acquired or clause.has(Kind.ADD)
+    return is_acquired or clause.has_span(Kind.ADD)
 
 
 def check_implied_move(clause: Clause, state: SentenceState) -> None:
     """With no verb of moving, refuse words that say something else: "set the price to 8"."""
     destinations = find_destinations(clause.spans)
-    if clause.has(Kind.MOVE) or not destinations:
+    if clause.has_span(Kind.MOVE) or not destinations:
         return
     has_bare_code = is_code(destinations[0].text)
     for span in take_until(clause.spans, Kind.TANK):
@@ -65,21 +65,21 @@ def is_companion(group: Span) -> bool:
 
 def take_destination_id(clause: Clause, state: SentenceState) -> str:
     """Return the tank that is named, that "in with the rams" implies, or that "there" means."""
-    companions = clause.consume(filter(is_companion, clause.find(Kind.GROUP)[1:]))
-    if destinations := clause.consume(find_destinations(clause.spans)[:1]):
+    companions = clause.consume_spans(filter(is_companion, clause.find_spans(Kind.GROUP)[1:]))
+    if destinations := clause.consume_spans(find_destinations(clause.spans)[:1]):
         return resolve_tank(destinations[0], clause, state)
     # "Move the otos in the nano" and "mv otos nano" name a destination if they are not there.
     group_tank_ids = {
-        state.get_tank_id(item) for span in clause.find(Kind.GROUP) for item in span.ids
+        state.get_tank_id(item) for span in clause.find_spans(Kind.GROUP) for item in span.ids
     }
-    for tank in clause.find(Kind.TANK):
+    for tank in clause.find_spans(Kind.TANK):
         if (
             group_tank_ids
             and tank.get_preposition() in ("in", "")
             and tank.ids
             and group_tank_ids.isdisjoint(tank.ids)
         ):
-            return resolve_tank(clause.consume([tank])[0], clause, state)
+            return resolve_tank(clause.consume_spans([tank])[0], clause, state)
     tank_ids = {state.get_tank_id(group_id) for span in companions for group_id in span.ids}
     if not tank_ids and has_word(clause.spans, "there", "it", "that tank"):
         tank_ids = set(state.last_tank_ids)
@@ -89,10 +89,10 @@ def take_destination_id(clause: Clause, state: SentenceState) -> str:
 
 
 def take_group_ids(clause: Clause, state: SentenceState, destination_id: str) -> list[str]:
-    is_everything = clause.has(Kind.QUANTIFIER, "all") and not has_any_kind(
+    is_everything = clause.has_span(Kind.QUANTIFIER, "all") and not has_any_kind(
         clause.spans, *SPECIFIC_KINDS
     )
-    if not is_everything or not clause.find(Kind.TANK):
+    if not is_everything or not clause.find_spans(Kind.TANK):
         return [take_group_id(clause, state, destination_id)]
     [tank_id] = take_source_tank_ids(clause, state)
     if group_ids := [item for item in state.catalog.groups if state.get_tank_id(item) == tank_id]:

@@ -79,7 +79,7 @@ def count_caption_matches(photo: AssistantPhoto, keys: set[str]) -> int:
 def take_owned_photos(clause: Clause, state: SentenceState) -> list[AssistantPhoto]:
     """Return the photos of the records that the clause names, or all if it names none."""
     photos = state.catalog.context.photos
-    tanks, groups = clause.take(Kind.TANK), clause.take(Kind.GROUP)
+    tanks, groups = clause.take_spans(Kind.TANK), clause.take_spans(Kind.GROUP)
     if not tanks and not groups:
         refers_back = has_any_kind(clause.spans, Kind.PRONOUN, Kind.PHOTO_ORDER)
         owner_ids = {state.last_group_id, *state.last_tank_ids} if refers_back else set()
@@ -106,10 +106,10 @@ def filter_by_date(
     photos: list[AssistantPhoto], clause: Clause, state: SentenceState
 ) -> list[AssistantPhoto]:
     now = state.catalog.now
-    for span in clause.take(Kind.TIME, "day"):
+    for span in clause.take_spans(Kind.TIME, "day"):
         start = datetime.combine(span.time.past_date or now.date(), time.min, now.tzinfo)
         photos = [photo for photo in photos if start <= photo.taken_at < start + timedelta(days=1)]
-    months = {DATE_NAMES.month(span.text) for span in clause.find(Kind.WORD)} - {None}
+    months = {DATE_NAMES.month(span.text) for span in clause.find_spans(Kind.WORD)} - {None}
     return [photo for photo in photos if photo.taken_at.month in months] or photos
 
 
@@ -143,16 +143,16 @@ def select_photos(photos: list[AssistantPhoto], clause: Clause) -> list[Assistan
     """Choose among several photos by "oldest", "newest", "all" or "both", or else ask."""
     is_named = has_any_kind(clause.spans, Kind.TANK, Kind.GROUP)
     has_one_owner = len({photo.owner_id for photo in photos}) == 1
-    for order in clause.find(Kind.PHOTO_ORDER)[:1]:
-        counts = [int(span.value) for span in clause.find(Kind.NUMBER, "")]
-        is_plural = any(span.text.endswith("s") for span in clause.find(Kind.PHOTO))
+    for order in clause.find_spans(Kind.PHOTO_ORDER)[:1]:
+        counts = [int(span.value) for span in clause.find_spans(Kind.NUMBER, "")]
+        is_plural = any(span.text.endswith("s") for span in clause.find_spans(Kind.PHOTO))
         if (has_one_owner or not is_named) and (counts or not is_plural):
             photos = sorted(
                 photos, key=lambda photo: photo.taken_at, reverse=order.label == "newest"
             )
             return photos[: max([1, *counts])]
-    is_all = clause.has(Kind.QUANTIFIER, "all") or (
-        clause.has(Kind.QUANTIFIER, "both") and len(photos) == 2
+    is_all = clause.has_span(Kind.QUANTIFIER, "all") or (
+        clause.has_span(Kind.QUANTIFIER, "both") and len(photos) == 2
     )
     if len(photos) > 1 and not (is_all and is_named and has_one_owner):
         raise ClarificationError("ambiguous_photo", count=len(photos))
@@ -166,7 +166,7 @@ def build_photo_deletion(clause: Clause, state: SentenceState) -> list[Operation
     if not photos:
         raise ClarificationError("unknown_photo")
     photos = select_photos(photos, clause)
-    clause.consume(span for span in clause.spans if span.label != "except")
+    clause.consume_spans(span for span in clause.spans if span.label != "except")
     owner_id = photos[0].owner_id
     state.last_group_id = owner_id if owner_id in state.catalog.groups else None
     state.last_tank_ids = [owner_id] if owner_id in state.catalog.tanks else []
@@ -176,10 +176,14 @@ def build_photo_deletion(clause: Clause, state: SentenceState) -> list[Operation
 def build_photo_attachment(clause: Clause, state: SentenceState) -> list[Operation]:
     check_not_future(clause, state.catalog.now)
     subject_kinds = (Kind.EVENT, Kind.WATER_CHANGE, Kind.CARE)
-    clause.consume(span for span in clause.spans if span.kind in subject_kinds or span.value == 1)
+    clause.consume_spans(
+        span for span in clause.spans if span.kind in subject_kinds or span.value == 1
+    )
     if has_any_kind(clause.spans, *NAMES):
-        is_added_to_tank = any(span.get_preposition() == "to" for span in clause.find(Kind.TANK))
-        is_of_group = clause.has(Kind.GROUP) and not is_added_to_tank
+        is_added_to_tank = any(
+            span.get_preposition() == "to" for span in clause.find_spans(Kind.TANK)
+        )
+        is_of_group = clause.has_span(Kind.GROUP) and not is_added_to_tank
     elif state.last_group_id or state.last_tank_ids:
         is_of_group = bool(state.last_group_id) and not has_word(clause.spans, "tank", "there")
     else:
@@ -192,12 +196,14 @@ def build_photo_attachment(clause: Clause, state: SentenceState) -> list[Operati
 
 
 def build_photo(clause: Clause, state: SentenceState) -> list[Operation]:
-    if clause.has(Kind.DELETE) or (
-        has_word(clause.spans, *REMOVAL_WORDS) and not clause.has(Kind.ADD)
+    if clause.has_span(Kind.DELETE) or (
+        has_word(clause.spans, *REMOVAL_WORDS) and not clause.has_span(Kind.ADD)
     ):
         return build_photo_deletion(clause, state)
     # An unknown verb before "the photo" acts on one that exists.
     is_existing = clause.spans[0].kind is Kind.WORD and clause.spans[0].following.text == "the"
-    if has_word(clause.spans[:3], *OTHER_PHOTO_VERBS) or (is_existing and not clause.has(Kind.ADD)):
+    if has_word(clause.spans[:3], *OTHER_PHOTO_VERBS) or (
+        is_existing and not clause.has_span(Kind.ADD)
+    ):
         raise ClarificationError("missing_photo_action")
     return build_photo_attachment(clause, state)

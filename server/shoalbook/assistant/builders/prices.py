@@ -28,15 +28,15 @@ def take_unit_size(number: Span, clause: Clause) -> int | None:
     if unit.kind is Kind.SET and (
         is_per or marker.text in ("a", "each") or (marker.text == "the" and is_price(number))
     ):
-        clause.consume([unit])
+        clause.consume_spans([unit])
         return sum(SET_COUNTS[unit.label].values())
     if is_per:
-        clause.consume([unit])
+        clause.consume_spans([unit])
         return DOZEN if unit.text == "dozen" else int(unit.value) or 1
     if not is_price(number):
         return None
     if marker.is_spelled_number and marker.value == DOZEN and unit.kind not in FISH_NOUNS:
-        clause.consume([marker])
+        clause.consume_spans([marker])
         return DOZEN
     return 1 if marker.text == "a" and unit.kind is Kind.GROUP else None
 
@@ -44,7 +44,7 @@ def take_unit_size(number: Span, clause: Clause) -> int | None:
 def is_labelled_total(number: Span, clause: Clause) -> bool:
     """Return whether the number is marked as the total: "40 total", "40 for the pair"."""
     label = number.find_previous(Kind.COMMA, Kind.COPULA, Kind.PREPOSITION)
-    has_other_quantity = len(clause.find(Kind.NUMBER)) + len(clause.find(Kind.SET)) > 1
+    has_other_quantity = len(clause.find_spans(Kind.NUMBER)) + len(clause.find_spans(Kind.SET)) > 1
     if number.following.matches(Kind.RATE, "total") or label.matches(Kind.RATE, "total"):
         return has_other_quantity or number.label == "money" or number.get_preposition() == "for"
     subject = number.following.following.following
@@ -53,8 +53,8 @@ def is_labelled_total(number: Span, clause: Clause) -> bool:
         and subject.kind is Kind.SET
         and subject.previous.text == "the"
     )
-    if is_for_set and (clause.has(Kind.SEX) or len(clause.find(Kind.SET)) > 1):
-        clause.consume([subject])
+    if is_for_set and (clause.has_span(Kind.SEX) or len(clause.find_spans(Kind.SET)) > 1):
+        clause.consume_spans([subject])
     return is_for_set or (
         number.previous.text in PAYMENT_WORDS
         and has_other_quantity
@@ -84,17 +84,17 @@ def read_price(number: Span, clause: Clause) -> Price | None:
 
 
 def take_prices(clause: Clause) -> list[Price]:
-    prices = [Price(0) for _ in clause.take(Kind.RATE, "free")]
-    for number in clause.find(Kind.NUMBER, "", "money"):
+    prices = [Price(0) for _ in clause.take_spans(Kind.RATE, "free")]
+    for number in clause.find_spans(Kind.NUMBER, "", "money"):
         if number not in clause.consumed and (price := read_price(number, clause)):
-            clause.consume([number])
+            clause.consume_spans([number])
             prices.append(price)
     return prices
 
 
 def take_trailing_price(clause: Clause) -> list[Price]:
     """Consume the last number of "sold 2 rams 15", once the quantity is consumed."""
-    numbers = clause.find(Kind.NUMBER, "")
+    numbers = clause.find_spans(Kind.NUMBER, "")
     is_last = len(numbers) == 1 and numbers[0].following.kind in (
         *DELIMITERS,
         Kind.TIME,
@@ -105,14 +105,15 @@ def take_trailing_price(clause: Clause) -> list[Price]:
         or numbers[0].following.text in ("of", "from")
     )
     return [
-        Price(span.value) for span in clause.consume(numbers if is_last and not is_count else [])
+        Price(span.value)
+        for span in clause.consume_spans(numbers if is_last and not is_count else [])
     ]
 
 
 def compute_total(prices: list[Price], quantity: Quantity, clause: Clause) -> float | None:
     """Return the total. A unit price and a total that are both stated must agree."""
     # "A pair at 10" costs 10, "a pair at 10 each" 20, and "two pairs at 10 each" 20.
-    is_sold_in_sets = quantity.set_count > (1 if clause.has(Kind.RATE, "each") else 0)
+    is_sold_in_sets = quantity.set_count > (1 if clause.has_span(Kind.RATE, "each") else 0)
     totals: set[float] = set()
     for price in prices:
         multiplier = quantity.total / price.fish_count if price.fish_count else 1

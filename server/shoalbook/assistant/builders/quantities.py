@@ -95,12 +95,12 @@ def count_noun(noun: Span, available: int, clause: Clause, state: SentenceState)
     if determiner is None:
         return None
     if determiner.kind is Kind.NUMBER:
-        clause.consume([determiner])
+        clause.consume_spans([determiner])
         return (
             int(determiner.value) if determiner.value == 0 else get_whole_number(determiner, state)
         )
     if determiner.kind is Kind.FRACTION:
-        return get_fraction(clause.consume([determiner])[0], available, state)
+        return get_fraction(clause.consume_spans([determiner])[0], available, state)
     if determiner.label in ("both", "a"):
         return 2 if determiner.label == "both" else 1
     return None
@@ -117,7 +117,7 @@ def assign_gender(count: int, available: Counts, clause: Clause, group_name: str
     """Take a count with no gender from the only bucket with fish, or else from the unsexed."""
     filled = [gender for gender in GENDERS if available[gender]]
     total = sum(available.values())
-    is_definite = clause.has(Kind.QUANTIFIER, "all", "both", "rest") or any(
+    is_definite = clause.has_span(Kind.QUANTIFIER, "all", "both", "rest") or any(
         span.previous.text in ("the", "last", "my")
         for span in clause.spans
         if span.kind is Kind.NUMBER
@@ -144,18 +144,18 @@ def read_gendered_counts(
         for span in clause.spans
         if span.kind in (Kind.SEX, Kind.SET) and span not in clause.consumed
     ]
-    for noun in clause.consume(nouns):
+    for noun in clause.consume_spans(nouns):
         is_set = noun.label in SET_COUNTS
         bucket_count = 0 if is_set else available[get_gender(noun)]
         count = count_noun(noun, bucket_count, clause, state)
         if (
             count is None
             and len(nouns) == 1
-            and len(numbers := clause.find(Kind.NUMBER, "")) == 1
+            and len(numbers := clause.find_spans(Kind.NUMBER, "")) == 1
             and not is_set
         ):
-            count = get_whole_number(clause.consume(numbers)[0], state)
-        if count is None and not is_set and clause.has(Kind.QUANTIFIER, "both"):
+            count = get_whole_number(clause.consume_spans(numbers)[0], state)
+        if count is None and not is_set and clause.has_span(Kind.QUANTIFIER, "both"):
             count = 2
         if count is None and is_singular(noun) and (is_set or not is_group_plural(clause)):
             count = 1
@@ -167,8 +167,8 @@ def read_gendered_counts(
         for gender, factor in (SET_COUNTS[noun.label] if is_set else {get_gender(noun): 1}).items():
             quantity.counts[gender] = quantity.counts.get(gender, 0) + count * factor
     # A total may accompany its breakdown: "10 guppies, 4 male and 6 female".
-    clause.consume(
-        [span for span in clause.find(Kind.NUMBER, "") if span.value == quantity.total][:1]
+    clause.consume_spans(
+        [span for span in clause.find_spans(Kind.NUMBER, "") if span.value == quantity.total][:1]
     )
     return quantity
 
@@ -177,7 +177,7 @@ def is_group_plural(clause: Clause) -> bool:
     words = [span.text.split()[-1] for span in clause.spans if span.kind is Kind.GROUP]
     is_invariant = any(word.endswith(("fish", "shrimp", "koi", "medaka")) for word in words)
     return (
-        clause.has(Kind.QUANTIFIER, "all", "rest")
+        clause.has_span(Kind.QUANTIFIER, "all", "rest")
         or has_word(clause.spans, "them")
         or is_invariant
         or any(word.endswith("s") and get_name_key(word) != word for word in words)
@@ -188,31 +188,35 @@ def takes_everything(clause: Clause) -> bool:
     if any(span.previous.text in SUBSET_WORDS for span in clause.spans if span.kind in FISH_NOUNS):
         return False
     is_sold_out = has_word(clause.spans, "sold out", "sold out of", "last")
-    return clause.intent is Intent.MOVE or clause.has(Kind.QUANTIFIER, "all", "rest") or is_sold_out
+    return (
+        clause.intent is Intent.MOVE
+        or clause.has_span(Kind.QUANTIFIER, "all", "rest")
+        or is_sold_out
+    )
 
 
 def read_ungendered_counts(
     clause: Clause, state: SentenceState, available: Counts, group_name: str
 ) -> Counts:
     total = sum(available.values())
-    if numbers := clause.find(Kind.NUMBER, ""):
-        count = get_whole_number(clause.consume(numbers[:1])[0], state)
+    if numbers := clause.find_spans(Kind.NUMBER, ""):
+        count = get_whole_number(clause.consume_spans(numbers[:1])[0], state)
         return assign_gender(count, available, clause, group_name)
-    if fractions := clause.take(Kind.FRACTION):
+    if fractions := clause.take_spans(Kind.FRACTION):
         return assign_gender(
             get_fraction(fractions[0], total, state), available, clause, group_name
         )
     nouns = [span for span in clause.spans if span.kind in FISH_NOUNS]
     determiner = find_determiner(nouns[0], clause) if nouns else None
     if (
-        clause.has(Kind.QUANTIFIER, "both")
+        clause.has_span(Kind.QUANTIFIER, "both")
         or (determiner and determiner.label == "a")
         or has_word(clause.spans, "another")
     ):
         return assign_gender(
-            2 if clause.has(Kind.QUANTIFIER, "both") else 1, available, clause, group_name
+            2 if clause.has_span(Kind.QUANTIFIER, "both") else 1, available, clause, group_name
         )
-    if not nouns and state.last_counts and not clause.has(Kind.QUANTIFIER, "rest", "all"):
+    if not nouns and state.last_counts and not clause.has_span(Kind.QUANTIFIER, "rest", "all"):
         if state.last_intent is Intent.MOVE and state.last_counts != available:
             raise ClarificationError("split_group")
         return dict(state.last_counts)
@@ -241,14 +245,14 @@ def take_quantity(clause: Clause, state: SentenceState, group_id: str) -> Quanti
     """Consume the clause's quantity and check it against the group's current counts."""
     available = state.get_counts(group_id)
     group_name = state.catalog.get_group_name(group_id)
-    if clause.has(Kind.QUANTIFIER, "vague") and not clause.find(Kind.NUMBER, ""):
+    if clause.has_span(Kind.QUANTIFIER, "vague") and not clause.find_spans(Kind.NUMBER, ""):
         raise ClarificationError("missing_quantity", group=group_name)
-    if clause.find(Kind.SEX) or clause.find(Kind.SET):
+    if clause.find_spans(Kind.SEX) or clause.find_spans(Kind.SET):
         quantity = read_gendered_counts(clause, state, available, group_name)
     else:
         quantity = Quantity(read_ungendered_counts(clause, state, available, group_name))
     check_available(quantity.counts, available, group_name)
-    if clause.take(Kind.QUANTIFIER, "except"):
+    if clause.take_spans(Kind.QUANTIFIER, "except"):
         quantity = Quantity(
             {gender: available[gender] - quantity.counts.get(gender, 0) for gender in GENDERS}
         )

@@ -68,9 +68,9 @@ def pair_readings(items: list[Span]) -> Pairs:
 
 def take_readings(clause: Clause, state: SentenceState) -> dict[str, float]:
     """Return the readings by their field in `AddLogOp`."""
-    numbers = clause.find(Kind.NUMBER, "", "ppm", *TEMPERATURE_UNITS)
+    numbers = clause.find_spans(Kind.NUMBER, "", "ppm", *TEMPERATURE_UNITS)
     # In "from 40 to 10", only the second number is the reading.
-    clause.consume(span for span in numbers[:-1] if span.get_preposition() == "from")
+    clause.consume_spans(span for span in numbers[:-1] if span.get_preposition() == "from")
     percentages = [
         span
         for span in numbers
@@ -79,19 +79,19 @@ def take_readings(clause: Clause, state: SentenceState) -> dict[str, float]:
     candidates = set(numbers) - clause.consumed - set(percentages)
     items = [span for span in clause.spans if span.kind is Kind.READING or span in candidates]
     pairs = [(label.label, number) for label, number in pair_readings(items)]
-    clause.consume(number for _, number in pairs)
-    pairs += [("temp_c", number) for number in clause.take(Kind.NUMBER, *TEMPERATURE_UNITS)]
+    clause.consume_spans(number for _, number in pairs)
+    pairs += [("temp_c", number) for number in clause.take_spans(Kind.NUMBER, *TEMPERATURE_UNITS)]
     # One label and one number belong together in any order: "down to 58, temp wise".
-    labels, spare = select_spans(items, Kind.READING), clause.find(Kind.NUMBER, "", "ppm")
+    labels, spare = select_spans(items, Kind.READING), clause.find_spans(Kind.NUMBER, "", "ppm")
     is_only_pair = (
-        not pairs and len(labels) == len(spare) == 1 and not clause.has(Kind.WATER_CHANGE)
+        not pairs and len(labels) == len(spare) == 1 and not clause.has_span(Kind.WATER_CHANGE)
     )
     if is_only_pair and accepts_number(labels[0], spare[0]):
-        pairs.append((labels[0].label, clause.consume(spare)[0]))
+        pairs.append((labels[0].label, clause.consume_spans(spare)[0]))
     # Keepers write ammonia, nitrite and nitrate as "0/0/20".
-    unlabelled = clause.find(Kind.NUMBER, "", "ppm")
+    unlabelled = clause.find_spans(Kind.NUMBER, "", "ppm")
     if [span.following.text == "/" for span in unlabelled] == [True, True, False]:
-        pairs += zip(NITROGEN_READINGS, clause.consume(unlabelled), strict=True)
+        pairs += zip(NITROGEN_READINGS, clause.consume_spans(unlabelled), strict=True)
     readings: dict[str, float] = {}
     for name, number in pairs:
         value = (

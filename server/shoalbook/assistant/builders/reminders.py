@@ -56,7 +56,7 @@ TANK_TASK_KINDS = (Kind.WATER_CHANGE, Kind.CARE, Kind.READING, Kind.EVENT, Kind.
 
 
 def get_repeat_days(clause: Clause) -> int:
-    intervals = {span.time.repeat_days for span in clause.find(Kind.TIME, "repeat")}
+    intervals = {span.time.repeat_days for span in clause.find_spans(Kind.TIME, "repeat")}
     if 0 in intervals:
         raise ClarificationError("unsupported_repeat")
     return max(intervals, default=0)
@@ -100,8 +100,8 @@ def find_schedule_spans(clause: Clause) -> list[Span]:
 
 def take_due_times(clause: Clause, repeat_days: int, now: datetime) -> list[datetime]:
     clocks = take_clocks(clause)
-    times = clause.consume(find_schedule_spans(clause))
-    if not (clocks or times) or clause.has(Kind.TIME, "vague"):
+    times = clause.consume_spans(find_schedule_spans(clause))
+    if not (clocks or times) or clause.has_span(Kind.TIME, "vague"):
         raise ClarificationError("missing_due_date")
     if instants := [span.time.instant for span in times if span.time.instant]:
         return [
@@ -166,18 +166,18 @@ def build_title(clause: Clause, state: SentenceState) -> str:
 
 
 def take_reminder_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
-    tanks = clause.find(Kind.TANK)
-    if clause.has(Kind.MOVE) and len(tanks) == 2 and tanks[1].get_preposition() == "to":
-        clause.consume(tanks[1:])
+    tanks = clause.find_spans(Kind.TANK)
+    if clause.has_span(Kind.MOVE) and len(tanks) == 2 and tanks[1].get_preposition() == "to":
+        clause.consume_spans(tanks[1:])
     if (
         not tanks
-        and not clause.has(Kind.QUANTIFIER, "all", "both")
-        and not clause.has(Kind.TANK_NOUN)
+        and not clause.has_span(Kind.QUANTIFIER, "all", "both")
+        and not clause.has_span(Kind.TANK_NOUN)
     ):
-        clause.take(Kind.ROOM)
+        clause.take_spans(Kind.ROOM)
     if tank_ids := take_named_tank_ids(clause, state):
         return tank_ids
-    if clause.has(Kind.BUY, "verb") or has_word(clause.spans, "order"):
+    if clause.has_span(Kind.BUY, "verb") or has_word(clause.spans, "order"):
         return []
     is_follow_up = has_any_kind(clause.spans, *TANK_TASK_KINDS) or has_word(
         clause.spans, "another", "next"
@@ -210,7 +210,7 @@ def is_maintenance_task(clause: Clause) -> bool:
         for span in clause.spans
         if not span.matches(Kind.CARE, "treatment") and span.kind not in (Kind.ADD, Kind.NUMBER)
     ]
-    return is_maintenance(spans) or clause.has(Kind.NUMBER, "percent")
+    return is_maintenance(spans) or clause.has_span(Kind.NUMBER, "percent")
 
 
 def build_reminder(clause: Clause, state: SentenceState) -> list[Operation]:
@@ -233,7 +233,7 @@ def build_reminder(clause: Clause, state: SentenceState) -> list[Operation]:
     state.last_tank_ids = take_reminder_tank_ids(clause, state) or (
         [] if task is clause else state.last_tank_ids
     )
-    clause.consume(clause.spans)
+    clause.consume_spans(clause.spans)
     repeat = REPEAT_RULES.get(repeat_days, "everyNDays")
     tank_ids: list[str | None] = [*state.last_tank_ids] or [None]
     return [

@@ -64,13 +64,13 @@ def is_income(number: Span) -> bool:
 
 def check_is_sale(clause: Clause) -> None:
     """Refuse a purchase or an asking price, which also pair fish with money."""
-    if clause.has(Kind.SELL):
+    if clause.has_span(Kind.SELL):
         return
     if has_any_kind(clause.spans, Kind.SETTING, Kind.REPLACE) or has_word(
         clause.spans, *PRICING_WORDS
     ):
         raise ClarificationError("unsupported_listing")
-    if any(map(is_income, clause.find(Kind.NUMBER))):
+    if any(map(is_income, clause.find_spans(Kind.NUMBER))):
         return
     for verb in clause.spans:
         if verb.kind is Kind.ADD and verb.previous.kind is not Kind.ARTICLE:
@@ -112,8 +112,8 @@ def take_buyer(clause: Clause, state: SentenceState) -> str:
     """Consume the buyer, whose name may also be that of a fish, a room or a tank."""
     phrases = list(filter(None, map(find_buyer_phrase, clause.spans)))
     for spans in phrases:
-        has_other_group = any(group not in spans for group in clause.find(Kind.GROUP))
-        clause.consume(
+        has_other_group = any(group not in spans for group in clause.find_spans(Kind.GROUP))
+        clause.consume_spans(
             span
             for span in spans
             if (span.kind is not Kind.GROUP or has_other_group) and not is_number(span.text[-1:])

@@ -28,7 +28,7 @@ def filter_by_room(tank_ids: Iterable[str], clause: Clause, state: SentenceState
         room_id for room in rooms for room_id in room.ids
     )
     if matching := [tank_id for tank_id in tank_ids if tank_id in room_tank_ids]:
-        clause.consume(rooms)
+        clause.consume_spans(rooms)
     return matching or list(tank_ids)
 
 
@@ -53,7 +53,7 @@ def resolve_tanks(span: Span, clause: Clause, state: SentenceState) -> list[str]
     if determiner.matches(Kind.NUMBER, "") or determiner.text == "both":
         if len(tank_ids) not in (1, determiner.value or 2):
             raise state.create_ambiguous_tank_error(tank_ids)
-        clause.consume([determiner])
+        clause.consume_spans([determiner])
     return tank_ids
 
 
@@ -66,8 +66,10 @@ def resolve_room(span: Span, state: SentenceState) -> str:
 
 def take_room_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
     tank_ids: list[str] = []
-    is_plural = clause.has(Kind.QUANTIFIER, "all", "both") or has_word(clause.spans, *PLURAL_WORDS)
-    for room in clause.take(Kind.ROOM):
+    is_plural = clause.has_span(Kind.QUANTIFIER, "all", "both") or has_word(
+        clause.spans, *PLURAL_WORDS
+    )
+    for room in clause.take_spans(Kind.ROOM):
         room_id = resolve_room(room, state)
         room_tank_ids = state.catalog.get_room_tank_ids([room_id])
         if not room_tank_ids:
@@ -79,9 +81,9 @@ def take_room_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
         else:
             raise state.create_ambiguous_tank_error(room_tank_ids)
     counts = [
-        span for span in clause.find(Kind.NUMBER, "") if span.previous.kind is Kind.QUANTIFIER
+        span for span in clause.find_spans(Kind.NUMBER, "") if span.previous.kind is Kind.QUANTIFIER
     ]
-    clause.consume(span for span in counts if 0 < span.value == len(tank_ids))
+    clause.consume_spans(span for span in counts if 0 < span.value == len(tank_ids))
     return tank_ids
 
 
@@ -100,9 +102,9 @@ def is_incidental(tank: Span) -> bool:
 
 
 def is_about_all_tanks(clause: Clause) -> bool:
-    for noun in clause.find(Kind.TANK_NOUN, "generic"):
+    for noun in clause.find_spans(Kind.TANK_NOUN, "generic"):
         is_one_whole_tank = noun.previous.text in ("whole", "entire")
-        is_quantified = clause.has(Kind.QUANTIFIER, "all") or noun.previous.text == "each"
+        is_quantified = clause.has_span(Kind.QUANTIFIER, "all") or noun.previous.text == "each"
         if not is_quantified or not is_collective(noun) or is_one_whole_tank:
             continue
         # "All the tanks in the attic" is not every tank if there is no such room.
@@ -119,10 +121,10 @@ def is_about_all_tanks(clause: Clause) -> bool:
 
 def take_named_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
     """Consume the tanks that the clause names singly, as a list, by room or as "all tanks"."""
-    tanks = clause.take(Kind.TANK)
+    tanks = clause.take_spans(Kind.TANK)
     tanks = [span for span in tanks if not is_incidental(span)] or tanks
     excluded: list[str] = []
-    for exception in clause.take(Kind.QUANTIFIER, "except")[:1]:
+    for exception in clause.take_spans(Kind.QUANTIFIER, "except")[:1]:
         exceptions = [span for span in tanks if span.start > exception.start]
         if not exceptions:
             raise state.create_unclear_error(exception)
@@ -156,21 +158,21 @@ def find_later_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
             Intent.PHOTO,
             Intent.MAINTENANCE,
         } - {clause.intent}
-        tank_ids = [tank_id for span in following.find(Kind.TANK) for tank_id in span.ids]
+        tank_ids = [tank_id for span in following.find_spans(Kind.TANK) for tank_id in span.ids]
         if is_other_tank_action and not following.starts_sentence and len(tank_ids) == 1:
             return tank_ids
     return []
 
 
 def check_no_unknown_place(clause: Clause, state: SentenceState) -> None:
-    for word in clause.find(Kind.WORD):
+    for word in clause.find_spans(Kind.WORD):
         if word.get_preposition() in ("in", "on") and word.following.kind is not Kind.EQUIPMENT:
             raise ClarificationError("unknown_tank", text=state.get_source_text([word]))
 
 
 def take_tank_ids(clause: Clause, state: SentenceState) -> list[str]:
     """Resolve the clause's tanks: those named, else its group's, else those of the last clause."""
-    groups = clause.take(Kind.GROUP)
+    groups = clause.take_spans(Kind.GROUP)
     tank_ids = take_named_tank_ids(clause, state) or find_group_tank_ids(groups, clause, state)
     if not tank_ids:
         check_no_unknown_place(clause, state)

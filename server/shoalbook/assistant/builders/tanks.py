@@ -34,16 +34,18 @@ def format_name(text: str) -> str:
 
 
 def build_room(clause: Clause, state: SentenceState) -> list[Operation]:
-    names = [format_name(span.text) for span in clause.take(Kind.TEXT, "room")]
+    names = [format_name(span.text) for span in clause.take_spans(Kind.TEXT, "room")]
     existing_names = {room.name.casefold() for room in state.catalog.rooms.values()}
     for name in names:
         if not name:
             raise ClarificationError("missing_room_name")
         if name.casefold() in existing_names:
             raise ClarificationError("duplicate_room", room=name)
-    clause.take(Kind.GROUP)
-    clause.take(Kind.ROOM)
-    clause.consume(span for span in clause.find(Kind.NUMBER, "") if span.value in (1, len(names)))
+    clause.take_spans(Kind.GROUP)
+    clause.take_spans(Kind.ROOM)
+    clause.consume_spans(
+        span for span in clause.find_spans(Kind.NUMBER, "") if span.value in (1, len(names))
+    )
     state.last_tank_ids = []
     return [CreateRoomOp(name=name) for name in names]
 
@@ -81,9 +83,9 @@ def is_temperature(number: Span, clause: Clause) -> bool:
 
 
 def take_temperatures(clause: Clause, state: SentenceState, tank_name: str) -> Fields:
-    numbers = clause.consume(
+    numbers = clause.consume_spans(
         span
-        for span in clause.find(Kind.NUMBER, "", *TEMPERATURE_UNITS)
+        for span in clause.find_spans(Kind.NUMBER, "", *TEMPERATURE_UNITS)
         if is_temperature(span, clause)
     )
     unit = next((span.label for span in numbers if span.label in ("C", "F")), "")
@@ -104,12 +106,14 @@ def take_temperatures(clause: Clause, state: SentenceState, tank_name: str) -> F
 
 
 def take_capacity(clause: Clause, state: SentenceState) -> Fields:
-    numbers = clause.find(Kind.NUMBER, *VOLUME_UNITS) or [
-        span for span in clause.find(Kind.NUMBER, "") if find_setting(span, clause) == "capacity"
+    numbers = clause.find_spans(Kind.NUMBER, *VOLUME_UNITS) or [
+        span
+        for span in clause.find_spans(Kind.NUMBER, "")
+        if find_setting(span, clause) == "capacity"
     ]
     if not numbers:
         return {}
-    number = clause.consume(numbers[:1])[0]
+    number = clause.consume_spans(numbers[:1])[0]
     if number.label == "imperial_gallon":
         raise ClarificationError("imperial_gallons")
     unit = number.label or state.catalog.context.capacity_unit
@@ -120,18 +124,18 @@ def take_capacity(clause: Clause, state: SentenceState) -> Fields:
 
 def take_lighting(clause: Clause) -> Fields:
     fields: Fields = {}
-    for light_type in clause.take(Kind.LIGHT_TYPE):
+    for light_type in clause.take_spans(Kind.LIGHT_TYPE):
         if light_type.get_preposition() != "from":
             fields["lighting_type"] = light_type.label
-    for number in clause.consume(clause.find(Kind.NUMBER, "watt")[:1]):
+    for number in clause.consume_spans(clause.find_spans(Kind.NUMBER, "watt")[:1]):
         fields["lighting_watts"] = number.value
-    for number in clause.find(Kind.NUMBER, "", "hour"):
+    for number in clause.find_spans(Kind.NUMBER, "", "hour"):
         setting = find_setting(number, clause)
         if has_word(clause.spans, "wattage") and not number.label:
-            fields["lighting_watts"] = clause.consume([number])[0].value
+            fields["lighting_watts"] = clause.consume_spans([number])[0].value
         elif (number.label == "hour" or setting == "photoperiod") and "photoperiod_h" not in fields:
-            fields["photoperiod_h"] = clause.consume([number])[0].value
-    if len(clause.find(Kind.TIME, "clock")) == 2 and "photoperiod_h" not in fields:
+            fields["photoperiod_h"] = clause.consume_spans([number])[0].value
+    if len(clause.find_spans(Kind.TIME, "clock")) == 2 and "photoperiod_h" not in fields:
         switch_on, switch_off, *_ = take_clocks(clause)
         fields["photoperiod_h"] = (
             switch_off.hour - switch_on.hour + (switch_off.minute - switch_on.minute) / 60
@@ -141,38 +145,38 @@ def take_lighting(clause: Clause) -> Fields:
 
 def take_room(clause: Clause, state: SentenceState) -> Fields:
     """Consume the room that the tank goes to, unlike that of "all tanks in the shed to 8 hours"."""
-    rooms = [span for span in clause.find(Kind.ROOM) if span.get_preposition() != "from"]
+    rooms = [span for span in clause.find_spans(Kind.ROOM) if span.get_preposition() != "from"]
     destinations = [span for span in rooms if span.get_preposition() == "to"]
     has_other_change = has_any_kind(clause.spans, Kind.NUMBER, Kind.TEXT, Kind.LIGHT_TYPE)
-    is_placed = clause.has(Kind.TANK) and has_any_kind(clause.spans, Kind.MOVE, Kind.COPULA)
+    is_placed = clause.has_span(Kind.TANK) and has_any_kind(clause.spans, Kind.MOVE, Kind.COPULA)
     destinations = destinations or (rooms if is_placed or not has_other_change else [])
-    clause.consume(destinations[-1:])
+    clause.consume_spans(destinations[-1:])
     return {"room_id": resolve_room(destinations[-1], state)} if destinations else {}
 
 
 def discard_old_values(clause: Clause) -> None:
     """Consume the 8 of "from 8 to 10 hours", and give the 10 its unit."""
-    for number in clause.find(Kind.NUMBER):
+    for number in clause.find_spans(Kind.NUMBER):
         is_range = number.label in ("", *TEMPERATURE_UNITS) and find_setting(number, clause) in (
             "target",
             "",
         )
         if number.get_preposition() == "from" and not is_range:
-            clause.consume([number])
+            clause.consume_spans([number])
             new_value = number.following.following
             if new_value.matches(Kind.NUMBER, ""):
                 new_value.label = number.label
 
 
 def check_is_existing_tank(clause: Clause) -> None:
-    if clause.has(Kind.TANK):
+    if clause.has_span(Kind.TANK):
         return
-    if clause.has(Kind.RENAME, "verb") and has_any_kind(clause.spans, Kind.ROOM, Kind.GROUP):
+    if clause.has_span(Kind.RENAME, "verb") and has_any_kind(clause.spans, Kind.ROOM, Kind.GROUP):
         raise ClarificationError("unsupported_rename")
     if (
-        clause.has(Kind.ADD)
-        and clause.has(Kind.TANK_NOUN, "generic")
-        and not clause.has(Kind.QUANTIFIER)
+        clause.has_span(Kind.ADD)
+        and clause.has_span(Kind.TANK_NOUN, "generic")
+        and not clause.has_span(Kind.QUANTIFIER)
     ):
         raise ClarificationError("unsupported_new_tank")
 
@@ -182,10 +186,12 @@ def build_tank_update(clause: Clause, state: SentenceState) -> list[Operation]:
     check_not_future(clause, state.catalog.now)
     fields = take_room(clause, state)
     tank_ids = take_tank_ids(clause, state)
-    clause.consume(span for span in clause.find(Kind.ROOM) if span.get_preposition() == "from")
+    clause.consume_spans(
+        span for span in clause.find_spans(Kind.ROOM) if span.get_preposition() == "from"
+    )
     tank_name = state.get_tank_name(tank_ids[0])
-    names = [format_name(span.text) for span in clause.take(Kind.TEXT, "tank")]
-    if names or clause.has(Kind.RENAME, "verb"):
+    names = [format_name(span.text) for span in clause.take_spans(Kind.TEXT, "tank")]
+    if names or clause.has_span(Kind.RENAME, "verb"):
         if len(names) != 1 or not names[0] or len(tank_ids) > 1:
             raise ClarificationError("missing_tank_name", tank=tank_name)
         fields["name"] = names[0]
@@ -195,9 +201,9 @@ def build_tank_update(clause: Clause, state: SentenceState) -> list[Operation]:
         | take_lighting(clause)
         | take_temperatures(clause, state, tank_name)
     )
-    for reading in clause.find(Kind.READING, "ph", *NITROGEN_READINGS):
+    for reading in clause.find_spans(Kind.READING, "ph", *NITROGEN_READINGS):
         raise state.create_unclear_error(reading)
     if not fields:
-        code = "missing_room" if clause.has(Kind.MOVE) else "missing_setting"
+        code = "missing_room" if clause.has_span(Kind.MOVE) else "missing_setting"
         raise ClarificationError(code, tank=tank_name)
     return [UpdateTankOp.model_validate(fields | {"tank_id": tank_id}) for tank_id in tank_ids]

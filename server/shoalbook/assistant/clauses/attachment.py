@@ -30,7 +30,7 @@ def ends_reminder(segment: Segment, reminder: Clause) -> bool:
     """Return whether the segment is a new command and no more of the reminder's task."""
     spans = skip_leading_fillers(segment.spans)
     if has_span(spans, Kind.REMIND):
-        return reminder.has(Kind.TIME)
+        return reminder.has_span(Kind.TIME)
     intent = detect_intent(spans)
     if (
         intent is None
@@ -49,7 +49,7 @@ def ends_reminder(segment: Segment, reminder: Clause) -> bool:
     is_shorthand = spans[0].kind in (Kind.TANK, Kind.NUMBER, Kind.SETTING) and has_any_kind(
         spans, *NAMES
     )
-    is_undated = reminder.has(Kind.TIME) and not has_span(spans, Kind.TIME)
+    is_undated = reminder.has_span(Kind.TIME) and not has_span(spans, Kind.TIME)
     return has_span(spans, Kind.NUMBER) and (
         has_span(spans, Kind.READING) or (is_shorthand and is_undated)
     )
@@ -57,11 +57,13 @@ def ends_reminder(segment: Segment, reminder: Clause) -> bool:
 
 def is_task_of_reminder(clause: Clause, reminder: Segment, later_segments: list[Segment]) -> bool:
     """Return whether the task came first: "clean the A1 filter on Friday, remind me"."""
-    is_shorthand = clause.has(Kind.NUMBER) and not has_any_kind(clause.spans, Kind.PLAN, Kind.TIME)
+    is_shorthand = clause.has_span(Kind.NUMBER) and not has_any_kind(
+        clause.spans, Kind.PLAN, Kind.TIME
+    )
     if clause.intent is Intent.REMINDER or is_shorthand or has_past_tense(clause.spans):
         return False
     remaining = [reminder, *(segment for segment in later_segments if not is_chatter(segment))]
-    return clause.has(Kind.PLAN) or not any(has_task(segment.spans) for segment in remaining)
+    return clause.has_span(Kind.PLAN) or not any(has_task(segment.spans) for segment in remaining)
 
 
 def is_implied_detail(spans: list[Span], intent: Intent, clause: Clause) -> bool:
@@ -111,7 +113,7 @@ def opens_stock_clause(segment: Segment, previous: Clause, action: Segment) -> b
 
 def opens_tank_clause(segment: Segment, previous: Clause, action: Segment) -> bool:
     """Return whether a tank is the subject of the next action: "A1 20%, A2 and A3 40%"."""
-    needs_tank = previous.intent not in STOCK_INTENTS and not previous.has(Kind.TANK)
+    needs_tank = previous.intent not in STOCK_INTENTS and not previous.has_span(Kind.TANK)
     if (
         needs_tank
         or segment.spans[0].label in ("from", "to")
@@ -181,5 +183,7 @@ def opens_next_clause(segment: Segment, previous: Clause, later_segments: list[S
         return False
     if has_any_kind(spans, Kind.TANK, Kind.ROOM):
         return opens_tank_clause(segment, previous, action)
-    is_set_apart = previous.has(Kind.TIME, "day") or has_span(segment.delimiters, Kind.CONJUNCTION)
+    is_set_apart = previous.has_span(Kind.TIME, "day") or has_span(
+        segment.delimiters, Kind.CONJUNCTION
+    )
     return has_span(spans, Kind.TIME) and is_set_apart

@@ -46,19 +46,19 @@ class Clause:
     is_elliptical: bool = False
     consumed: set[Span] = field(default_factory=set)
 
-    def find(self, kind: Kind, *labels: str) -> list[Span]:
+    def find_spans(self, kind: Kind, *labels: str) -> list[Span]:
         """Return the matching spans that are not consumed."""
         return [
             span for span in select_spans(self.spans, kind, *labels) if span not in self.consumed
         ]
 
-    def has(self, kind: Kind, *labels: str) -> bool:
+    def has_span(self, kind: Kind, *labels: str) -> bool:
         return has_span(self.spans, kind, *labels)
 
-    def consume(self, spans: Iterable[Span]) -> list[Span]:
+    def consume_spans(self, spans: Iterable[Span]) -> list[Span]:
         spans = list(spans)
         self.consumed.update(spans)
         return spans
 
-    def take(self, kind: Kind, *labels: str) -> list[Span]:
-        return self.consume(self.find(kind, *labels))
+    def take_spans(self, kind: Kind, *labels: str) -> list[Span]:
+        return self.consume_spans(self.find_spans(kind, *labels))

@@ -128,12 +128,12 @@ def starts_second_action(clause: Clause, segment: Segment) -> bool:
     is_distributed = (
         spans[0].kind is Kind.NUMBER and has_span(spans, Kind.TANK) and clause.intent is Intent.MOVE
     )
-    if is_distributed and clause.has(Kind.NUMBER) and find_destinations(clause.spans):
+    if is_distributed and clause.has_span(Kind.NUMBER) and find_destinations(clause.spans):
         return True
     is_further = has_span(spans, Kind.QUANTIFIER, "rest") or has_word(spans, "another", "more")
-    is_verb_repeated = has_span(spans, Kind.SELL, "verb") and clause.has(Kind.SELL, "verb")
+    is_verb_repeated = has_span(spans, Kind.SELL, "verb") and clause.has_span(Kind.SELL, "verb")
     is_counted = has_any_kind(spans, Kind.NUMBER, Kind.SET, Kind.QUANTIFIER)
-    return (is_further and clause.has(Kind.NUMBER)) or (is_verb_repeated and is_counted)
+    return (is_further and clause.has_span(Kind.NUMBER)) or (is_verb_repeated and is_counted)
 
 
 def has_conflict(clause: Clause, segment: Segment) -> bool:

@@ -32,27 +32,29 @@ def select_kinds(clause: Clause, *kinds: Kind) -> list[Span]:
 
 def is_bare(clause: Clause) -> bool:
     """Return whether the clause says nothing of its own: "and the rams", "the rams did too"."""
-    return clause.has(Kind.DITTO) or not clause.has(Kind.WORD)
+    return clause.has_span(Kind.DITTO) or not clause.has_span(Kind.WORD)
 
 
 def complete_tank_clause(clause: Clause, source: Clause) -> None:
     """Complete "…and 10 in A2" with the reading's label, or "same for A2" with the values too."""
     has_amount = has_any_kind(clause.spans, *AMOUNT_KINDS)
-    numbers, source_numbers = clause.find(Kind.NUMBER), source.find(Kind.NUMBER)
+    numbers, source_numbers = clause.find_spans(Kind.NUMBER), source.find_spans(Kind.NUMBER)
     if has_any_kind(clause.spans, *ACTIVITY_KINDS, Kind.TEXT):
-        if not has_amount and clause.has(Kind.WATER_CHANGE) and has_word(clause.spans, "same"):
-            clause.spans += source.find(Kind.NUMBER, "percent")
+        if not has_amount and clause.has_span(Kind.WATER_CHANGE) and has_word(clause.spans, "same"):
+            clause.spans += source.find_spans(Kind.NUMBER, "percent")
     elif not has_amount:
         has_verb = has_any_kind(clause.spans, Kind.COPULA, Kind.WORD, Kind.ADD, Kind.DELETE)
-        if clause.has(Kind.DITTO) or not has_verb:
+        if clause.has_span(Kind.DITTO) or not has_verb:
             clause.spans += select_kinds(source, *ACTIVITY_KINDS, *AMOUNT_KINDS)
-    elif len(source.find(Kind.TANK)) > 1 and not has_any_kind(clause.spans, *NAMES, Kind.TIME):
+    elif len(source.find_spans(Kind.TANK)) > 1 and not has_any_kind(
+        clause.spans, *NAMES, Kind.TIME
+    ):
         # "A1 and A2 got 30% and 40%" pairs its lists in an order that it does not state.
         raise ClarificationError("missing_tank")
-    elif clause.has(Kind.NUMBER, "percent") or clause.has(Kind.FRACTION):
-        clause.spans += source.find(Kind.WATER_CHANGE)
+    elif clause.has_span(Kind.NUMBER, "percent") or clause.has_span(Kind.FRACTION):
+        clause.spans += source.find_spans(Kind.WATER_CHANGE)
     elif len(source_numbers) == len(numbers):
-        clause.spans[:0] = select_kinds(source, Kind.READING, Kind.SETTING) or source.find(
+        clause.spans[:0] = select_kinds(source, Kind.READING, Kind.SETTING) or source.find_spans(
             Kind.WATER_CHANGE
         )
         for number, source_number in zip(numbers, source_numbers, strict=True):
@@ -60,7 +62,7 @@ def complete_tank_clause(clause: Clause, source: Clause) -> None:
 
 
 def lacks_event(clause: Clause) -> bool:
-    has_event = clause.has(Kind.EVENT) or is_birth(clause.spans)
+    has_event = clause.has_span(Kind.EVENT) or is_birth(clause.spans)
     return (
         clause.intent is Intent.BREEDING
         and clause.is_elliptical
@@ -83,16 +85,24 @@ def complete_from_previous(clause: Clause, previous: Clause) -> None:
     elif clause.intent in (Intent.MAINTENANCE, Intent.UPDATE_TANK):
         complete_tank_clause(clause, previous)
     elif lacks_destination(clause) and find_destinations(
-        previous.find(Kind.MOVE, "weak") + clause.spans
+        previous.find_spans(Kind.MOVE, "weak") + clause.spans
     ):
-        clause.spans[:0] = previous.find(Kind.MOVE, "weak")
+        clause.spans[:0] = previous.find_spans(Kind.MOVE, "weak")
     elif lacks_destination(clause) and is_bare(clause):
-        if clause.is_elliptical or clause.has(Kind.PRONOUN, "tank") or clause.has(Kind.DITTO):
+        if (
+            clause.is_elliptical
+            or clause.has_span(Kind.PRONOUN, "tank")
+            or clause.has_span(Kind.DITTO)
+        ):
             clause.spans += find_destinations(previous.spans)
     elif lacks_event(clause):
         clause.spans += select_kinds(previous, *EVENT_KINDS)
-    elif clause.intent is Intent.NOTE and clause.has(Kind.DITTO) and not clause.has(Kind.TEXT):
-        clause.spans += previous.find(Kind.TEXT)
+    elif (
+        clause.intent is Intent.NOTE
+        and clause.has_span(Kind.DITTO)
+        and not clause.has_span(Kind.TEXT)
+    ):
+        clause.spans += previous.find_spans(Kind.TEXT)
 
 
 def share_price(clause: Clause, following: Clause) -> None:
@@ -122,21 +132,23 @@ def share_dates(records: list[Clause]) -> None:
     for index, clause in enumerate(records):
         previous = records[index - 1]
         is_continuation = previous.intent is clause.intent and not clause.starts_sentence
-        if days := clause.find(Kind.TIME, "day"):
+        if days := clause.find_spans(Kind.TIME, "day"):
             first = next(span for span in clause.spans if span.kind not in OPENING_KINDS)
             opening_days = days if first is days[0] else []
         elif index and (clause.is_elliptical or is_continuation):
-            clause.spans += previous.find(Kind.TIME, "day")
+            clause.spans += previous.find_spans(Kind.TIME, "day")
         else:
             clause.spans += opening_days
     for following, clause in pairwise(reversed(records)):
         is_list = following.intent is clause.intent and (
             following.is_elliptical or clause.is_elliptical
         )
-        is_separate = following.starts_sentence or following.has(Kind.DITTO)
-        if is_list and not is_separate and not clause.has(Kind.TIME, "day"):
+        is_separate = following.starts_sentence or following.has_span(Kind.DITTO)
+        if is_list and not is_separate and not clause.has_span(Kind.TIME, "day"):
             clause.spans += [
-                day for day in following.find(Kind.TIME, "day") if day is not following.spans[0]
+                day
+                for day in following.find_spans(Kind.TIME, "day")
+                if day is not following.spans[0]
             ]
 
 

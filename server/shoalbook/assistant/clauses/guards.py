@@ -151,7 +151,7 @@ def is_gender_contrast(negation: Span) -> bool:
 
 def is_plan(marker: Span, clause: Clause) -> bool:
     if marker.label == "need":
-        is_correction = clause.intent is Intent.GENDER and clause.has(Kind.SEX)
+        is_correction = clause.intent is Intent.GENDER and clause.has_span(Kind.SEX)
         return clause.intent not in REQUEST_INTENTS and not is_correction
     if marker.text == "selling":
         return not has_word(clause.spans, "made", "got", "earned")
@@ -160,9 +160,9 @@ def is_plan(marker: Span, clause: Clause) -> bool:
 
 
 def check_reminder(clause: Clause) -> None:
-    keyword = next(iter(clause.find(Kind.REMIND)), clause.spans[0])
+    keyword = next(iter(clause.find_spans(Kind.REMIND)), clause.spans[0])
     before = get_segment_before(keyword)
-    if clause.has(Kind.DOUBT, "retraction"):
+    if clause.has_span(Kind.DOUBT, "retraction"):
         raise ClarificationError("is_doubt")
     is_edit = has_word(before[:2], *REMINDER_EDIT_VERBS) and has_span(
         before[:3], Kind.ARTICLE, "the"
@@ -173,7 +173,7 @@ def check_reminder(clause: Clause) -> None:
         raise ClarificationError("unsupported_other")
     if has_span(before[-3:], Kind.NEGATION):
         raise ClarificationError("is_negation")
-    if keyword.following.kind is Kind.INTERROGATIVE and not clause.has(Kind.TIME):
+    if keyword.following.kind is Kind.INTERROGATIVE and not clause.has_span(Kind.TIME):
         raise ClarificationError("is_question")
 
 

@@ -84,14 +84,14 @@ class ClauseSplitter:
             self.start_clause(clause.intent, [segment], detect_verbal_intent(segment.spans) is None)
             return
         # "Temp range on A1" is a reading until its values arrive.
-        is_heading = clause.intent is Intent.MAINTENANCE and not clause.has(Kind.NUMBER)
+        is_heading = clause.intent is Intent.MAINTENANCE and not clause.has_span(Kind.NUMBER)
         clause.spans += segment.spans
-        if is_heading and clause.has(Kind.SETTING) and is_tank_update(clause.spans):
+        if is_heading and clause.has_span(Kind.SETTING) and is_tank_update(clause.spans):
             clause.intent = Intent.UPDATE_TANK
 
     def extend_reminder(self, reminder: Clause, segment: Segment) -> None:
         spans = segment.spans
-        is_complete = reminder.has(Kind.TIME, "day", "repeat") and has_any_kind(
+        is_complete = reminder.has_span(Kind.TIME, "day", "repeat") and has_any_kind(
             reminder.spans, *TASK_KINDS, Kind.WORD
         )
         has_own_day = has_span(spans, Kind.TIME, "day", "repeat") and has_span(
