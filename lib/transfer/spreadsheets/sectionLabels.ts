@@ -33,10 +33,13 @@ function findMeaning(words: string): Label['meaning'] {
 
 /** Undefined unless `cells` hold one name, or `Room:` and a name. */
 export function parseLabel(cells: readonly string[]): Label | undefined {
-  const filledCells = cells.filter(Boolean);
+  const texts = cells.filter((text) => !BLANK_MARKER.test(text));
+  // Some programs repeat a merged cell's text in each of its columns.
+  const isMerged = texts.length > 2 && texts.every((text) => text === texts[0]);
+  const filledCells = isMerged ? texts.slice(0, 1) : texts;
   if (filledCells.length > (/^room:$/i.test(filledCells[0] ?? '') ? 2 : 1)) return undefined;
   const text = filledCells.join(' ');
-  if (BLANK_MARKER.test(text) || DITTO_MARKER.test(text) || text.startsWith("'")) return undefined;
+  if (DITTO_MARKER.test(text) || text.startsWith("'")) return undefined;
 
   const bareText = text.replace(DECORATION, '').replace(COUNT_SUFFIX, '').replace(/\s+/g, ' ');
   const name = bareText.replace(ROOM_PREFIX, '');

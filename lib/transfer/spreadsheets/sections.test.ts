@@ -18,6 +18,9 @@ test.each([
   ['== Garage ==', '== Basement =='],
   ['*** Garage ***', '*** Basement ***'],
   ['# Garage', '# Basement'],
+  ['Garage,-,-', 'Basement,-,-'],
+  ['Garage,Garage,Garage', 'Basement,Basement,Basement'],
+  [',Garage,', ',Basement,'],
   ['[Garage]', '[Basement]'],
   ['Garage (2 tanks)', 'Basement (1 tank)'],
 ])('%s is the room of the tanks below it', async (first, second) => {
@@ -53,6 +56,19 @@ test('headings with unknown names are rooms, and the preview says so', async () 
   );
   expect(locations).toEqual(['North/A1', 'South/B1']);
   expect(assumptions).toEqual([expect.stringContaining('“North” on line 2 is read as the room')]);
+});
+
+test.each([
+  ['Floor 1', 'Floor 2'],
+  ['Breeding', 'Quarantine'],
+])('%s is a room where the tank numbers start again below %s', async (first, second) => {
+  const { locations } = await readLocations(HEADER, first, '1,Guppy,3', second, '1,Molly,5');
+  expect(locations).toEqual([`${first}/1`, `${second}/1`]);
+});
+
+test('a room can hold only empty tanks', async () => {
+  const { locations } = await readLocations(HEADER, 'Shed', '1', '2', '3', 'Loft', '1,Molly,5');
+  expect(locations).toEqual(['Shed/1', 'Shed/2', 'Shed/3', 'Loft/1']);
 });
 
 test('rooms can hold tanks that have names instead of numbers', async () => {
@@ -92,6 +108,11 @@ test('headings that sort the fish are neither rooms nor tanks', async () => {
 test.each([
   ['a numbered tank', 'A1,,\nA2,Guppy,3', ['/A1', '/A2']],
   ['a tank of a series', 'Rack A,,\nRack B,Guppy,3', ['/Rack A', '/Rack B']],
+  [
+    'a tank between the rows of another',
+    'A1,Guppy,3\nHospital,,\nA1,Molly,2',
+    ['/A1', '/Hospital'],
+  ],
   ['a named tank', 'Nemo,,\nDory,Guppy,3', ['/Nemo', '/Dory']],
   ['a tank above its fish', 'Office,,\n,Guppy,3', ['/Office']],
   ['a tank named after its room', 'Office,,\nKitchen,Guppy,3', ['/Office', '/Kitchen']],

@@ -1,6 +1,6 @@
 import { createTimeSlicer } from '@/lib/utils/scheduling';
 
-import { DITTO_MARKER } from './cellText';
+import { BLANK_MARKER, DITTO_MARKER } from './cellText';
 import { quoteText } from './errors';
 import { COUNT_FIELDS, SPECIES_FIELDS, type ColumnRole } from './layout';
 import type { TableRow } from './parseTable';
@@ -42,14 +42,21 @@ interface Candidate extends Label {
   repeatsTankName?: boolean;
 }
 
+function isTankLike({ meaning, isMarked }: Label): boolean {
+  return meaning === 'tank' && !isMarked;
+}
+
 /** Also returns the distinct tank names of the rows that are not candidates. */
 async function listCandidates(
   rows: readonly ClassifiedRow[],
   { columnIndexes, layout }: SheetContext
 ) {
-  const [roomIndex, rackIndex, tankIndex = -1] = ['room', 'rack', 'tank'].map((field) =>
-    columnIndexes.get(field)
-  );
+  const [roomIndex, rackIndex, speciesIndex, tankIndex = -1] = [
+    'room',
+    'rack',
+    'commonName',
+    'tank',
+  ].map((field) => columnIndexes.get(field));
   const hasSpeciesColumn = SPECIES_FIELDS.some((field) => columnIndexes.has(field));
   const isDetail = layout.columns.map(({ role }) => hasSpeciesColumn && DETAIL_ROLES.has(role));
   const yieldIfDue = createTimeSlicer();
@@ -64,12 +71,17 @@ async function listCandidates(
   ): Candidate | undefined {
     const plainLabel = parseLabel(row.cells);
     const label = plainLabel ?? parseLabel(row.cells.filter((_text, index) => !isDetail[index]));
-    const index = row.cells.findIndex((text, index) => text && (plainLabel || !isDetail[index]));
-    if (!label || index === roomIndex || (index !== tankIndex && index > 0)) return undefined;
+    const index = row.cells.findIndex(
+      (text, index) => !BLANK_MARKER.test(text) && (plainLabel || !isDetail[index])
+    );
+    if (!label || index === roomIndex) return undefined;
+    const isRoomInSpeciesColumn = index === speciesIndex && label.meaning === 'room';
+    if (index > 0 && index !== tankIndex && !isRoomInSpeciesColumn) return undefined;
     if (!plainLabel && (index !== tankIndex || (label.meaning === 'unknown' && !label.isMarked)))
       return undefined;
     if (kind === 'comment' && label.meaning !== 'room') return undefined;
-    if (label.meaning === 'tank' && !label.isMarked) return undefined;
+    // Directly below another label, a tank's name is that label's first tank.
+    if (isTankLike(label) && (!plainLabel || pendingCandidates.length > 0)) return undefined;
     const nextText = next?.row.cells[index] ?? '';
     const isContinued =
       next?.kind === 'data' &&
@@ -131,11 +143,23 @@ export async function findHeadings(
   if (candidates.length === 0) return headings;
 
   const roomIndex = columnIndexes.get('room');
+  const tankIndex = columnIndexes.get('tank') ?? -1;
   const tankPatterns = new Set(tankNames.map(getNamePattern));
   const areTanksNumbered =
     tankNames.filter((name) => /\d|^.{1,2}$/.test(name)).length * 2 > tankNames.length;
-  const openingLabel = candidates.find(({ isFirst, firstTankRow }) => isFirst && firstTankRow);
-  const hasRepeatedNames = candidates.some(({ repeatsTankName }) => repeatsTankName);
+  const getFirstTankName = ({ firstTankRow }: Candidate) => firstTankRow?.cells[tankIndex];
+  const firstLabel = candidates.find(({ isFirst, firstTankRow }) => isFirst && firstTankRow);
+  const restartsNumbering = (candidate: Candidate) =>
+    !!firstLabel &&
+    !candidate.isFirst &&
+    getFirstTankName(candidate) === getFirstTankName(firstLabel);
+  const hasRestart = candidates.some(restartsNumbering);
+  // `Quarantine` or `Floor 1` is a heading only in a sheet whose tank numbers start again.
+  const isFirstLabelTank = firstLabel && isTankLike(firstLabel) && !hasRestart;
+  const openingLabel = isFirstLabelTank ? undefined : firstLabel;
+  const hasRepeatedNames = candidates.some(
+    (candidate) => candidate.repeatsTankName && !isTankLike(candidate)
+  );
   const hasSeveralRoomNames = candidates.filter(({ meaning }) => meaning === 'room').length > 1;
 
   function isHeading(candidate: Candidate): boolean {
@@ -143,12 +167,13 @@ export async function findHeadings(
     if (tankPatterns.has(getNamePattern(name)) && !isMarked) return false;
     if (meaning === 'rack') return !!firstTankRow && !columnIndexes.has('rack');
     if (roomIndex !== undefined) return firstTankRow?.cells[roomIndex] === name;
+    if (isTankLike(candidate)) return candidate === openingLabel || restartsNumbering(candidate);
     if (!firstTankRow)
       return meaning === 'room' && !!openingLabel && (isMarked || areTanksNumbered);
     if (isMarked || candidate.isAboveHeader || candidate.repeatsTankName) return true;
     if (meaning === 'room' && (areTanksNumbered || (openingLabel && hasSeveralRoomNames)))
       return true;
-    if (isFirst) return areTanksNumbered || hasRepeatedNames;
+    if (isFirst) return areTanksNumbered || hasRepeatedNames || hasRestart;
     // In a sheet that marks its headings, a plain label is a tank.
     return areTanksNumbered && candidate.isInTankColumn && openingLabel?.isMarked === false;
   }
