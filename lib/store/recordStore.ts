@@ -20,8 +20,10 @@ import {
   runInSlices,
   scaleProgress,
   scaleTask,
+  visitItems,
   type ProgressListener,
 } from '@/lib/domain/slicedTask';
+import { findGroup } from '@/lib/domain/stock/selectors';
 import type { CommitResult } from '@/lib/domain/undo';
 import type { FileStore } from '@/lib/services/files';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
@@ -93,8 +95,14 @@ async function prepareSlicedCommit<Input>(
   context: CommandContext
 ): Promise<PreparedCommit> {
   function* computeChanges() {
-    const changes = yield* scaleTask(createTask(records, input, context), 0, 0.6);
-    return { changes, records: yield* scaleTask(applyChangesByType(records, changes), 0.6, 0.7) };
+    const changes = yield* scaleTask(createTask(records, input, context), 0, 0.5);
+    const nextRecords = yield* scaleTask(applyChangesByType(records, changes), 0.5, 0.55);
+    // Fills `findGroup`'s cache, so that the next render does not replay every group in one block.
+    const deriveGroups = visitItems(changes.stockGroup ?? [], ({ id }) =>
+      findGroup(nextRecords, id)
+    );
+    yield* scaleTask(deriveGroups, 0.55, 0.7);
+    return { changes, records: nextRecords };
   }
   const result = await runInSlices(computeChanges(), onProgress);
   return { ...result, onWriteProgress: scaleProgress(onProgress, 0.7, 1) };

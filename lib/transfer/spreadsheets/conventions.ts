@@ -1,3 +1,4 @@
+import { visitItems, type SlicedTask } from '@/lib/domain/slicedTask';
 import type { Formatter } from '@/lib/utils/formatter';
 import type { DecimalMark } from '@/lib/utils/numbers';
 import type { TemperatureUnit } from '@/lib/utils/units';
@@ -57,7 +58,11 @@ export function inferTemperatureUnit(value: number): TemperatureUnit | undefined
   return value > MAX_CELSIUS ? 'F' : value < FREEZING_FAHRENHEIT ? 'C' : undefined;
 }
 
-export function detectConventions(table: Table, layout: Layout, format: Formatter): Conventions {
+export function* detectConventions(
+  table: Table,
+  layout: Layout,
+  format: Formatter
+): SlicedTask<Conventions> {
   const rows = table.rows.slice(layout.dataIndex);
   const getHeader = (field: Field) =>
     layout.columns.find(({ role }) => role === field)?.header ?? '';
@@ -65,39 +70,48 @@ export function detectConventions(table: Table, layout: Layout, format: Formatte
     const index = layout.columns.findIndex(({ role }) => role === field);
     return index < 0 ? [] : rows.map(({ cells }) => cells[index] ?? '');
   }
-  const listValues = (field: Field) => listDistinct(listCells(field));
 
-  const columnMarks = new Map<Field, DecimalMark | undefined>(
-    DECIMAL_FIELDS.map((field) => [field, findUnanimous(listValues(field).map(findDecimalMark))])
-  );
+  /** The distinct results of `parse` for the cells of `fields`. */
+  function* parseCells<Value>(
+    fields: readonly Field[],
+    parse: (text: string) => Value | undefined
+  ): SlicedTask<Value[]> {
+    const values: (Value | undefined)[] = [];
+    yield* visitItems(listDistinct(fields.flatMap(listCells)), (text) => values.push(parse(text)));
+    return listDistinct(values);
+  }
+
+  const columnMarks = new Map<Field, DecimalMark | undefined>();
+  for (const field of DECIMAL_FIELDS) {
+    columnMarks.set(field, findUnanimous(yield* parseCells([field], findDecimalMark)));
+  }
   const tableMark = findUnanimous([...columnMarks.values()]);
-  const temperatures = TEMPERATURE_FIELDS.flatMap(listValues).map((text) =>
-    parseTemperature(text, '.')
-  );
+  const dateOrders = yield* parseCells(['bornAt'], findDateOrder);
+  const capacityUnits = yield* parseCells(['capacity'], (text) => parseCapacity(text, '.')?.unit);
+  const temperatureUnits = yield* parseCells(TEMPERATURE_FIELDS, (text) => {
+    const range = parseTemperature(text, '.');
+    return range && (range.unit ?? inferTemperatureUnit(range.max));
+  });
+  const breederResults = yield* parseCells(['quantity'], isBreederNotation);
   const rooms = listCells('room');
   const tanks = listCells('tank');
 
   return {
     getDecimalMark: (field) => columnMarks.get(field) ?? tableMark,
     fallbackDecimalMark: table.delimiter === ';' ? ',' : format.decimalMark,
-    dateOrders: listDistinct(listValues('bornAt').map(findDateOrder)),
+    dateOrders,
     capacityHeaderUnit: findVolumeUnit(getHeader('capacity')),
-    capacityCellUnit: findUnanimous(
-      listValues('capacity').map((text) => parseCapacity(text, '.')?.unit)
-    ),
+    capacityCellUnit: findUnanimous(capacityUnits),
     temperatureHeaderUnit: findUnanimous(
       TEMPERATURE_FIELDS.map(getHeader).map(findTemperatureUnit)
     ),
-    temperatureCellUnit: findUnanimous(
-      temperatures.map((range) => range && (range.unit ?? inferTemperatureUnit(range.max)))
-    ),
+    temperatureCellUnit: findUnanimous(temperatureUnits),
     priceHeaderBases: {
       askingPrice: findHeaderBasis(getHeader('askingPrice')),
       costEach: findHeaderBasis(getHeader('costEach')),
     },
     isBreederColumn:
-      /\bm ?[./:] ?f\b/i.test(getHeader('quantity')) ||
-      listValues('quantity').some(isBreederNotation),
+      /\bm ?[./:] ?f\b/i.test(getHeader('quantity')) || breederResults.includes(true),
     isUnitColumn: findKnownHeader(getHeader('sex')) === 'unit',
     isRoomContinued: !rooms.some(
       (room, index) => room && room === rooms[index - 1] && tanks[index] && tanks[index - 1]

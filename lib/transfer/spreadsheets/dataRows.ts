@@ -37,7 +37,7 @@ export async function listDataRows(table: Table, sheet: SheetContext) {
   const titleRows = table.rows.slice(0, headerIndex ?? 0);
   const rows = await classifyRows(table.rows.slice(dataIndex), sheet);
   const headings = await findHeadings(rows, titleRows.at(-1), sheet);
-  const findStructureError = createStructureChecker(
+  const findStructureError = await createStructureChecker(
     table,
     sheet.layout,
     rows.filter(({ row, kind }) => kind === 'data' && !headings.has(row)).map(({ row }) => row)

@@ -1,4 +1,4 @@
-import { ignoreProgress } from '@/lib/domain/slicedTask';
+import { ignoreProgress, runInSlices } from '@/lib/domain/slicedTask';
 import {
   getTankKey,
   type ImportedGroup,
@@ -76,7 +76,7 @@ export async function readStock(
     currencyNames: [format.currency, format.getCurrencySymbol()],
     parsedValues: new Map(),
     columnIndexes: new Map(layout.columns.map(({ role }, index) => [role, index])),
-    conventions: detectConventions(table, layout, format),
+    conventions: await runInSlices(detectConventions(table, layout, format)),
     addAssumption: (topic, message) => assumptions.set(topic, assumptions.get(topic) ?? message),
   };
   for (const { header } of listUncountedColumns(layout)) {

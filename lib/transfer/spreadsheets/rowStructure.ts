@@ -1,4 +1,5 @@
 import { groupBy } from '@/lib/domain/selectors';
+import { runInSlices, visitItems } from '@/lib/domain/slicedTask';
 
 import { DECIMAL_FIELDS } from './conventions';
 import { quoteText } from './errors';
@@ -54,13 +55,18 @@ function findCommonestWidth(rows: readonly TableRow[]): number | undefined {
  * Returns a function that names the text that an unquoted comma has split, in a row whose extra
  * cell is blank or missing. The rows that hold no such text show how wide a row should be.
  */
-function createSplitFinder(rows: readonly TableRow[], { columns, headerIndex }: Layout) {
+async function createSplitFinder(rows: readonly TableRow[], { columns, headerIndex }: Layout) {
   const getRole = (index: number) => columns[index]?.role ?? 'extra';
   const isDecimal = (index: number) => DECIMAL_ROLES.has(getRole(index));
   // Between two numeric columns, `20,12` is two cells unless the row is too wide.
   const isDecimalBeforeText = (index: number) =>
     isDecimal(index) && TEXT_ROLES.has(getRole(index + 1));
-  const soundRows = rows.filter((row) => findSplitNumber(row, columns, isDecimalBeforeText) < 0);
+  const soundRows: TableRow[] = [];
+  await runInSlices(
+    visitItems(rows, (row) => {
+      if (findSplitNumber(row, columns, isDecimalBeforeText) < 0) soundRows.push(row);
+    })
+  );
   const commonestWidth = findCommonestWidth(soundRows) ?? columns.length;
   const fullWidth =
     headerIndex === null ? commonestWidth : Math.max(columns.length, commonestWidth);
@@ -102,8 +108,8 @@ function createSplitFinder(rows: readonly TableRow[], { columns, headerIndex }: 
 }
 
 /** Returns a function that gives, in the keeper's words, why a row's cells are misaligned. */
-export function createStructureChecker(table: Table, layout: Layout, dataRows: TableRow[]) {
-  const findSplit = table.delimiter === ',' ? createSplitFinder(dataRows, layout) : undefined;
+export async function createStructureChecker(table: Table, layout: Layout, dataRows: TableRow[]) {
+  const findSplit = table.delimiter === ',' ? await createSplitFinder(dataRows, layout) : undefined;
   return (row: TableRow): string | undefined => {
     if (row.hasUnclosedQuote) return 'A quotation mark is opened and never closed.';
     if (row.cells.slice(layout.columns.length).some(Boolean)) {
