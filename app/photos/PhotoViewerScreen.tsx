@@ -14,6 +14,7 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { BAR_MAX_FONT_SCALE, GUTTER, useGutter } from '@/components/ui/layout';
 import { HeaderButton } from '@/components/ui/ScreenHeader';
+import { useToastClearance } from '@/components/ui/toastClearance';
 import { useViewerPhotos } from '@/hooks/photos/useViewerPhotos';
 import { waitForDoubleTapWindow } from '@/hooks/doubleTap';
 import { useCommand } from '@/hooks/useCommand';
@@ -32,6 +33,8 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const gutter = useGutter();
   const { width } = useWindowDimensions();
   const [pagerHeight, setPagerHeight] = useState(0);
+  const [captionBarHeight, setCaptionBarHeight] = useState(0);
+  useToastClearance(insets.bottom + GUTTER + captionBarHeight);
 
   async function deleteCurrentPhoto(photoId: string) {
     await runCommand(deletePhoto, { photoId }, { message: 'Photo deleted' });
@@ -88,7 +91,11 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
           height={pagerHeight}
         />
       </View>
-      <View className="flex-row items-center gap-3" style={{ paddingHorizontal: gutter }}>
+      <View
+        className="flex-row items-center gap-3"
+        style={{ paddingHorizontal: gutter }}
+        onLayout={(event) => setCaptionBarHeight(event.nativeEvent.layout.height)}
+      >
         {photos.length > 1 && (
           <HeaderButton
             icon={ChevronLeft}

@@ -24,7 +24,7 @@ import { confirmDiscard } from './confirmDiscard';
 import { IconButton } from './IconButton';
 import { BAR_MAX_FONT_SCALE, CONTENT_MAX_WIDTH, GAP } from './layout';
 import { SheetBodyContext, SheetScrollBody } from './SheetBody';
-import { useToastClearance } from './toastClearance';
+import { SheetToast } from './SheetToast';
 
 const OPEN_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const CLOSE_ANIMATION = { duration: 160 };
@@ -48,6 +48,13 @@ export interface SheetHandle {
   requestClose: () => void;
 }
 
+interface SheetFrameProps extends SheetProps {
+  /** False while another route covers the sheet. */
+  isFocused?: boolean;
+  onClose: () => void;
+  ref: Ref<SheetHandle>;
+}
+
 // The default background is an "adjustable" screen reader element that has no actions.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View className="pointer-events-none rounded-t-3xl bg-card" style={style} />;
@@ -64,10 +71,11 @@ export function SheetFrame({
   isDirty = false,
   isList = false,
   isContentDraggable = true,
+  isFocused = true,
   onClose,
   ref,
   children,
-}: SheetProps & { onClose: () => void; ref: Ref<SheetHandle> }) {
+}: SheetFrameProps) {
   const insets = useSafeAreaInsets();
   const [frame, setFrame] = useState(useSafeAreaFrame());
   const sheetRef = useRef<BottomSheet>(null);
@@ -76,15 +84,15 @@ export function SheetFrame({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  // It never decreases, so that the controls do not move under a finger when a toast expires.
+  const [toastHeight, setToastHeight] = useState(0);
 
-  const topInset = insets.top + GAP;
+  const topInset = insets.top + toastHeight + GAP;
   // After a window resize the library ignores a target position of 0, so the maximum is 1 less.
   const maxHeight = frame.height - topInset - 1;
-  const sheetHeight = Math.max(
-    1,
-    Math.floor(Math.min(headerHeight + contentHeight + footerHeight + 1, maxHeight))
-  );
-  useToastClearance(Infinity);
+  const naturalHeight = headerHeight + contentHeight + footerHeight + 1;
+  const sheetHeight = Math.max(1, Math.floor(Math.min(naturalHeight, maxHeight)));
+  const isScrollable = naturalHeight > maxHeight;
 
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(
@@ -192,7 +200,9 @@ export function SheetFrame({
                 <IconButton icon={X} label="Close" onPress={requestClose} />
               </View>
             </View>
-            <View className="flex-1 overflow-hidden">
+            <View
+              className={`flex-1 overflow-hidden ${isScrollable && footer ? 'border-b border-border' : ''}`}
+            >
               <SheetBodyContext value={setContentHeight}>
                 {isList ? children : <SheetScrollBody>{children}</SheetScrollBody>}
               </SheetBodyContext>
@@ -207,6 +217,9 @@ export function SheetFrame({
           </View>
         </SheetInputContext>
       </BottomSheet>
+      {isFocused && (
+        <SheetToast onHeightChange={(height) => setToastHeight(Math.max(toastHeight, height))} />
+      )}
     </View>
   );
 }

@@ -15,7 +15,8 @@ export function SheetScreen(props: SheetProps) {
   const navigation = useNavigation();
   const route = useRoute();
   const sheetRef = useRef<SheetHandle>(null);
-  useHardwareBack(useIsFocused(), () => sheetRef.current?.requestClose());
+  const isFocused = useIsFocused();
+  useHardwareBack(isFocused, () => sheetRef.current?.requestClose());
 
   function removeRoute() {
     // With `target`, this route is removed even if another was pushed while the sheet was closing.
@@ -26,5 +27,5 @@ export function SheetScreen(props: SheetProps) {
     }));
   }
 
-  return <SheetFrame ref={sheetRef} onClose={removeRoute} {...props} />;
+  return <SheetFrame ref={sheetRef} isFocused={isFocused} onClose={removeRoute} {...props} />;
 }

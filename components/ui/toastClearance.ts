@@ -1,4 +1,5 @@
-import { useEffect, useId } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useId } from 'react';
 import { create } from 'zustand';
 
 const useClearanceStore = create<{ heights: ReadonlyMap<string, number> }>(() => ({
@@ -12,13 +13,21 @@ function setClearance(id: string, height: number | null) {
   useClearanceStore.setState({ heights });
 }
 
-/** Keeps toasts at least `height` above the window's bottom edge while the caller is mounted. */
+/** Keeps toasts `height` above the window's bottom edge while the caller's screen is focused. */
 export function useToastClearance(height: number) {
   const id = useId();
+  // Undefined on the recovery screen, which is outside the navigator.
+  const navigation = useContext(NavigationContext);
   useEffect(() => {
-    setClearance(id, height);
-    return () => setClearance(id, null);
-  }, [id, height]);
+    if (navigation?.isFocused() ?? true) setClearance(id, height);
+    const removeFocusListener = navigation?.addListener('focus', () => setClearance(id, height));
+    const removeBlurListener = navigation?.addListener('blur', () => setClearance(id, null));
+    return () => {
+      removeFocusListener?.();
+      removeBlurListener?.();
+      setClearance(id, null);
+    };
+  }, [id, height, navigation]);
 }
 
 export function useMaxToastClearance(): number {

@@ -62,12 +62,21 @@ export const scenes: Record<string, Scene> = {
     await app.tap('Back');
     await app.tap('Breeding');
     await capture('log-form-breeding');
-    await app.tap('Cancel');
+    await app.tap('Close');
     await app.tap(/^Garage fish room,/);
     await app.longPress(/^Rack A1,/);
     await app.tap('Select all');
     await app.tap('Log');
     await capture('log-maintenance');
+  },
+
+  async 'toast over a sheet'(app, capture) {
+    await app.launch('sample');
+    await app.tap('Quick log');
+    await app.tap(/25%/);
+    await app.tap('Quick log');
+    await app.tap(/^Tank,/);
+    await capture('toast-over-sheet');
   },
 
   async 'sample tank'(app, capture) {
