@@ -51,14 +51,16 @@ function FirstUseView() {
           }}
           secondaryAction={{ label: 'Add a room', onPress: () => navigation.navigate('RoomForm') }}
         >
-          <View>
+          <View className="-mx-4 -my-1.5 flex-row flex-wrap justify-center">
             <Button
               variant="text"
+              size="compact"
               label="Import a spreadsheet"
               onPress={() => navigation.navigate('SpreadsheetImport')}
             />
             <Button
               variant="text"
+              size="compact"
               label="Restore a backup"
               onPress={() => navigation.navigate('Restore')}
             />

@@ -24,7 +24,7 @@ test('active groups are totalled per species and overall', async () => {
 
 test('a search shows the total of its matches', async () => {
   await openStock();
-  await userEvent.paste(screen.getByPlaceholderText('Search species, variant or tank'), 'molly');
+  await userEvent.paste(screen.getByLabelText('Search species, variant or tank'), 'molly');
   expect(await screen.findByText('3 of 13 fish')).toBeOnTheScreen();
 });
 

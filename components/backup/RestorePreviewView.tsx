@@ -49,9 +49,7 @@ export function RestorePreviewView({ flow, preview, onRestored }: RestorePreview
               <IconButton icon={X} label="Choose another backup" onPress={flow.discardPreview} />
             }
           >
-            <AppText variant="caption" numberOfLines={2}>
-              {fileName ?? 'Snapshot on this device'}
-            </AppText>
+            <AppText variant="caption">{fileName ?? 'Snapshot on this device'}</AppText>
           </ListRow>
         </RowGroup>
         {plans.size > 1 && (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow, FooterBar } from '@/components/ui/FooterBar';
-import { useIsLargeText } from '@/components/ui/layout';
 import { useBroodActions } from '@/hooks/breeding/useBroodActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useAllRecords } from '@/hooks/useRecords';
@@ -14,7 +13,6 @@ import { findTank } from '@/lib/domain/tanks/selectors';
 function NextStepButtons({ brood }: { brood: Brood }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const isLargeText = useIsLargeText();
   const records = useAllRecords();
   const { logEvent, addFry } = useBroodActions(brood);
   const fryCount = countUnstockedFry(records, brood.id);
@@ -28,12 +26,7 @@ function NextStepButtons({ brood }: { brood: Brood }) {
     const fryText = `${format.formatNumber(fryCount)} fry`;
     return (
       <ButtonRow>
-        <Button
-          variant="secondary"
-          className={isLargeText ? 'flex-[0.6]' : ''}
-          label="Count again"
-          onPress={countFry}
-        />
+        <Button variant="secondary" label="Count again" onPress={countFry} />
         <Button
           className="flex-1"
           label={`Add ${fryText} to stock`}

@@ -37,7 +37,7 @@ export function ActionTile({ label, icon, tone, onPress, isDisabled = false }: A
         variant="caption"
         color="foreground"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="px-0.5 text-center font-semibold"
+        className="text-center font-semibold tracking-[-0.15px]"
       >
         {label}
       </AppText>
@@ -54,7 +54,7 @@ export function ActionGrid({
 }) {
   return (
     <ColumnCountContext value={columnCount}>
-      <View className="-mx-1.5 flex-row flex-wrap gap-y-3.5">{children}</View>
+      <View className="-mx-2 flex-row flex-wrap gap-y-3.5">{children}</View>
     </ColumnCountContext>
   );
 }

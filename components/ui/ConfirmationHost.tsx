@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -7,7 +7,8 @@ import { useConfirmationStore } from '@/lib/store/feedback';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { GUTTER } from './layout';
+import { GUTTER, HEADING_MAX_FONT_SCALE } from './layout';
+import { OverflowScrollView } from './OverflowScrollView';
 import { ThemeScope } from './ThemeProvider';
 
 /** Shows the dialog of `requestConfirmation`. */
@@ -42,16 +43,18 @@ export function ConfirmationHost() {
           aria-label={title}
           className="w-full max-w-sm shrink gap-5 rounded-3xl border border-border bg-card p-5"
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={{ flexGrow: 0 }}
-            contentContainerStyle={{ gap: 8 }}
-          >
-            <AppText role="heading" variant="detailTitle">
+          <OverflowScrollView>
+            <AppText
+              role="heading"
+              variant="detailTitle"
+              maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
+            >
               {title}
             </AppText>
-            <AppText color="muted">{message}</AppText>
-          </ScrollView>
+            <AppText color="muted" className="mt-2">
+              {message}
+            </AppText>
+          </OverflowScrollView>
           <View className="gap-2.5">
             <Button
               variant={isDestructive ? 'destructive' : 'primary'}

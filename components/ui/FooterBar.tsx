@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { Children, cloneElement, isValidElement, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GAP, useGutter } from './layout';
+import { GAP, useGutter, useIsLargeText } from './layout';
 import { useToastClearance } from './toastClearance';
 
 interface FooterBarProps {
@@ -39,7 +39,20 @@ export function FooterBar({ children, isSticky = false, onHeightChange }: Footer
   );
 }
 
-/** Give the main button `className="flex-1"`. */
+/**
+ * Give the main button `className="flex-1"`. At large text sizes the labels determine the widths
+ * instead, and buttons that do not fit side by side stack.
+ */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  return <View className="flex-row gap-3">{children}</View>;
+  const isLargeText = useIsLargeText();
+  if (!isLargeText) return <View className="flex-row gap-3">{children}</View>;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(children, (child) =>
+        isValidElement<{ className?: string }>(child)
+          ? cloneElement(child, { className: 'max-w-full grow' })
+          : child
+      )}
+    </View>
+  );
 }

@@ -28,7 +28,7 @@ const pressButton = (name) =>
 
 test('an unedited form closes without confirmation', async () => {
   const { getRouteNames } = renderForm();
-  await pressButton('Cancel');
+  await pressButton('Close');
   expect(getRouteNames()).toEqual(['Home']);
 });
 
@@ -43,7 +43,7 @@ test('an edited form closes when discarding is confirmed', async () => {
 test('an edited form keeps its input when discarding is declined', async () => {
   renderForm();
   await enterName();
-  await pressButton('Cancel');
+  await pressButton('Close');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('A1');
 });
@@ -59,6 +59,6 @@ test('closing after a failed submit requires confirmation', async () => {
   renderForm(async () => false);
   await enterName();
   await pressButton('Save');
-  await pressButton('Cancel');
+  await pressButton('Close');
   expect(screen.getByText('Discard changes?')).toBeVisible();
 });

@@ -1,12 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { Button, type ButtonAction } from './Button';
 import { Card } from './Card';
 import { confirmDiscard } from './confirmDiscard';
 import { ButtonRow, FooterBar } from './FooterBar';
-import { GUTTER, useListContentStyle } from './layout';
+import { GUTTER, useIsLargeText, useListContentStyle } from './layout';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { SectionHeader } from './SectionHeader';
@@ -25,6 +28,7 @@ interface FormScreenProps {
   secondaryAction?: ButtonAction;
   destructiveAction?: ButtonAction;
   headerActions?: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -38,10 +42,12 @@ export function FormScreen({
   secondaryAction,
   destructiveAction,
   headerActions,
+  scrollViewRef,
   children,
 }: FormScreenProps) {
   const navigation = useNavigation();
   const contentStyle = useListContentStyle();
+  const isLargeText = useIsLargeText();
   const [footerHeight, setFooterHeight] = useState(0);
   const isActionPending = useRef(false);
 
@@ -63,6 +69,7 @@ export function FormScreen({
     <Screen>
       <ScreenHeader title={title} eyebrow={eyebrow} leading="close" actions={headerActions} />
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + GUTTER}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -86,12 +93,15 @@ export function FormScreen({
       </KeyboardAwareScrollView>
       <FooterBar isSticky onHeightChange={setFooterHeight}>
         <ButtonRow>
-          <Button
-            variant="secondary"
-            label="Cancel"
-            className="min-w-[32%]"
-            onPress={() => navigation.goBack()}
-          />
+          {/* Stacked buttons would cover the fields above the keyboard. The header has Close. */}
+          {!isLargeText && (
+            <Button
+              variant="secondary"
+              label="Cancel"
+              className="min-w-[32%]"
+              onPress={() => navigation.goBack()}
+            />
+          )}
           <Button
             label={submitLabel}
             className="flex-1"

@@ -34,7 +34,7 @@ export function HeaderStats({ stats }: { stats: readonly HeaderStat[] }) {
         <View
           key={label}
           accessible
-          className={`grow rounded-2xl bg-white/[0.12] py-2 ${size.tileClass} ${hasEqualWidths ? 'basis-0' : ''}`}
+          className={`grow justify-between rounded-2xl bg-white/[0.12] py-2 ${size.tileClass} ${hasEqualWidths ? 'basis-0' : ''}`}
           style={{ flexShrink: canShrink(texts[index] ?? '', label) ? 1 : 0 }}
         >
           <AppText

@@ -9,7 +9,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { IconCircle } from './IconCircle';
-import { useIsLargeText } from './layout';
+import { HEADING_MAX_FONT_SCALE, useIsLargeText, useIsShortWindow } from './layout';
 import { SceneIllustration } from './TankIllustration';
 import { LAGOON_SCENE } from './tankScenes';
 import { useThemeColors, type Tone } from './theme';
@@ -50,9 +50,13 @@ function MessageGraphic({
   tone?: Tone;
 }) {
   const colors = useThemeColors();
-  const sizeClass = useIsLargeText() ? 'size-20' : 'size-40';
+  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const sizeClass = isShortWindow || isLargeText ? 'size-24' : 'size-40';
   if (kind === 'loading')
     return <ActivityIndicator aria-hidden size="large" color={colors.primary} />;
+  // The graphic is decorative, and would push the main action below the window.
+  if (isShortWindow && isLargeText) return null;
   const resolvedIcon = icon ?? KIND_DEFAULTS[kind].icon;
   if (resolvedIcon)
     return <IconCircle icon={resolvedIcon} tone={tone ?? KIND_DEFAULTS[kind].tone} size={72} />;
@@ -70,15 +74,18 @@ export function MessageView({
   isPlain = false,
   children,
 }: MessageViewProps) {
+  const isShortWindow = useIsShortWindow();
+  const cardClass = `rounded-2xl border border-border bg-card ${isShortWindow ? 'p-4' : 'px-5 py-6'}`;
   return (
     <View
-      className={`items-center gap-4 ${isPlain ? 'py-4' : 'rounded-2xl border border-border bg-card px-5 py-6'}`}
+      className={`items-center ${isShortWindow ? 'gap-3' : 'gap-4'} ${isPlain ? 'py-4' : cardClass}`}
     >
       <MessageGraphic kind={kind} icon={icon} tone={tone} />
       <View aria-live="polite" className="w-full max-w-sm gap-2">
         <AppText
           role="heading"
           variant={kind === 'loading' ? 'rowTitle' : 'detailTitle'}
+          maxFontSizeMultiplier={HEADING_MAX_FONT_SCALE}
           className="text-center"
         >
           {title}

@@ -35,11 +35,7 @@ export function PickerButton({
       className={`shrink grow py-1.5 active:opacity-70 ${getFieldBoxClass(hasError)}`}
     >
       {!!leading && <View>{leading}</View>}
-      <AppText
-        color={isPlaceholder ? 'muted' : 'foreground'}
-        numberOfLines={2}
-        className="shrink grow"
-      >
+      <AppText color={isPlaceholder ? 'muted' : 'foreground'} className="shrink grow">
         {text}
       </AppText>
       {!!trailing && <View>{trailing}</View>}

@@ -9,7 +9,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from './AppText';
 import { IconButton, type IconButtonProps } from './IconButton';
-import { BAR_MAX_FONT_SCALE, useGutter } from './layout';
+import { BAR_MAX_FONT_SCALE, useGutter, useIsLargeText } from './layout';
 import { drawTetra } from './sceneShapes';
 import { useThemeColors } from './theme';
 
@@ -20,6 +20,9 @@ const SHOAL_PATH = [
   drawTetra(104, 88, 0.95),
   drawTetra(22, 24, 0.7),
 ].join('');
+
+/** A longer title uses a smaller font, so that more of it fits two lines. */
+const MAX_REGULAR_TITLE_LENGTH = 28;
 
 export function HeaderButton(props: Omit<IconButtonProps, 'variant'>) {
   return <IconButton variant="header" {...props} />;
@@ -49,6 +52,8 @@ export function ScreenHeader({ title, eyebrow, leading, actions, children }: Scr
   const colors = useThemeColors();
   const { top } = useSafeAreaInsets();
   const gutter = useGutter();
+  const isLargeText = useIsLargeText();
+  const detailVariant = title.length > MAX_REGULAR_TITLE_LENGTH ? 'cardTitle' : 'detailTitle';
 
   return (
     <View
@@ -71,9 +76,11 @@ export function ScreenHeader({ title, eyebrow, leading, actions, children }: Scr
         <View className="flex-1">
           {!!eyebrow && (
             <AppText
-              variant="overline"
+              // Uppercase text is about a quarter wider.
+              variant={isLargeText ? 'caption' : 'overline'}
+              className="font-semibold"
               color="onHeaderMuted"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             >
               {eyebrow}
@@ -81,7 +88,7 @@ export function ScreenHeader({ title, eyebrow, leading, actions, children }: Scr
           )}
           <AppText
             role="heading"
-            variant={leading ? 'detailTitle' : 'title'}
+            variant={leading ? detailVariant : 'title'}
             color="onHeader"
             numberOfLines={2}
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}

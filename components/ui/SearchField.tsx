@@ -5,6 +5,10 @@ import { View } from 'react-native';
 import { AppIcon } from './AppIcon';
 import { AppTextInput } from './AppTextInput';
 import { IconButton } from './IconButton';
+import { useIsLargeText } from './layout';
+
+/** The longest placeholder that fits a 360 pt screen at the input's maximum font scale. */
+const MAX_LARGE_PLACEHOLDER_LENGTH = 22;
 
 interface SearchFieldProps {
   value: string;
@@ -16,7 +20,9 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-export function SearchField({ variant = 'header', ...props }: SearchFieldProps) {
+export function SearchField({ variant = 'header', placeholder, ...props }: SearchFieldProps) {
+  const isPlaceholderClipped =
+    useIsLargeText() && placeholder.length > MAX_LARGE_PLACEHOLDER_LENGTH;
   return (
     <View
       className={`min-h-[46px] flex-row items-center gap-2 rounded-2xl pl-3.5 ${variant === 'header' ? 'bg-card' : 'border border-border bg-fill'}`}
@@ -24,7 +30,8 @@ export function SearchField({ variant = 'header', ...props }: SearchFieldProps) 
       <AppIcon icon={Search} />
       <AppTextInput
         role="searchbox"
-        aria-label={props.placeholder}
+        aria-label={placeholder}
+        placeholder={isPlaceholderClipped ? 'Search' : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

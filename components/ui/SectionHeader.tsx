@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { useIsLargeText } from './layout';
+import { BAR_MAX_FONT_SCALE } from './layout';
 
 interface SectionHeaderProps {
   title: string;
@@ -11,16 +11,19 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, className = '' }: SectionHeaderProps) {
-  const wrapClass = useIsLargeText() ? 'flex-wrap' : '';
   return (
     <View
-      className={`-mb-1 mt-1 flex-row items-end justify-between gap-x-3 px-0.5 ${wrapClass} ${className}`}
+      className={`-mb-1 mt-1 flex-row items-baseline justify-between gap-3 px-0.5 ${className}`}
     >
       <AppText role="heading" variant="overline" className="shrink font-bold">
         {title}
       </AppText>
       {!!detail && (
-        <AppText variant="overline" className="max-w-full shrink-0 font-bold">
+        <AppText
+          variant="overline"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          className="max-w-[60%] shrink-0 text-right font-bold"
+        >
           {detail}
         </AppText>
       )}

@@ -12,7 +12,7 @@ import { FieldError } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { useIsLargeText } from './layout';
 import { RowContent } from './ListRow';
-import type { Tone } from './theme';
+import { useThemeColors, type Tone } from './theme';
 
 const DIGIT_WIDTH = 13;
 const INPUT_MAX_FONT_SCALE = 1.5;
@@ -51,6 +51,7 @@ export function Stepper({
   error,
   ref,
 }: StepperProps) {
+  const colors = useThemeColors();
   const isLargeText = useIsLargeText();
   const fontScale = Math.min(useWindowDimensions().fontScale, INPUT_MAX_FONT_SCALE);
   const [typedText, setTypedText] = useState('');
@@ -96,12 +97,14 @@ export function Stepper({
             style={[
               TABULAR_FIGURES,
               {
-                width: Math.max(48, Math.min(text.length, 7) * DIGIT_WIDTH * fontScale + 10),
+                width: Math.max(48, Math.min(text.length, 7) * DIGIT_WIDTH * fontScale + 14),
                 minHeight: 44,
                 fontSize: 20,
                 fontWeight: '700',
                 textAlign: 'center',
+                borderRadius: 12,
               },
+              !!message && { color: colors.red, backgroundColor: colors.redSoft },
             ]}
           />
           <IconButton

@@ -11,6 +11,9 @@ export const TAB_BAR_HEIGHT = 60;
 export const TAB_BAR_OVERHANG = 30;
 /** The font scale limit of headers and bars, which do not scroll. */
 export const BAR_MAX_FONT_SCALE = 1.3;
+/** The font scale limit of a message's heading, at which it matches body text at a scale of 2. */
+export const HEADING_MAX_FONT_SCALE = 1.6;
+const MIN_TALL_WINDOW_HEIGHT = 780;
 
 export type RowPosition = 'first' | 'middle' | 'last' | 'only';
 
@@ -37,6 +40,11 @@ export function useGutter(): number {
 /** True when the font scale is too large for side-by-side controls. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > BAR_MAX_FONT_SCALE;
+}
+
+/** True when the window is too short for a full-size illustration above a screen's actions. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 }
 
 /** The `contentContainerStyle` of a screen's list. Pass `gap: 0` for grouped rows. */

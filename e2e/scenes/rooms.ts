@@ -37,7 +37,7 @@ export const scenes: Record<string, Scene> = {
     await app.tap(/^Add several like this/);
     await app.getField('Number of tanks').fill('12');
     await capture('tank-form-numbered');
-    await app.tap('Cancel');
+    await app.tap('Close');
     await capture('discard-dialog');
   },
 
