@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TextField } from '@/components/ui/TextField';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createCounts, StockFixture } from '@/dev/testing/stockFixtures';
 import { fillField, pressControl } from '@/dev/testing/userActions';
@@ -34,6 +35,17 @@ test('a removed bag is not sold', async () => {
   await pressControl('Sell 1 fish for $3.00');
   await screen.findByText(/^Sold /);
   expect(listSales()).toMatchObject([{ male: 1, price: 3 }]);
+});
+
+test('a count error marks only its field as invalid', async () => {
+  await openSheet();
+  await fillField('Male, bag 2', '6');
+  await pressControl(/^Sell /);
+  await screen.findByText('This group has only 5 males.');
+  const invalidFields = screen
+    .UNSAFE_getAllByType(TextField)
+    .filter(({ props }) => props.isInvalid);
+  expect(invalidFields.map(({ props }) => props['aria-label'])).toEqual(['Male, bag 2']);
 });
 
 test('two bags of one group cannot together exceed it', async () => {

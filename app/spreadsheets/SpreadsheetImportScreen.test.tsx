@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createReadableFile } from '@/dev/fakes/memoryFiles';
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
@@ -31,6 +32,16 @@ test('pasted cells are imported after a snapshot, and Undo removes them', async 
   await pressControl('Undo');
   await screen.findByText('Undone');
   expect(selectActiveGroups(getRecords())).toEqual([]);
+});
+
+test('a repeated failure scrolls to its banner again', async () => {
+  await previewCells(',,,');
+  await screen.findByText('That spreadsheet has no rows');
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressControl('Preview');
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0 });
 });
 
 test('nothing is imported when the snapshot cannot be written', async () => {

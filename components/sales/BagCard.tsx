@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useIsLargeText } from '@/components/ui/layout';
 import { NumberField, type NumberFieldProps } from '@/components/ui/NumberField';
 import type { NewSaleForm } from '@/hooks/sales/useNewSaleForm';
+import { findGenderError } from '@/hooks/stock/countRules';
 import { describeCounts, GENDER_LABELS } from '@/hooks/stock/wording';
 import { useFormat } from '@/hooks/useFormat';
 import { GENDERS } from '@/lib/domain/schemas';
@@ -74,6 +75,11 @@ export function BagCard({
   const isLargeText = useIsLargeText();
   const bagName = `bag ${bagIndex + 1}`;
   const genders = GENDERS.filter((gender) => group[gender] > 0 || counts[gender] !== 0);
+  const gendersWithError = genders.filter((gender) =>
+    findGenderError(counts, gender, { available: group })
+  );
+  // An error about the bag's total applies to all of its count fields.
+  const invalidGenders = gendersWithError.length > 0 ? gendersWithError : genders;
   const details = (
     <AppText variant="meta">{joinDetails(tankName, describeCounts(group, format))}</AppText>
   );
@@ -82,9 +88,7 @@ export function BagCard({
     <Card className="gap-2">
       <View className="-mr-2 -mt-1 flex-row items-center">
         <View className="flex-1">
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {`${bagIndex + 1}. ${getGroupName(group)}`}
-          </AppText>
+          <AppText variant="rowTitle">{`${bagIndex + 1}. ${getGroupName(group)}`}</AppText>
           {!isLargeText && details}
         </View>
         <IconButton icon={CopyPlus} label={`Add another bag like ${bagName}`} onPress={onAddBag} />
@@ -101,6 +105,7 @@ export function BagCard({
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => setFocus(`bags.${bagIndex}.price`)}
+            isInvalid={fieldState.invalid && invalidGenders.includes(gender)}
             initialCount={counts[gender]}
             onCountChange={(count) => onChange({ ...counts, [gender]: count })}
           />

@@ -1,5 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -12,16 +15,29 @@ import { ExampleSheet } from './ExampleSheet';
 
 export function ImportSourceForm({ source }: { source: SpreadsheetSource }) {
   const hasPastedText = source.pastedText.trim() !== '';
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  // A repeated failure is the same object, so `attemptCount` triggers the scroll to its banner.
+  useEffect(() => {
+    if (source.failure) scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [source.failure, attemptCount]);
+
+  async function runAttempt(openSource: () => void | Promise<void>) {
+    Keyboard.dismiss();
+    await openSource();
+    setAttemptCount((count) => count + 1);
+  }
+
   return (
     <FormScreen
-      // Remounting resets the scroll offset, so that the failure banner is in the viewport.
-      key={source.failure?.title}
+      scrollViewRef={scrollViewRef}
       title="Import a spreadsheet"
       eyebrow="You see a preview first"
       submitLabel="Preview"
       isDirty={hasPastedText}
       isSubmitDisabled={!hasPastedText}
-      onSubmit={source.openPastedText}
+      onSubmit={() => runAttempt(source.openPastedText)}
     >
       {source.failure && <Banner tone="red" icon={CircleAlert} {...source.failure} />}
       <FormSection title="From a file">
@@ -34,7 +50,7 @@ export function ImportSourceForm({ source }: { source: SpreadsheetSource }) {
           label="Choose a CSV file"
           icon={FolderOpen}
           isLoading={source.isReadingFile}
-          onPress={source.chooseFile}
+          onPress={() => runAttempt(source.chooseFile)}
         />
       </FormSection>
       <FormSection title="Or paste cells">
