@@ -13,12 +13,12 @@ import { getGroupName } from '@/lib/domain/stock/selectors';
 const RELATION_LABELS = ['This group', 'Parent', 'Grandparent'];
 const NODE_CLASS = 'min-h-11 max-w-full justify-center rounded-xl px-2.5 py-1.5';
 
-interface BranchProps {
+interface AncestorBoxProps {
   node: AncestryNode;
   depth: number;
 }
 
-function AncestorBox({ node: { group, generation }, depth }: BranchProps) {
+function AncestorBox({ node: { group, generation }, depth }: AncestorBoxProps) {
   const navigation = useNavigation();
   const canOpen = useGroup(group.id) !== undefined;
   const tankName = useRecords((records) => getTankName(records, group.tankId));
@@ -29,53 +29,74 @@ function AncestorBox({ node: { group, generation }, depth }: BranchProps) {
       aria-label={`${RELATION_LABELS[depth]}: ${getGroupName(group)}, ${detail}`}
       disabled={!canOpen}
       onPress={() => navigation.dispatch(StackActions.push('GroupDetail', { groupId: group.id }))}
-      className={`${NODE_CLASS} bg-fill active:opacity-70`}
+      className={`${NODE_CLASS} grow bg-fill active:opacity-70`}
     >
       <AppText
         variant="caption"
         color="foreground"
-        numberOfLines={2}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         className="text-center font-semibold"
       >
         {group.variant || group.commonName}
       </AppText>
-      <AppText
-        variant="caption"
-        numberOfLines={2}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="text-center"
-      >
+      <AppText variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="text-center">
         {detail}
       </AppText>
     </Pressable>
   );
 }
 
+function Stem() {
+  return <View className="h-2.5 w-0.5 self-center bg-outline" />;
+}
+
 /** The line from a parent down and, for one of two parents, across to the middle. */
 function Connector({ index, parentCount }: { index: number; parentCount: number }) {
-  if (parentCount === 1) return <View className="h-2.5 w-0.5 self-center bg-outline" />;
+  if (parentCount === 1) return <Stem />;
   const sideClass =
     index === 0 ? 'self-end rounded-bl-lg border-l-2' : 'self-start rounded-br-lg border-r-2';
   return <View className={`h-3.5 w-1/2 border-b-2 border-outline ${sideClass}`} />;
 }
 
-function ParentBranches({ node: { parents }, depth }: BranchProps) {
-  if (parents.length === 0) return null;
+/** A parent's own parents, stacked: four boxes side by side are too narrow for their names. */
+function GrandparentPair({ nodes }: { nodes: readonly AncestryNode[] }) {
+  if (nodes.length === 0) return null;
   return (
     <>
-      <View className="flex-row items-end">
-        {parents.map((parent, index) => (
-          <View key={parent.group.id} className="flex-1">
-            <ParentBranches node={parent} depth={depth + 1} />
-            <View className="items-center px-0.5">
-              <AncestorBox node={parent} depth={depth + 1} />
-            </View>
-            <Connector index={index} parentCount={parents.length} />
+      <View className="gap-1 rounded-2xl border border-outline p-1">
+        {nodes.map((node) => (
+          <AncestorBox key={node.group.id} node={node} depth={2} />
+        ))}
+      </View>
+      <Stem />
+    </>
+  );
+}
+
+/** One row per level, so that the boxes of a generation align. */
+function ParentBranches({ nodes }: { nodes: readonly AncestryNode[] }) {
+  if (nodes.length === 0) return null;
+  const columnClass = nodes.length === 1 ? 'w-2/3' : 'w-1/2';
+  return (
+    <>
+      <View className="flex-row items-end justify-center">
+        {nodes.map(({ group, parents }) => (
+          <View key={group.id} className={`${columnClass} px-1`}>
+            <GrandparentPair nodes={parents} />
           </View>
         ))}
       </View>
-      <View className="h-2.5 w-0.5 self-center bg-outline" />
+      <View className="flex-row justify-center">
+        {nodes.map((node, index) => (
+          <View key={node.group.id} className={columnClass}>
+            <View className="grow px-1">
+              <AncestorBox node={node} depth={1} />
+            </View>
+            <Connector index={index} parentCount={nodes.length} />
+          </View>
+        ))}
+      </View>
+      <Stem />
     </>
   );
 }
@@ -84,7 +105,7 @@ function ParentBranches({ node: { parents }, depth }: BranchProps) {
 export function AncestryTree({ root }: { root: AncestryNode }) {
   return (
     <View>
-      <ParentBranches node={root} depth={0} />
+      <ParentBranches nodes={root.parents} />
       <View className={`${NODE_CLASS} self-center bg-violet-soft px-4`}>
         <AppText variant="label" color="violet">
           {prefixGeneration(root.generation, 'This group')}

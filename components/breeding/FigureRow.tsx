@@ -3,9 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useIsLargeText } from '@/components/ui/layout';
 
-/** Labelled figures side by side. Those that do not fit wrap. */
+/** The longest value with which four figures fit one row of a 360 pt screen. */
+const MAX_SHORT_VALUE_LENGTH = 4;
+
+/** Labelled figures side by side, or in two columns for long values and large text. */
 export function FigureRow({ figures }: { figures: readonly { label: string; value: string }[] }) {
-  const widthClass = useIsLargeText() ? 'min-w-[48%]' : '';
+  const hasLongValue = figures.some(({ value }) => value.length > MAX_SHORT_VALUE_LENGTH);
+  const singleRowClass = figures.length <= 3 ? 'basis-0' : '';
+  const widthClass = useIsLargeText() || hasLongValue ? 'min-w-[48%]' : singleRowClass;
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {figures.map(({ label, value }) => (

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, TABULAR_FIGURES } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { useIsLargeText } from '@/components/ui/layout';
 import { useFormat } from '@/hooks/useFormat';
 import type { LineEarnings } from '@/lib/domain/breeding/line';
 import type { Money } from '@/lib/utils/money';
@@ -12,11 +13,13 @@ import { FigureRow } from './FigureRow';
 function MoneyList({ amounts, isBalance }: { amounts: readonly Money[]; isBalance?: boolean }) {
   const format = useFormat();
   const rows = amounts.length > 0 ? amounts : [{ amount: 0, currency: format.currency }];
+  const isBelowLabel = useIsLargeText() && rows.length > 1;
   return (
-    <View className="items-end">
+    <View className={isBelowLabel ? 'w-full items-start' : 'items-end'}>
       {rows.map(({ amount, currency }) => (
         <AppText
           key={currency}
+          style={TABULAR_FIGURES}
           color={isBalance && amount > 0 ? 'green' : 'foreground'}
           className={isBalance ? 'font-bold' : 'font-medium'}
         >
@@ -40,7 +43,10 @@ export function LineEarningsCard({ earnings }: { earnings: LineEarnings }) {
         <FigureRow figures={figures} />
       </View>
       <DetailRow label="Revenue" value={<MoneyList amounts={earnings.revenue} />} />
-      <DetailRow label="Cost of fish" value={format.formatMoney(earnings.cost)} />
+      <DetailRow
+        label="Cost of fish"
+        value={<MoneyList amounts={[{ amount: earnings.cost, currency: format.currency }]} />}
+      />
       <DetailRow label="Balance" value={<MoneyList amounts={earnings.balance} isBalance />} />
     </RowGroup>
   );

@@ -8,7 +8,8 @@ import { useFormat } from '@/hooks/useFormat';
 import type { AgendaDay } from '@/lib/domain/reminders/agenda';
 
 const VISIBLE_DAY_COUNT = 7;
-const DAY_GAP = 6;
+const MAX_DAY_GAP = 6;
+const MIN_DAY_GAP = 2;
 const MIN_DAY_WIDTH = 44;
 const MAX_DOT_COUNT = 3;
 const MAX_FONT_SCALE = 1.2;
@@ -62,7 +63,10 @@ interface DayStripProps {
 export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
   const gutter = useGutter();
   const stripWidth = useWindowDimensions().width - 2 * gutter;
-  const dayWidth = Math.max(MIN_DAY_WIDTH, (stripWidth + DAY_GAP) / VISIBLE_DAY_COUNT - DAY_GAP);
+  // On a narrow screen the gap shrinks, so that a whole week of 44 pt targets is visible.
+  const availableGap = (stripWidth - VISIBLE_DAY_COUNT * MIN_DAY_WIDTH) / (VISIBLE_DAY_COUNT - 1);
+  const gap = Math.min(MAX_DAY_GAP, Math.max(MIN_DAY_GAP, availableGap));
+  const dayWidth = Math.max(MIN_DAY_WIDTH, (stripWidth + gap) / VISIBLE_DAY_COUNT - gap);
   return (
     <ScrollView
       horizontal
@@ -70,7 +74,7 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
       aria-label="Day"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, marginHorizontal: -gutter }}
-      contentContainerStyle={{ gap: DAY_GAP, paddingHorizontal: gutter }}
+      contentContainerStyle={{ gap, paddingHorizontal: gutter }}
     >
       {days.map((day) => (
         <DayButton

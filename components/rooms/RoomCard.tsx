@@ -22,11 +22,12 @@ import { countFishInTank } from '@/lib/domain/tanks/selectors';
 import { joinDetails } from '@/lib/utils/text';
 
 const TILE_COUNT = 5;
+const TILE_STYLE = { aspectRatio: 4 / 3 };
 
 function TankTile({ tankId }: { tankId: string }) {
   const isEmpty = useRecords((records) => countFishInTank(records, tankId) === 0);
   return (
-    <RecordThumbnail ownerId={tankId} isEmpty={isEmpty} className="h-11 w-full rounded-[10px]" />
+    <RecordThumbnail ownerId={tankId} isEmpty={isEmpty} className="size-full rounded-[10px]" />
   );
 }
 
@@ -37,10 +38,10 @@ function TankTiles({ tanks }: { tanks: readonly Tank[] }) {
       {Array.from({ length: TILE_COUNT }, (_, index) => {
         const tank = tanks[index];
         return (
-          <View key={tank?.id ?? index} className="flex-1">
+          <View key={tank?.id ?? index} className="flex-1" style={TILE_STYLE}>
             {tank && index < shownCount && <TankTile tankId={tank.id} />}
             {tank && index === shownCount && (
-              <View className="h-11 items-center justify-center rounded-[10px] bg-fill">
+              <View className="size-full items-center justify-center rounded-[10px] bg-fill">
                 <AppText variant="label" color="muted" maxFontSizeMultiplier={1.3}>
                   +{tanks.length - shownCount}
                 </AppText>

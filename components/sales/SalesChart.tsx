@@ -13,6 +13,8 @@ import { getAmountInCurrency } from '@/lib/domain/sales/selectors';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 4;
+/** From this amount on, a bar's label fits only without font scaling. */
+const MIN_UNSCALED_AMOUNT = 1000;
 const LABEL_PROPS = {
   variant: 'caption',
   numberOfLines: 1,
@@ -79,7 +81,12 @@ export function SalesChart({
               onPress={() => onSelectPeriod(bar.period)}
             >
               {amount > 0 && (
-                <AppText {...LABEL_PROPS} color={labelColor} className="px-0.5 font-semibold">
+                <AppText
+                  {...LABEL_PROPS}
+                  {...(maxAmount >= MIN_UNSCALED_AMOUNT && { maxFontSizeMultiplier: 1 })}
+                  color={labelColor}
+                  className="font-semibold"
+                >
                   {format.formatShortMoney(amount < 1 ? amount : Math.round(amount), currency)}
                 </AppText>
               )}

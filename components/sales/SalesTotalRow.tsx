@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, TABULAR_FIGURES } from '@/components/ui/AppText';
-import type { RowPosition } from '@/components/ui/layout';
+import { useIsLargeText, type RowPosition } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { describeFishCount } from '@/hooks/stock/wording';
@@ -17,6 +17,7 @@ interface SalesTotalRowProps {
 
 export function SalesTotalRow({ total, share, position }: SalesTotalRowProps) {
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const name = total.name || 'Not stated';
   return (
     <ListRow
@@ -24,7 +25,7 @@ export function SalesTotalRow({ total, share, position }: SalesTotalRowProps) {
       title={name}
       subtitle={`${describeFishCount(total.fishCount, format)} · ${format.formatCount(total.saleCount, 'sale')}`}
       trailing={
-        <View className="min-w-[88px] items-end">
+        <View className={isLargeText ? 'items-start' : 'min-w-[88px] items-end'}>
           {total.amounts.map(({ amount, currency }) => (
             <AppText
               key={currency}

@@ -64,5 +64,8 @@ export const scenes: Record<string, Scene> = {
     await app.launch(buildTwoCurrencyRecords());
     await app.openFromMore('Sales history');
     await capture('sales-two-currencies');
+    await app.tap(app.getByRole('radio', 'By species'));
+    await app.getText('€950.00').scrollIntoViewIfNeeded();
+    await capture('sales-two-currencies-by-species');
   },
 };

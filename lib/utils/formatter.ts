@@ -23,6 +23,9 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 const RELATIVE_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** An en dash and a word joiner, which prevents a line break after the dash. */
+const RANGE_DASH = '–\u2060';
+
 /** Caches `Intl` formats by their options: constructing one is slow on Hermes. */
 function createFormatCache<Options, Format>(createFormat: (options: Options) => Format) {
   const formats = new Map<string, Format>();
@@ -71,14 +74,16 @@ export function createFormatter(preferences: FormatPreferences) {
   /** "25.0 °C", "77 °F". */
   function formatTemperature(celsius: number, unit = temperatureUnit) {
     const value = formatNumber(convertFromCelsius(celsius, unit), 1, unit === 'C' ? 1 : 0);
-    return `${value} ${TEMPERATURE_SYMBOLS[unit]}`;
+    return `${value}\u00a0${TEMPERATURE_SYMBOLS[unit]}`;
   }
 
   /** "25–27", "≥ 25" or "≤ 27", with no unit; null when both bounds are null. */
   function formatRange(min: number | null, max: number | null) {
-    if (min === null) return max === null ? null : `≤ ${formatNumber(max)}`;
-    if (max === null) return `≥ ${formatNumber(min)}`;
-    return min === max ? formatNumber(min) : `${formatNumber(min)}–${formatNumber(max)}`;
+    if (min === null) return max === null ? null : `≤\u00a0${formatNumber(max)}`;
+    if (max === null) return `≥\u00a0${formatNumber(min)}`;
+    return min === max
+      ? formatNumber(min)
+      : `${formatNumber(min)}${RANGE_DASH}${formatNumber(max)}`;
   }
 
   /** As `formatRange`, converted to the keeper's unit. */
