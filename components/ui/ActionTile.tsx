@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
-import { BAR_MAX_FONT_SCALE } from './layout';
+import { BAR_MAX_FONT_SCALE, useIsLargeText } from './layout';
 import type { Tone } from './theme';
 import { useAsyncPress, type PressHandler } from './useAsyncPress';
 
@@ -22,6 +22,7 @@ export interface ActionTileProps {
 export function ActionTile({ label, icon, tone, onPress, isDisabled = false }: ActionTileProps) {
   const columnCount = useContext(ColumnCountContext);
   const { handlePress } = useAsyncPress(onPress);
+  const labelSpacingClass = useIsLargeText() ? 'px-1' : 'tracking-[-0.15px]';
   return (
     <Pressable
       role="button"
@@ -37,7 +38,7 @@ export function ActionTile({ label, icon, tone, onPress, isDisabled = false }: A
         variant="caption"
         color="foreground"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="text-center font-semibold tracking-[-0.15px]"
+        className={`text-center font-semibold ${labelSpacingClass}`}
       >
         {label}
       </AppText>
