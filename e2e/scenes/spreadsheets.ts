@@ -1,3 +1,4 @@
+import { expect } from '@/e2e/support/app';
 import type { Scene } from '@/e2e/support/scenes';
 import { chooseSpreadsheet, STOCK_SHEET } from '@/e2e/support/spreadsheets';
 
@@ -21,6 +22,17 @@ export const scenes: Record<string, Scene> = {
     await app.tap(/^Import a spreadsheet/);
     await chooseSpreadsheet(app, 'fish-room.csv', STOCK_SHEET);
     await capture('import-repeated');
+  },
+
+  async 'repeated failure'(app, capture) {
+    await app.launch();
+    await app.tap('Import a spreadsheet');
+    await app.getField('Cells').fill(',,,');
+    await app.tap('Preview');
+    await capture('import-no-rows');
+    await app.getField('Cells').fill(',,');
+    await app.tap('Preview');
+    await expect(app.getText('That spreadsheet has no rows')).toBeInViewport();
   },
 
   async 'pasting cells'(app, capture) {
