@@ -35,6 +35,18 @@ export const scenes: Record<string, Scene> = {
     await expect(app.getText('That spreadsheet has no rows')).toBeInViewport();
   },
 
+  async 'an import in progress'(app, capture) {
+    await app.launch();
+    await app.tap('Import a spreadsheet');
+    await chooseSpreadsheet(app, 'fish-room.csv', STOCK_SHEET);
+    // A write that never ends holds the import at its last step.
+    await app.page.evaluate(() => {
+      devServices.storage.setMany = () => new Promise(() => undefined);
+    });
+    await app.tap(/^Import 4 tanks/);
+    await capture('import-progress');
+  },
+
   async 'pasting cells'(app, capture) {
     await app.launch();
     await app.tap('Import a spreadsheet');
