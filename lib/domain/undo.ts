@@ -1,7 +1,13 @@
-import { deleteRecord, getTimestampAfter, type Command } from './command';
+import { createSlicedCommand, getTimestampAfter } from './command';
 import { DomainError } from './errors';
-import { applyChanges, mapRecordTypes, type RecordChanges, type Records } from './records';
-import { RECORD_TYPES, type RecordOf, type RecordType } from './schemas';
+import {
+  applyChanges,
+  mapRecordTypes,
+  visitChanges,
+  type RecordChanges,
+  type Records,
+} from './records';
+import { RECORD_TYPES, type BaseRecord, type RecordOf, type RecordType } from './schemas';
 import { assertConsistentHistory } from './stock/history';
 
 /** What a commit did: the records before it, and what it changed. */
@@ -41,20 +47,19 @@ function assertNoDependents<Type extends RecordType>(
 }
 
 /** Writes the values from before a commit, or tombstones, as new changes, so that undo syncs. */
-export const undoCommit: Command<CommitResult> = (records, commit, context) => {
+export const undoCommit = createSlicedCommand<CommitResult>(function* (records, commit, context) {
   const deletedIds = new Set<string>();
-  const inverseChanges = mapRecordTypes<RecordChanges>((type) =>
-    (commit.changes[type] ?? []).map((record) => {
-      if (records[type].get(record.id)?.updatedAt !== record.updatedAt) {
-        throw createConflictError(`${type} ${record.id} has changed since the commit`);
-      }
-      const previous = commit.previousRecords[type].get(record.id);
-      if (!previous || (previous.deleted && !record.deleted)) deletedIds.add(record.id);
-      return previous
-        ? { ...previous, updatedAt: getTimestampAfter(record.updatedAt, context.now) }
-        : deleteRecord(type, record, context);
-    })
-  );
+  const inverses = mapRecordTypes<Record<RecordType, BaseRecord[]>>(() => []);
+  yield* visitChanges(commit.changes, (type, record) => {
+    if (records[type].get(record.id)?.updatedAt !== record.updatedAt) {
+      throw createConflictError(`${type} ${record.id} has changed since the commit`);
+    }
+    const previous = commit.previousRecords[type].get(record.id);
+    if (!previous || (previous.deleted && !record.deleted)) deletedIds.add(record.id);
+    const updatedAt = getTimestampAfter(record.updatedAt, context.now);
+    inverses[type].push({ ...(previous ?? { ...record, deleted: true }), updatedAt });
+  });
+  const inverseChanges = mapRecordTypes<RecordChanges>((type) => inverses[type]);
 
   const undoneRecords = applyChanges(records, inverseChanges);
   for (const type of RECORD_TYPES) {
@@ -62,4 +67,4 @@ export const undoCommit: Command<CommitResult> = (records, commit, context) => {
   }
   assertConsistentHistory(records, inverseChanges);
   return inverseChanges;
-};
+});
