@@ -5,9 +5,11 @@ import { listParentStatistics } from '@/lib/domain/breeding/statistics';
 import { listTankActivities } from '@/lib/domain/logs/activity';
 import { selectWaterChangePresets } from '@/lib/domain/logs/presets';
 import { getCareSummary } from '@/lib/domain/logs/selectors';
+import { FUTURE_DAY_COUNT, listFutureDays } from '@/lib/domain/reminders/agenda';
+import { selectOpenReminders } from '@/lib/domain/reminders/selectors';
 import { selectChannels } from '@/lib/domain/sales/selectors';
 import type { Selector } from '@/lib/domain/selectors';
-import { searchGroups, selectOverviewGroups } from '@/lib/domain/stock/search';
+import { listSpeciesSections, searchGroups, selectOverviewGroups } from '@/lib/domain/stock/search';
 import { searchTanks } from '@/lib/domain/tanks/search';
 import { selectTanks } from '@/lib/domain/tanks/selectors';
 import { createBackgroundSlicer } from '@/lib/utils/scheduling';
@@ -23,6 +25,8 @@ const SELECTORS: Selector<unknown>[] = [
   (records) => listTankActivities(records, ''),
   (records) => searchTanks(records, selectTanks(records), UNMATCHED_QUERY),
   (records) => searchGroups(records, selectOverviewGroups(records), UNMATCHED_QUERY),
+  (records) => listSpeciesSections(selectOverviewGroups(records)),
+  (records) => listFutureDays(selectOpenReminders(records), new Date(), FUTURE_DAY_COUNT),
   selectWaterChangePresets,
   selectChannels,
   selectBroods,

@@ -4,13 +4,12 @@ import { useMemo } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import {
+  FUTURE_DAY_COUNT,
   listFutureDays,
   listOpenOccurrences,
   listRecentlyDone,
 } from '@/lib/domain/reminders/agenda';
 import { selectDoneReminders, selectOpenReminders } from '@/lib/domain/reminders/selectors';
-
-const FUTURE_DAY_COUNT = 13;
 
 /** `days` starts with today, whose items are what is overdue or due by midnight. */
 export function useAgenda() {

@@ -8,6 +8,7 @@ import { iterateOccurrences } from './occurrences';
 import { getEffectiveDueAt, isOverdue } from './selectors';
 
 const DONE_DAY_COUNT = 14;
+export const FUTURE_DAY_COUNT = 13;
 
 export interface AgendaItem {
   reminder: Reminder;
@@ -40,6 +41,25 @@ export function listRecentlyDone(doneReminders: readonly Reminder[], today: Date
     .map((reminder) => ({ reminder, dueDate: new Date(reminder.dueAt), status: 'done' }));
 }
 
+const cachedOccurrences = new WeakMap<Reminder, { rangeKey: string; items: AgendaItem[] }>();
+
+/** From `start` to before `end`. Cached, because calendar arithmetic is slow for a long list. */
+function listOccurrencesInRange(reminder: Reminder, start: Date, end: Date): AgendaItem[] {
+  const rangeKey = `${start.getTime()}/${end.getTime()}`;
+  const cached = cachedOccurrences.get(reminder);
+  if (cached?.rangeKey === rangeKey) return cached.items;
+
+  const openTime = Date.parse(getEffectiveDueAt(reminder));
+  const items: AgendaItem[] = [];
+  for (const dueDate of iterateOccurrences(reminder, new Date(start.getTime() - 1))) {
+    if (dueDate >= end) break;
+    const status = dueDate.getTime() === openTime ? 'upcoming' : 'repetition';
+    items.push({ reminder, dueDate, status });
+  }
+  cachedOccurrences.set(reminder, { rangeKey, items });
+  return items;
+}
+
 /** `dayCount` days from tomorrow, each with its occurrences in time order, repetitions included. */
 export function listFutureDays(
   reminders: readonly Reminder[],
@@ -52,14 +72,12 @@ export function listFutureDays(
     items: [],
   }));
   const endTimes = days.map(({ date }) => addDays(date, 1).getTime());
+  const end = addDays(tomorrow, dayCount);
 
   for (const reminder of reminders) {
-    const openTime = Date.parse(getEffectiveDueAt(reminder));
-    for (const dueDate of iterateOccurrences(reminder, new Date(tomorrow.getTime() - 1))) {
-      const time = dueDate.getTime();
-      const day = days[endTimes.findIndex((endTime) => time < endTime)];
-      if (!day) break;
-      day.items.push({ reminder, dueDate, status: time === openTime ? 'upcoming' : 'repetition' });
+    for (const item of listOccurrencesInRange(reminder, tomorrow, end)) {
+      const time = item.dueDate.getTime();
+      days[endTimes.findIndex((endTime) => time < endTime)]?.items.push(item);
     }
   }
   for (const { items } of days) {
