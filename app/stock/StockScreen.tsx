@@ -73,6 +73,7 @@ export function StockScreen() {
         sections={sections}
         selection={selection}
         hasStock={hasStock}
+        isFiltered={matches !== groups}
         onQueryChange={setQuery}
       />
       <GroupSelectionBar selection={selection} />

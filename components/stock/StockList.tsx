@@ -21,6 +21,7 @@ interface StockListProps {
   sections: readonly SpeciesSection[];
   selection: Selection;
   hasStock: boolean;
+  isFiltered: boolean;
   /** Must be stable. */
   onQueryChange: (query: string) => void;
 }
@@ -30,6 +31,7 @@ export const StockList = memo(function StockList({
   sections,
   selection,
   hasStock,
+  isFiltered,
   onQueryChange,
 }: StockListProps) {
   const navigation = useNavigation();
@@ -43,7 +45,8 @@ export const StockList = memo(function StockList({
   return (
     <FlatList
       data={rows}
-      initialNumToRender={6}
+      // The keyboard covers the rest while the query changes.
+      initialNumToRender={isFiltered ? 4 : 6}
       windowSize={3}
       keyExtractor={(row) => ('groups' in row ? `species ${row.key}` : row.id)}
       keyboardShouldPersistTaps="handled"
