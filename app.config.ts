@@ -23,7 +23,7 @@ function getApiUrl(): string {
 const config: ExpoConfig = {
   name: 'Shoalbook',
   slug: 'shoalbook',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'shoalbook',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
