@@ -23,7 +23,8 @@ export function OverflowScrollView({ children }: { children: ReactNode }) {
         testID="overflow-scroll-view"
         alwaysBounceVertical={false}
         persistentScrollbar
-        scrollEventThrottle={50}
+        // Above 16, Android drops scroll events, including the last one.
+        scrollEventThrottle={16}
         style={{ flexGrow: 0 }}
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
