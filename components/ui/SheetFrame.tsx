@@ -10,6 +10,7 @@ import {
   type Ref,
 } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   interpolate,
@@ -86,8 +87,10 @@ export function SheetFrame({
   const [footerHeight, setFooterHeight] = useState(0);
   // It never decreases, so that the controls do not move under a finger when a toast expires.
   const [toastHeight, setToastHeight] = useState(0);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  const topInset = insets.top + toastHeight + GAP;
+  // Above the keyboard, a small window has no room for both the toast and the focused input.
+  const topInset = insets.top + (isKeyboardVisible ? 0 : toastHeight) + GAP;
   // After a window resize the library ignores a target position of 0, so the maximum is 1 less.
   const maxHeight = frame.height - topInset - 1;
   const naturalHeight = headerHeight + contentHeight + footerHeight + 1;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useState, type ComponentType } from 'react';
 import { Modal } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { renderComponent } from '@/dev/testing/renderComponent';
 import { showToast, TOAST_DURATION_MS } from '@/lib/store/feedback';
@@ -15,6 +16,11 @@ function HistorySheet() {
       {null}
     </ModalSheet>
   );
+}
+
+function mockKeyboardVisibility(isVisible: boolean) {
+  const state = { ...KeyboardController.state(), isVisible };
+  jest.mocked(useKeyboardState).mockImplementation((selector) => selector?.(state));
 }
 
 function showUndoToast(Subject: ComponentType = () => null) {
@@ -40,6 +46,8 @@ test('an expired toast leaves no action in the tree', async () => {
 });
 
 describe('while a sheet is open', () => {
+  afterEach(() => mockKeyboardVisibility(false));
+
   const getTopInset = (): number => screen.UNSAFE_getByType(BottomSheet).props.topInset;
   const measureToast = (height: number) =>
     fireEvent(screen.getByText('Saved'), 'layout', { nativeEvent: { layout: { height } } });
@@ -62,6 +70,14 @@ describe('while a sheet is open', () => {
     measureToast(60);
     const expectedInset = getTopInset();
     await act(() => jest.advanceTimersByTimeAsync(TOAST_DURATION_MS));
+    expect(getTopInset()).toBe(expectedInset);
+  });
+
+  test('the top inset excludes the toast while the keyboard is visible', () => {
+    mockKeyboardVisibility(true);
+    showUndoToast(HistorySheet);
+    const expectedInset = getTopInset();
+    measureToast(60);
     expect(getTopInset()).toBe(expectedInset);
   });
 
