@@ -55,21 +55,45 @@ test('nothing is imported when the snapshot cannot be written', async () => {
   expect(selectActiveGroups(getRecords())).toEqual([]);
 });
 
-test('a cancelled import adds nothing and returns to the preview', async () => {
-  const services = createTestServices();
-  const { getRecords } = await previewCells(CELLS, services);
-  const { move } = services.documents;
-  let finishSnapshot = () => {};
-  const snapshotGate = new Promise<void>((resolve) => (finishSnapshot = resolve));
-  services.documents.move = (...paths) => snapshotGate.then(() => move(...paths));
+describe('during an import', () => {
+  /** Starts an import that blocks on its snapshot until `finishSnapshot` is called. */
+  async function startBlockedImport() {
+    const services = createTestServices();
+    const { getRecords } = await previewCells(CELLS, services);
+    const { move } = services.documents;
+    let finishSnapshot = () => {};
+    const pendingSnapshot = new Promise<void>((resolve) => (finishSnapshot = resolve));
+    services.documents.move = (...paths) => pendingSnapshot.then(() => move(...paths));
+    await pressControl('Import 1 tank and 12 fish');
+    await screen.findByRole('progressbar', { name: 'Importing' });
+    return { getRecords, finishSnapshot };
+  }
 
-  await pressControl('Import 1 tank and 12 fish');
-  await screen.findByRole('progressbar', { name: 'Importing' });
-  await pressControl('Cancel');
-  finishSnapshot();
+  test.each(['Cancel', 'Back'])('%s adds nothing and returns to the preview', async (label) => {
+    const { getRecords, finishSnapshot } = await startBlockedImport();
 
-  expect(await screen.findByText('Guppy')).toBeOnTheScreen();
-  expect(selectActiveGroups(getRecords())).toEqual([]);
+    await pressControl(label);
+    finishSnapshot();
+
+    expect(await screen.findByText('Guppy')).toBeOnTheScreen();
+    expect(selectActiveGroups(getRecords())).toEqual([]);
+  });
+
+  test('the tabs are hidden', async () => {
+    await startBlockedImport();
+    expect(screen.queryByRole('tab', { name: 'Columns' })).toBeNull();
+  });
+
+  test('Cancel is disabled once the write has started', async () => {
+    const services = createTestServices();
+    await previewCells(CELLS, services);
+    services.storage.setMany = () => new Promise(() => undefined);
+
+    await pressControl('Import 1 tank and 12 fish');
+    await screen.findByText('100%');
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
 });
 
 test('a changed column changes the preview', async () => {

@@ -22,7 +22,14 @@ export function TaskProgressCard({ status: { title, progress }, onCancel }: Task
       </View>
       <ProgressBar progress={progress} label={title} />
       <AppText variant="meta">Keep Shoalbook open until it’s done.</AppText>
-      <Button variant="secondary" size="compact" label="Cancel" onPress={onCancel} />
+      <Button
+        variant="secondary"
+        size="compact"
+        label="Cancel"
+        // A task reports 1 before its final write, which cannot be cancelled.
+        isDisabled={progress >= 1}
+        onPress={onCancel}
+      />
     </Card>
   );
 }

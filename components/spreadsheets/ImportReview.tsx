@@ -45,7 +45,8 @@ export function ImportReview({ spreadsheet, onBack, onImported }: ImportReviewPr
   const additions = preview && describeAdditions(preview.summary, format);
 
   function goBack() {
-    if (!isImporting) onBack();
+    if (isImporting) cancelImport();
+    else onBack();
   }
   useHardwareBack(true, goBack);
 
@@ -90,7 +91,7 @@ export function ImportReview({ spreadsheet, onBack, onImported }: ImportReviewPr
           />
         )}
       </ScreenHeader>
-      <TabStrip tabs={TABS} value={tab} onChange={setTab} />
+      {!importStatus && <TabStrip tabs={TABS} value={tab} onChange={setTab} />}
       <View className="flex-1">{renderTab()}</View>
       <FooterBar>
         <Button
