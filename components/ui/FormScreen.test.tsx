@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { Dimensions } from 'react-native';
 
 import { renderComponent } from '@/dev/testing/renderComponent';
 
@@ -26,9 +27,21 @@ const enterName = () => act(async () => fireEvent.changeText(screen.getByLabelTe
 const pressButton = (name) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setFontScale(1));
+
+test('at a large font scale, the footer has no Cancel button', () => {
+  setFontScale(2);
+  renderForm();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
 test('an unedited form closes without confirmation', async () => {
   const { getRouteNames } = renderForm();
-  await pressButton('Close');
+  await pressButton('Cancel');
   expect(getRouteNames()).toEqual(['Home']);
 });
 
@@ -43,7 +56,7 @@ test('an edited form closes when discarding is confirmed', async () => {
 test('an edited form keeps its input when discarding is declined', async () => {
   renderForm();
   await enterName();
-  await pressButton('Close');
+  await pressButton('Cancel');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('A1');
 });
@@ -59,6 +72,6 @@ test('closing after a failed submit requires confirmation', async () => {
   renderForm(async () => false);
   await enterName();
   await pressButton('Save');
-  await pressButton('Close');
+  await pressButton('Cancel');
   expect(screen.getByText('Discard changes?')).toBeVisible();
 });
