@@ -10,15 +10,16 @@ import { useRecords } from '@/hooks/useRecords';
 import type { AncestryNode } from '@/lib/domain/breeding/ancestry';
 import { getGroupName } from '@/lib/domain/stock/selectors';
 
-const RELATION_LABELS = ['This group', 'Parent', 'Grandparent'];
 const NODE_CLASS = 'min-h-11 max-w-full justify-center rounded-xl px-2.5 py-1.5';
 
 interface AncestorBoxProps {
   node: AncestryNode;
-  depth: number;
+  relation: 'Parent' | 'Grandparent';
+  /** Layout classes only. */
+  className?: string;
 }
 
-function AncestorBox({ node: { group, generation }, depth }: AncestorBoxProps) {
+function AncestorBox({ node: { group, generation }, relation, className = '' }: AncestorBoxProps) {
   const navigation = useNavigation();
   const canOpen = useGroup(group.id) !== undefined;
   const tankName = useRecords((records) => getTankName(records, group.tankId));
@@ -26,10 +27,10 @@ function AncestorBox({ node: { group, generation }, depth }: AncestorBoxProps) {
   return (
     <Pressable
       role="button"
-      aria-label={`${RELATION_LABELS[depth]}: ${getGroupName(group)}, ${detail}`}
+      aria-label={`${relation}: ${getGroupName(group)}, ${detail}`}
       disabled={!canOpen}
       onPress={() => navigation.dispatch(StackActions.push('GroupDetail', { groupId: group.id }))}
-      className={`${NODE_CLASS} grow bg-fill active:opacity-70`}
+      className={`${NODE_CLASS} bg-fill active:opacity-70 ${className}`}
     >
       <AppText
         variant="caption"
@@ -65,7 +66,7 @@ function GrandparentPair({ nodes }: { nodes: readonly AncestryNode[] }) {
     <>
       <View className="gap-1 rounded-2xl border border-outline p-1">
         {nodes.map((node) => (
-          <AncestorBox key={node.group.id} node={node} depth={2} />
+          <AncestorBox key={node.group.id} node={node} relation="Grandparent" />
         ))}
       </View>
       <Stem />
@@ -89,9 +90,7 @@ function ParentBranches({ nodes }: { nodes: readonly AncestryNode[] }) {
       <View className="flex-row justify-center">
         {nodes.map((node, index) => (
           <View key={node.group.id} className={columnClass}>
-            <View className="grow px-1">
-              <AncestorBox node={node} depth={1} />
-            </View>
+            <AncestorBox node={node} relation="Parent" className="mx-1 grow" />
             <Connector index={index} parentCount={nodes.length} />
           </View>
         ))}
