@@ -15,12 +15,14 @@ export class ApiError extends Error {
   }
 }
 
-/** A proxy's error page has no `ErrorResponse` body. */
+/** The code of a response without an `ErrorResponse` body, such as a proxy's error page. */
+const UNKNOWN_CODE = 'unknown';
+
 export function toApiError({ response, message }: AxiosError<Partial<ErrorResponse>>): ApiError {
   if (!response) return new ApiError(null, 'unreachable', message);
   const { status, data } = response;
   const invalidFields = Object.keys(data?.fields ?? {});
-  return new ApiError(status, data?.code ?? 'unknown', data?.message ?? message, invalidFields);
+  return new ApiError(status, data?.code ?? UNKNOWN_CODE, data?.message ?? message, invalidFields);
 }
 
 export function isUnauthorized(error: unknown): boolean {
@@ -31,4 +33,8 @@ export function isUnauthorized(error: unknown): boolean {
 export function isRejection(error: unknown): error is ApiError {
   const status = error instanceof ApiError ? (error.status ?? 0) : 0;
   return status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+}
+
+export function isProxyError({ code }: ApiError): boolean {
+  return code === UNKNOWN_CODE;
 }

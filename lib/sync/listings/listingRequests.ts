@@ -1,11 +1,15 @@
-import { isRejection, type ApiError } from '@/lib/api/apiError';
+import { isProxyError, isRejection, type ApiError } from '@/lib/api/apiError';
 import type { Listing, ListingInput } from '@/lib/api/types';
 import {
   invalidateAcknowledgement,
   type Acknowledgement,
 } from '@/lib/domain/listings/accountState';
 import { getDesiredListing, type ListingContext } from '@/lib/domain/listings/desiredListing';
-import { listOutdatedGroupIds, type RemoteListings } from '@/lib/domain/listings/status';
+import {
+  listOutdatedGroupIds,
+  matchesServer,
+  type RemoteListings,
+} from '@/lib/domain/listings/status';
 
 import {
   fetchRemoteListings,
@@ -58,12 +62,16 @@ async function writeListing(scope: AccountScope, groupId: string, input: Listing
   return null;
 }
 
-/** Sends the desired listings of invalidated groups and stores the responses, rejections included. */
+/**
+ * Sends the desired listings of invalidated groups and stores the responses, rejections included.
+ * Returns a proxy's rejections by group id: the server has not seen those, so they stay pending.
+ */
 export async function sendListings(
   scope: AccountScope,
   groupIds: string[],
   context: ListingContext
-): Promise<void> {
+): Promise<Map<string, ApiError>> {
+  const proxyErrors = new Map<string, ApiError>();
   const acknowledgements = new Map<string, Acknowledgement | null>();
   const listings = new Map<string, Listing | null>();
   let remoteListings: Promise<RemoteListings> | undefined;
@@ -80,10 +88,15 @@ export async function sendListings(
         if (!isRejection(error)) throw error;
         // The stored id is missing when a timed-out request or another device made the listing.
         remoteListings ??= fetchRemoteListings(scope);
+        const remoteListing = (await remoteListings).get(groupId);
+        if (isProxyError(error)) {
+          proxyErrors.set(groupId, error);
+          return;
+        }
         acknowledgements.set(groupId, {
           fingerprint,
           error: toListingError(error),
-          remoteListingId: (await remoteListings).get(groupId)?.remoteListingId ?? null,
+          remoteListingId: remoteListing?.remoteListingId ?? null,
           lastSyncedAt: context.accountState.acknowledgements[groupId]?.lastSyncedAt ?? null,
         });
       }
@@ -92,21 +105,31 @@ export async function sendListings(
     patchRemoteListings(scope, listings);
     await saveAcknowledgements(scope, [...acknowledgements]);
   }
+  return proxyErrors;
 }
 
-/** Unlists the rejected groups. One that is still for sale keeps its error. */
+/**
+ * Unlists the rejected groups, unless another device has corrected or replaced the listing since.
+ * An unlisted group that is still for sale keeps its error.
+ */
 export async function removeOutdatedListings(scope: AccountScope): Promise<void> {
   const context = scope.getContext();
   const groupIds = listOutdatedGroupIds(context);
   if (groupIds.length === 0) return;
-  await fetchRemoteListings(scope);
+  const remoteListings = await fetchRemoteListings(scope);
   await runConcurrently(groupIds, async (groupId) => {
-    await writeListing(scope, groupId, null);
-    patchRemoteListings(scope, new Map([[groupId, null]]));
+    const { input, fingerprint } = getDesiredListing(context, groupId);
     const rejection = context.accountState.acknowledgements[groupId];
-    const keepsError = rejection && getDesiredListing(context, groupId).input;
+    const listing = remoteListings.get(groupId);
+    if (listing && matchesServer(context, remoteListings, groupId)) {
+      return saveAcknowledgements(scope, [[groupId, acknowledgeListing(fingerprint, listing)]]);
+    }
+    if (listing?.remoteListingId === rejection?.remoteListingId) {
+      await writeListing(scope, groupId, null);
+      patchRemoteListings(scope, new Map([[groupId, null]]));
+    }
     await saveAcknowledgements(scope, [
-      [groupId, keepsError ? { ...rejection, remoteListingId: null } : null],
+      [groupId, rejection && input ? { ...rejection, remoteListingId: null } : null],
     ]);
   });
 }

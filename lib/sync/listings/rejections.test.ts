@@ -84,6 +84,27 @@ describe('the listing that a rejected one would have replaced', () => {
     expect(listings.size).toBe(0);
   });
 
+  test('is kept when another device has sent the same listing since', async () => {
+    const { device, listings, groupId } = await sellWithErrors({
+      putListing: REJECTION,
+      deleteListing: NETWORK_ERROR,
+    });
+    listings.set(groupId, { ...listings.get(groupId)!, male: 7 });
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(listings.get(groupId)?.male).toBe(7);
+    expect(device.getStatus(groupId).syncState).toBe('synced');
+  });
+
+  test('is kept when another device has relisted the group since', async () => {
+    const { listings, groupId } = await sellWithErrors({
+      putListing: REJECTION,
+      deleteListing: NETWORK_ERROR,
+    });
+    listings.set(groupId, { ...listings.get(groupId)!, remoteListingId: 'relisted', male: 5 });
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(listings.get(groupId)?.male).toBe(5);
+  });
+
   test('is removed only once, so that another device can relist the group', async () => {
     const { device, server } = await sellWithErrors({ putListing: REJECTION });
     server.requests = [];
@@ -99,15 +120,37 @@ test('a sale is sent at the next retry when a proxy rejects every request', asyn
   expect(listings.get(groupId)?.male).toBe(7);
 });
 
-test('a rejected unlisting is retried', async () => {
-  const { device, listings, groupId } = await sellWithErrors(
-    { deleteListing: PROXY_REJECTION },
-    10
-  );
-  await jest.advanceTimersByTimeAsync(MINUTE_MS);
-  expect(listings.size).toBe(0);
-  expect(device.getStatus(groupId).syncState).toBe('none');
+describe('a listing that only a proxy rejected', () => {
+  test('stays online and pending', async () => {
+    const { device, listings, groupId } = await sellWithErrors({ putListing: PROXY_REJECTION });
+    expect(listings.has(groupId)).toBe(true);
+    expect(device.getStatus(groupId).syncState).toBe('pending');
+  });
+
+  test('is sent at the next retry', async () => {
+    const { listings, groupId } = await sellWithErrors({ putListing: PROXY_REJECTION });
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(listings.get(groupId)?.male).toBe(7);
+  });
+
+  test('does not block the rest of the pass', async () => {
+    const { device, server, photos, groupId } = await connectDevice();
+    server.errors.putListing = PROXY_REJECTION;
+    await device.sellMales(groupId, 3);
+    await device.addPhoto(groupId);
+    expect(photos.size).toBe(1);
+  });
 });
+
+test.each([REJECTION, PROXY_REJECTION])(
+  'an unlisting that gets $status is retried',
+  async (error) => {
+    const { device, listings, groupId } = await sellWithErrors({ deleteListing: error }, 10);
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(listings.size).toBe(0);
+    expect(device.getStatus(groupId).syncState).toBe('none');
+  }
+);
 
 test('an unknown photo key is repaired although another request of its batch failed', async () => {
   const { device, fixture, listings, photos, groupId } = await connectDevice();

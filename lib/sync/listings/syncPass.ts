@@ -1,3 +1,4 @@
+import type { ApiError } from '@/lib/api/apiError';
 import type { RemotePhoto } from '@/lib/api/types';
 import { invalidateAcknowledgement, NOT_UPLOADED } from '@/lib/domain/listings/accountState';
 import {
@@ -54,6 +55,8 @@ export async function sendPendingChanges(scope: AccountScope): Promise<void> {
   let hasFetchedListings = false;
   const repairedGroupIds = new Set<string>();
   const visitedPhotoIds = new Set<string>();
+  /** These groups wait for the retry, and block no other request of this pass. */
+  const proxyErrors = new Map<string, ApiError>();
 
   /** Without the keys of another device's uploads, a `PUT` would drop them from the listing. */
   async function adoptRemoteKeys(groupIds: string[]): Promise<void> {
@@ -97,7 +100,8 @@ export async function sendPendingChanges(scope: AccountScope): Promise<void> {
       await fetchRemoteListings(scope);
       hasFetchedListings = true;
     }
-    await sendListings(scope, groupIds, context);
+    const errors = await sendListings(scope, groupIds, context);
+    errors.forEach((error, groupId) => proxyErrors.set(groupId, error));
   }
 
   /** Skips files that iCloud has not delivered. Failed photos go last, so that they block no other. */
@@ -115,16 +119,19 @@ export async function sendPendingChanges(scope: AccountScope): Promise<void> {
 
   for (;;) {
     await dropUnknownKeys();
-    const groupIds = listPendingGroupIds(scope.getContext());
+    const groupIds = listPendingGroupIds(scope.getContext()).filter((id) => !proxyErrors.has(id));
     if (groupIds.length > 0) {
       await sendBatch(groupIds.slice(0, BATCH_SIZE));
       continue;
     }
     await removeOutdatedListings(scope);
     const photo = await findNextPhoto();
-    if (!photo) return deleteExpiredPhotos(scope);
+    if (!photo) break;
     await uploadPhoto(scope, photo);
   }
+  await deleteExpiredPhotos(scope);
+  const [proxyError] = proxyErrors.values();
+  if (proxyError) throw proxyError;
 }
 
 /** Replaces the account state with the server's, so that every difference becomes pending. */
