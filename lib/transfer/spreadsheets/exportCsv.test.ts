@@ -95,3 +95,15 @@ test('a log entry has its local time and the keeper’s temperature unit', async
 test('no file is written for a table with no rows', async () => {
   expect(await exportText('sales', new FishRoomBuilder().records)).toBe('');
 });
+
+test.each([{ variant: 'Breeding pair' }, { notes: 'Priced per pair' }])(
+  'the exported prices of a group with %j import unchanged',
+  async (fields) => {
+    const builder = new FishRoomBuilder();
+    const prices = { costEach: 8, askingPrice: 20 };
+    builder.addGroup(builder.addTank('A1'), { male: 2, female: 2 }, { ...fields, ...prices });
+    const text = await exportText('stock', builder.records);
+    const { stockGroup } = await importSheet(new FishRoomBuilder(), text);
+    expect(stockGroup).toMatchObject([prices]);
+  }
+);

@@ -11,6 +11,8 @@ const MONEY_LAST = new RegExp(String.raw`^(.+?)\s*(?:\bfor\b|für|[/:=]|\s)\s*${
 const BASIS_PREFIX = /^(?:\/|(?:per|pro|for)\b)?\s*(?:(?:an?|the|each) )?/i;
 const EACH = /^(?:each|ea\.?)$/i;
 const ONE_FISH = /^(?:fish|head|piece|pc|shrimp|snail|single|stück)$/i;
+/** The headers of the stock export, whose prices are per fish whatever a group's name says. */
+const EXPORTED_HEADER = /^(?:Asking price|Cost each) \([A-Z]{3}\)$/;
 
 /** Each set's name, and its number of fish. */
 const SETS: [RegExp, number][] = [
@@ -48,7 +50,7 @@ export function parsePriceBasis(source: string): PriceBasis | undefined {
 /** The basis that a header such as `Price per pair`, `Trio price` or `Cost each` states. */
 export function findHeaderBasis(header: string): PriceBasis | undefined {
   const words = header.replace(/([a-z])([A-Z])|_/g, '$1 $2');
-  if (/(?:per |\/ ?)(?:fish|head)\b|stück/i.test(words)) return 1;
+  if (EXPORTED_HEADER.test(header) || /(?:per |\/ ?)(?:fish|head)\b|stück/i.test(words)) return 1;
   return listSetSizes(words)[0] ?? (/\b(?:each|ea)\b/i.test(words) ? 'each' : undefined);
 }
 

@@ -10,7 +10,8 @@ import type { RowReader } from './RowReader';
 type PriceField = 'askingPrice' | 'costEach';
 
 const SET_IN_NAME = /\b(?:pair|trio)s?\)?$/i;
-const SET_IN_NOTES = /(?:\bper |\/ ?|\bsold (?:as|in) (?:a )?|\bfor the )(?:pair|trio)s?\b/i;
+/** Matches `Price is per pair`, but neither `200 eggs per pair` nor a second price, `$20/pair`. */
+const SET_IN_NOTES = /(?:^|\bpriced?(?: is)? ?)(?:per |\/ ?|for the )(?:pair|trio)\b/i;
 
 /** The sizes of the sets, such as pairs, in which the row counts its fish. */
 function listRowSetSizes(row: RowReader): number[] {
@@ -37,7 +38,7 @@ function isMadeOfSets(counts: Counts, setSize: number): boolean {
 /** The basis that the price's own cell, the row's other cells or the header states. */
 function findStatedBasis(row: RowReader, field: PriceField, price: Price) {
   const headerBasis = row.sheet.conventions.priceHeaderBases[field];
-  if (price.basis || field === 'costEach') return price.basis ?? headerBasis;
+  if (price.basis || field === 'costEach' || headerBasis === 1) return price.basis ?? headerBasis;
   const unitText = row.getCell('priceUnit') || SET_IN_NOTES.exec(row.getCell('notes'))?.[0];
   const unitBasis = unitText ? (parsePriceBasis(unitText) ?? listSetSizes(unitText)[0]) : undefined;
   return unitBasis ?? headerBasis;
