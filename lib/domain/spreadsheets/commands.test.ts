@@ -99,6 +99,11 @@ test.each([
     'Tank,Species,Qty\nShed,,\n1,Guppy,3\nLoft,,\n1,Guppy,4',
   ],
   ['a genus column', 'Tank,Species,Qty\n1,wingei,7', 'Tank,Genus,Species,Qty\n1,Poecilia,wingei,7'],
+  [
+    'room headings and a rack column',
+    'Tank,Rack,Species,Qty\n1,A,Guppy,3\n1,B,Molly,4',
+    'Tank,Rack,Species,Qty\nShed,,,\n1,A,Guppy,3\nLoft,,,\n1,B,Molly,4',
+  ],
 ])(
   'a sheet with %s that version 1.0.0 imported adds no fish',
   async (_name, formerReading, text) => {
@@ -108,6 +113,34 @@ test.each([
     expect(getFishCount(builder)).toBe(7);
   }
 );
+
+test.each([
+  [
+    'room headings',
+    'Tank,Species,Qty\nShed,empty,\n1,Guppy,3',
+    'Tank,Species,Qty\nShed,,\n1,Guppy,3\n2,Molly,4',
+  ],
+  [
+    'a genus column',
+    'Tank,Species,Qty\n1,wingei,3',
+    'Tank,Genus,Species,Qty\n1,Poecilia,wingei,3\n2,Betta,rubra,4',
+  ],
+])(
+  'a sheet with %s that has grown since version 1.0.0 adds only its new fish',
+  async (_name, formerReading, text) => {
+    const builder = new FishRoomBuilder();
+    await importSheet(builder, formerReading);
+    await importSheet(builder, text);
+    expect(getFishCount(builder)).toBe(7);
+  }
+);
+
+test('a room that is added to a sheet is imported although it repeats an earlier row', async () => {
+  const builder = new FishRoomBuilder();
+  await importSheet(builder, 'Tank,Species,Qty\n1,Guppy,3');
+  await importSheet(builder, 'Tank,Species,Qty\n1,Guppy,3\nShed\n1,Guppy,4');
+  expect(getFishCount(builder)).toBe(7);
+});
 
 test('a room’s tank is not taken for another sheet’s tank of the same number', async () => {
   const builder = new FishRoomBuilder();

@@ -10,6 +10,11 @@ export function deriveImportId(type: RecordType, key: string): string {
   return createUuidV5(`${type}\n${key}`, IMPORT_NAMESPACE);
 }
 
+/** True when an import has ever created a record for `key`, even if it is deleted now. */
+export function hasImportedRecord(records: Records, type: RecordType, key: string): boolean {
+  return !!records[type].get(resolveImportId(records, type, key, () => true));
+}
+
 /**
  * The id of the record that an earlier import created for `key`, or else an unused id for it.
  * Ids derive from the spreadsheet's names, so they survive renames and moves. The id of a record

@@ -30,8 +30,10 @@ export interface ImportedStock {
   /** Rooms that have a row of their own, with no tank. */
   emptyRoomNames: string[];
   tanks: ImportedTank[];
-  /** In the spreadsheet's order, for the rows whose names can differ from those. */
+  /** Every row's, in the spreadsheet's order. Empty when none can differ from the current names. */
   formerNames: Map<ImportedGroup, FormerNames>;
+  /** The tank cells of the room headings, which version 1.0.0 imported as empty tanks. */
+  formerTankNames: string[];
 }
 
 export function getTankKey(tank: Pick<ImportedTank, 'roomName' | 'name' | 'ordinal'>): string {

@@ -19,7 +19,7 @@ import {
   type ImportedStock,
   type ImportedTank,
 } from './importedStock';
-import { deriveImportId, resolveImportId } from './importIds';
+import { deriveImportId, hasImportedRecord, resolveImportId } from './importIds';
 import { createOccurrenceCounter, getNameKey, getRoomName, selectTankOrdinals } from './tankKeys';
 
 export interface PlannedGroup {
@@ -82,8 +82,9 @@ function createGroupIdResolver(records: Records) {
 }
 
 /**
- * Pairs rows with the groups that an import created under their `formerNames`. Those names lack the
- * room, so the matches count only when most rows have one: a few can come from another spreadsheet.
+ * Pairs rows with the groups that an import created under their `formerNames`. Those names lack a
+ * heading's room, so such a match can come from another spreadsheet. It counts only when that
+ * import also made a tank of a heading, or when most rows have a match.
  */
 function* matchFormerImport(
   records: Records,
@@ -100,9 +101,15 @@ function* matchFormerImport(
       findGroup(records, resolveGroupId(tankKey, { ...source, commonName }))
     );
   });
-  const unmatchedRows = rows.filter((row) => !row.recordedGroup && formerGroups.has(row.source));
+  const unmatchedRows = rows.filter((row) => !row.recordedGroup);
   const matchCount = unmatchedRows.filter(({ source }) => formerGroups.get(source)).length;
-  if (matchCount * 2 <= unmatchedRows.length) return;
+  const isSameSpreadsheet =
+    stock.formerTankNames.length === 0 ||
+    matchCount * 2 > unmatchedRows.length ||
+    stock.formerTankNames.some((name) =>
+      hasImportedRecord(records, 'tank', getTankKey({ roomName: '', name, ordinal: 1 }))
+    );
+  if (!isSameSpreadsheet) return;
   for (const row of unmatchedRows) row.recordedGroup = formerGroups.get(row.source);
 }
 

@@ -39,6 +39,10 @@ export class RowReader {
     readonly section: Section = {}
   ) {}
 
+  omitSection(): RowReader {
+    return new RowReader(this.sheet, this.cells);
+  }
+
   hasColumn(field: Field): boolean {
     return this.sheet.columnIndexes.has(field);
   }

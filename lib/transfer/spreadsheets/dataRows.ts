@@ -45,6 +45,7 @@ export async function listDataRows(table: Table, sheet: SheetContext) {
 
   const dataRows: { line: number; row: RowReader }[] = [];
   const roomNames: string[] = [];
+  const formerTankNames: string[] = [];
   const errors: LineMessage[] = [];
   const warnings: LineMessage[] = [];
   let fillCells = createCellFiller(sheet);
@@ -65,6 +66,7 @@ export async function listDataRows(table: Table, sheet: SheetContext) {
       section = { room: name };
       fillCells = createCellFiller(sheet);
       if (parseRoomName(name)) roomNames.push(name);
+      formerTankNames.push(new RowReader(sheet, row.cells).getCell('tank'));
     }
   }
 
@@ -94,5 +96,5 @@ export async function listDataRows(table: Table, sheet: SheetContext) {
     }
     await yieldIfDue();
   }
-  return { dataRows, roomNames, errors, warnings };
+  return { dataRows, roomNames, formerTankNames, errors, warnings };
 }

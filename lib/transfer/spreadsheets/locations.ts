@@ -55,6 +55,10 @@ export function areTankNamesPerRack(rows: readonly RowReader[]): boolean {
   });
 }
 
+export function joinTankName(rack: string, tankName: string): string {
+  return rack ? `${rack}-${tankName}` : tankName;
+}
+
 /** Empty for the names that stand for no room. */
 export function parseRoomName(text: string): string {
   return /^(?:unassigned|no room)$/i.test(text) ? '' : text;
@@ -73,7 +77,7 @@ export function readLocation(row: RowReader, hasRackPrefix: boolean) {
   const tankName = row.getLabel('tank', MAX_NAME_LENGTH);
   const rack = tankName && row.getLabel('rack', MAX_NAME_LENGTH);
   if (rack && !hasRackPrefix) row.keepAsNote('rack');
-  const name = rack && hasRackPrefix ? `${rack}-${tankName}` : tankName;
+  const name = joinTankName(hasRackPrefix ? rack : '', tankName);
   if (name.length > MAX_NAME_LENGTH) {
     row.rejectCell('tank', `is longer than ${MAX_NAME_LENGTH} characters with its rack`);
   }

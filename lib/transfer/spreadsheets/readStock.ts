@@ -13,6 +13,7 @@ import { unescapeText } from './cellText';
 import { detectConventions } from './conventions';
 import { listDataRows, type LineMessage } from './dataRows';
 import { quoteText, RowError } from './errors';
+import { createFormerNameReader } from './formerNames';
 import { listUncountedColumns, type Layout } from './layout';
 import { areTankNamesPerRack, readLocation } from './locations';
 import type { Table } from './parseTable';
@@ -28,22 +29,6 @@ export interface StockReading extends ImportedStock {
   /** Cells that were kept as notes, and lines that hold no stock, such as titles and totals. */
   warnings: LineMessage[];
   assumptions: string[];
-}
-
-/** The names that version 1.0.0 read, for a row below a heading or with a genus column. */
-function findFormerNames(row: RowReader, tank: ImportedTank, group: ImportedGroup) {
-  const { room, rack } = row.section;
-  const commonName =
-    row.getCell('commonName') ||
-    row.getCell('scientificName') ||
-    row.getCell('epithet') ||
-    group.commonName;
-  if (!room && !rack && !row.hasColumn('genus')) return undefined;
-  return {
-    roomName: row.hasColumn('room') ? tank.roomName : '',
-    tankName: rack ? row.getCell('tank') : tank.name,
-    commonName,
-  };
 }
 
 /** The first row that states a value sets it. Returns false when `fields` contradict one. */
@@ -83,12 +68,17 @@ export async function readStock(
     const message = `The numbers under ${quoteText(header)} are kept as notes, not counted as fish. You can change that in Columns.`;
     sheet.addAssumption(`uncounted ${header}`, message);
   }
-  const { dataRows, roomNames, errors, warnings } = await listDataRows(table, sheet);
+  const { dataRows, roomNames, formerTankNames, errors, warnings } = await listDataRows(
+    table,
+    sheet
+  );
   const reading: StockReading = {
-    ...{ emptyRoomNames: roomNames, tanks: [], rows: [], formerNames: new Map() },
+    ...{ emptyRoomNames: roomNames, tanks: [], rows: [], formerNames: new Map(), formerTankNames },
     ...{ errors, warnings, assumptions: [] },
   };
-  const hasRackPrefix = areTankNamesPerRack(dataRows.map(({ row }) => row));
+  const rowReaders = dataRows.map(({ row }) => row);
+  const hasRackPrefix = areTankNamesPerRack(rowReaders);
+  const readFormerNames = createFormerNameReader(rowReaders);
   const tanks = new Map<string, ImportedTank>();
 
   function readRow(row: RowReader, line: number): void {
@@ -116,8 +106,7 @@ export async function readStock(
     if (group) {
       tank.groups.push(group);
       reading.rows.push({ line, tank, group });
-      const formerNames = findFormerNames(row, tank, group);
-      if (formerNames) reading.formerNames.set(group, formerNames);
+      if (readFormerNames) reading.formerNames.set(group, readFormerNames(row, tank, group));
     } else {
       addTankNotes(tank, listNoteLines(row));
     }
