@@ -5,19 +5,21 @@ import { DECIMAL_FIELDS } from './conventions';
 import { quoteText } from './errors';
 import { COUNT_FIELDS, type Column, type ColumnRole, type Layout } from './layout';
 import type { Table, TableRow } from './parseTable';
+import { parseQuantity } from './quantities';
 
 const NUMBER_ROLES = new Set<ColumnRole>([...COUNT_FIELDS, ...DECIMAL_FIELDS, 'saleQuantity']);
 const COUNT_ROLES = new Set<ColumnRole>(COUNT_FIELDS);
 const DECIMAL_ROLES = new Set<ColumnRole>(DECIMAL_FIELDS);
 const LOCATION_ROLES = new Set<ColumnRole>(['room', 'rack', 'tank']);
 const TEXT_ROLES = new Set<ColumnRole>([
-  ...(['commonName', 'scientificName', 'variant', 'sex', 'ageClass'] as const),
+  ...(['commonName', 'scientificName', 'variant', 'sex'] as const),
   ...(['source', 'lightingType', 'notes', 'tankNotes'] as const),
 ]);
 const BEFORE_THOUSANDS_COMMA = /(?:^|[^\w.,/-])[1-9]\d{0,2}$/;
 const AFTER_THOUSANDS_COMMA = /^\d{3}(?!\d)/;
 const BEFORE_DECIMAL_COMMA = /^[^\d.,]*\d+$/;
-const AFTER_DECIMAL_COMMA = /^\d\d?[^\d.,]*$/;
+/** Two digits and any unit, or one digit and a unit's symbol: `2 pregnant` is a note. */
+const AFTER_DECIMAL_COMMA = /^(?:\d\d[^\d.,]*|\d ?[^\d.,]{0,3})$/;
 const NUMBER_CELL = /^[$€£]?\d[\d.]*\+?$/;
 
 const ADVICE = 'Put quotation marks around text or numbers that hold a comma.';
@@ -83,10 +85,15 @@ async function createSplitFinder(rows: readonly TableRow[], { columns, headerInd
   function isShifted({ cells }: TableRow, index: number): boolean {
     const [role, nextRole] = [getRole(index), getRole(index + 1)];
     if (!NUMBER_ROLES.has(role) || LOCATION_ROLES.has(nextRole)) return false;
+    // `5,100% black` is a count and a note.
+    if (COUNT_ROLES.has(role) && !parseQuantity(`${cells[index]},${cells[index + 1]}`))
+      return false;
     const isWidest = hasShortRows && cells.length > maxWidth && soundRows.length * 2 >= rows.length;
+    // Joining the `1,200` of `1,200,Shy` would move text into a numeric column.
+    const fitsWhenJoined = !NUMBER_ROLES.has(nextRole) || !/^\D+$/.test(cells[index + 2] ?? '');
     return (
       cells[index + 1]?.startsWith('000') ||
-      (isWidest && cells.at(-1) !== '' && !COUNT_ROLES.has(nextRole)) ||
+      (isWidest && fitsWhenJoined && cells.at(-1) !== '' && !COUNT_ROLES.has(nextRole)) ||
       cells.some(
         (text, cellIndex) => cellIndex > index && isTextColumn[cellIndex] && NUMBER_CELL.test(text)
       )

@@ -35,7 +35,7 @@ test.each([
   ]);
 });
 
-test.each(['Guppy', 'Neon tetra', 'Panda cory'])(
+test.each(['Guppy', 'Neon tetra', 'Neon Tetra', 'Panda cory', 'Guppies', 'Oscar', 'Discus'])(
   '%s under Species is a common name',
   async (name) => {
     expect(await readGroups('Genus,Species', `Poecilia,${name}`)).toMatchObject([

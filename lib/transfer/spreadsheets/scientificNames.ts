@@ -1,12 +1,15 @@
 /** `sp.`, `cf. aeneus`, or a word with a Latin ending and an optional subspecies or locality. */
 const EPITHET =
   /^(?:(?:spp?|spec|cf|aff)\b|[a-z]*(?:[aeiox]|[aeinopruy]s|um|[aeo]r|on)(?:$| [a-z]*(?:[aei]|[iu]s|um)$| ["'“‘(]))/i;
-const BINOMIAL = /^[A-Z][a-z]+ [a-z]{3}/;
+/** `Neon tetra` has two Latin endings, but a subspecies never follows a capital. */
+const TWO_WORD_NAME = /^[A-Z][a-z]+ [A-Za-z][a-z]{2}/;
+/** Common names that have a Latin ending. The capital separates `Discus` from the epithet. */
+const COMMON_NAME =
+  /^(?:[A-Z][a-z]+ies|(?:Betta|Danio|Discus|Endler|Gourami|Koi|Medaka|Neon|Oscar|Pleco|Rasbora|Tetra)s?)$/;
 
 /** True for text that can follow a genus, such as `reticulata`, and false for `Guppy`. */
 export function isEpithet(text: string): boolean {
-  // `Neon tetra` has two Latin endings, but a subspecies never follows a capital.
-  return EPITHET.test(text) && !BINOMIAL.test(text);
+  return EPITHET.test(text) && !TWO_WORD_NAME.test(text) && !COMMON_NAME.test(text);
 }
 
 /** True for `Poecilia wingei` and `P. wingei` with the genus `Poecilia`. */

@@ -45,8 +45,10 @@ export function parseLabel(cells: readonly string[]): Label | undefined {
   const name = bareText.replace(ROOM_PREFIX, '');
   if (!name || name.length > MAX_NAME_LENGTH) return undefined;
   const meaning = name === bareText ? findMeaning(normalizeText(name)) : 'room';
-  // `#3` and `A3*` are tanks.
-  const isMarked = name !== text.replace(/\s+/g, ' ') && !(meaning === 'tank' && /\d/.test(name));
+  // `#3` is a tank, and the asterisk of `QT*` refers to a footnote.
+  const isMarked =
+    name !== text.replace(/\s+/g, ' ').replace(/ ?\*+$/, '') &&
+    !(meaning === 'tank' && /\d/.test(name));
   return { name, meaning, isMarked };
 }
 

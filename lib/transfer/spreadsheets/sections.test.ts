@@ -116,6 +116,12 @@ test.each([
   ['a named tank', 'Nemo,,\nDory,Guppy,3', ['/Nemo', '/Dory']],
   ['a tank above its fish', 'Office,,\n,Guppy,3', ['/Office']],
   ['a tank named after its room', 'Office,,\nKitchen,Guppy,3', ['/Office', '/Kitchen']],
+  [
+    'one of several tanks named after their rooms',
+    'Office,,\nLiving room,Guppy,3\nKitchen,,\nBedroom,Betta,1',
+    ['/Office', '/Living room', '/Kitchen', '/Bedroom'],
+  ],
+  ['a tank with a footnote', '1,Guppy,3\nQT*,,\n2,Molly,3', ['/1', '/QT*', '/2']],
   ['a tank marked empty', 'Office,empty,\n1,Guppy,3', ['/Office', '/1']],
 ])('%s is not a heading', async (_name, rows, expectedLocations) => {
   expect((await readLocations(HEADER, rows)).locations).toEqual(expectedLocations);
@@ -129,4 +135,42 @@ test('a name that could be either stays an empty tank, and the preview says so',
 
 test('a title is not a room in a sheet without other headings', async () => {
   expect((await readLocations('Garage', HEADER, '1,Guppy,3')).locations).toEqual(['/1']);
+});
+
+test.each([
+  ['first', 'Cardinal tetra,,\nGuppy,1,3\nMolly,1,5', 2],
+  ['later', 'Guppy,1,3\nGuppy,2,4\nCardinal tetra,,\nMolly,1,5', 4],
+])('a species with no tank or count in a %s row is not a room', async (_name, rows, line) => {
+  const { tanks, errors } = await readSheet(`Species,Tank,Qty\n${rows}`);
+  expect(new Set(tanks.map(({ roomName }) => roomName))).toEqual(new Set(['']));
+  expect(errors).toMatchObject([{ line }]);
+});
+
+test('unknown names in the species column are rooms when they head every section', async () => {
+  const { locations } = await readLocations('Species,Tank,Qty\nNorth\nGuppy,1,3\nSouth\nMolly,1,5');
+  expect(locations).toEqual(['North/1', 'South/1']);
+});
+
+test('tanks can be numbered after the room of their heading', async () => {
+  const { locations } = await readLocations(
+    HEADER,
+    'Shed',
+    'Shed 1,Guppy,3',
+    'Loft',
+    'Loft 1,Molly,5'
+  );
+  expect(locations).toEqual(['Shed/Shed 1', 'Loft/Loft 1']);
+});
+
+test('a name with a note that says it is empty is a tank', async () => {
+  const { locations } = await readLocations(`${HEADER},Notes`, 'Kitchen,,,cycling', '2,Molly,3,');
+  expect(locations).toEqual(['/Kitchen', '/2']);
+});
+
+test.each([
+  ['Top rack', 'rack'],
+  ['[Sump]', 'room'],
+])('the preview says that %s, which could be a tank, is read as a %s', async (label, kind) => {
+  const { assumptions } = await readLocations(HEADER, '1,Guppy,3', label, '2,Molly,5');
+  expect(assumptions).toEqual([expect.stringContaining(`on line 3 is read as the ${kind}`)]);
 });

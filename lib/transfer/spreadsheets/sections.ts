@@ -1,6 +1,6 @@
 import { createTimeSlicer } from '@/lib/utils/scheduling';
 
-import { BLANK_MARKER, DITTO_MARKER } from './cellText';
+import { BLANK_MARKER, DITTO_MARKER, EMPTY_TANK_MARKER } from './cellText';
 import { quoteText } from './errors';
 import { COUNT_FIELDS, SPECIES_FIELDS, type ColumnRole } from './layout';
 import type { TableRow } from './parseTable';
@@ -33,6 +33,7 @@ export interface Heading {
 interface Candidate extends Label {
   row: TableRow;
   isInTankColumn: boolean;
+  isInSpeciesColumn: boolean;
   isAboveHeader: boolean;
   /** No tank and no other candidate precedes it. */
   isFirst: boolean;
@@ -46,18 +47,25 @@ function isTankLike({ meaning, isMarked }: Label): boolean {
   return meaning === 'tank' && !isMarked;
 }
 
+/** True for a tank `Bedroom` below `Kitchen`, which is then a tank too. False for `Kitchen 1`. */
+function isNamedAfterOtherRoom(tankName: string, labelName: string): boolean {
+  const isOtherName = !tankName.toLowerCase().startsWith(labelName.toLowerCase());
+  return isOtherName && parseLabel([tankName])?.meaning === 'room';
+}
+
 /** Also returns the distinct tank names of the rows that are not candidates. */
 async function listCandidates(
   rows: readonly ClassifiedRow[],
   { columnIndexes, layout }: SheetContext
 ) {
-  const [roomIndex, rackIndex, speciesIndex, tankIndex = -1] = [
+  const [roomIndex, rackIndex, commonNameIndex, tankIndex = -1] = [
     'room',
     'rack',
     'commonName',
     'tank',
   ].map((field) => columnIndexes.get(field));
-  const hasSpeciesColumn = SPECIES_FIELDS.some((field) => columnIndexes.has(field));
+  const speciesIndexes = SPECIES_FIELDS.flatMap((field) => columnIndexes.get(field) ?? []);
+  const hasSpeciesColumn = speciesIndexes.length > 0;
   const isDetail = layout.columns.map(({ role }) => hasSpeciesColumn && DETAIL_ROLES.has(role));
   const yieldIfDue = createTimeSlicer();
   const candidates: Candidate[] = [];
@@ -75,10 +83,11 @@ async function listCandidates(
       (text, index) => !BLANK_MARKER.test(text) && (plainLabel || !isDetail[index])
     );
     if (!label || index === roomIndex) return undefined;
-    const isRoomInSpeciesColumn = index === speciesIndex && label.meaning === 'room';
+    const isRoomInSpeciesColumn = index === commonNameIndex && label.meaning === 'room';
     if (index > 0 && index !== tankIndex && !isRoomInSpeciesColumn) return undefined;
     if (!plainLabel && (index !== tankIndex || (label.meaning === 'unknown' && !label.isMarked)))
       return undefined;
+    if (!plainLabel && row.cells.some((text) => EMPTY_TANK_MARKER.test(text))) return undefined;
     if (kind === 'comment' && label.meaning !== 'room') return undefined;
     // Directly below another label, a tank's name is that label's first tank.
     if (isTankLike(label) && (!plainLabel || pendingCandidates.length > 0)) return undefined;
@@ -92,6 +101,7 @@ async function listCandidates(
       ...label,
       row,
       isInTankColumn: index === tankIndex,
+      isInSpeciesColumn: speciesIndexes.includes(index),
       isAboveHeader: next?.kind === 'repeatedHeader',
       isFirst: tankNames.size + candidates.length === 0,
     };
@@ -160,6 +170,7 @@ export async function findHeadings(
   const hasRepeatedNames = candidates.some(
     (candidate) => candidate.repeatsTankName && !isTankLike(candidate)
   );
+  const hasSeveralSections = !!openingLabel && candidates.length > 1;
   const hasSeveralRoomNames = candidates.filter(({ meaning }) => meaning === 'room').length > 1;
 
   function isHeading(candidate: Candidate): boolean {
@@ -170,7 +181,12 @@ export async function findHeadings(
     if (isTankLike(candidate)) return candidate === openingLabel || restartsNumbering(candidate);
     if (!firstTankRow)
       return meaning === 'room' && !!openingLabel && (isMarked || areTanksNumbered);
-    if (isMarked || candidate.isAboveHeader || candidate.repeatsTankName) return true;
+    if (isMarked || candidate.isAboveHeader) return true;
+    // A species with no tank and no count looks like a heading.
+    if (candidate.isInSpeciesColumn && meaning === 'unknown' && !hasSeveralSections) return false;
+    if (candidate.repeatsTankName || restartsNumbering(candidate)) return true;
+    if (meaning === 'room' && isNamedAfterOtherRoom(firstTankRow.cells[tankIndex] ?? '', name))
+      return false;
     if (meaning === 'room' && (areTanksNumbered || (openingLabel && hasSeveralRoomNames)))
       return true;
     if (isFirst) return areTanksNumbered || hasRepeatedNames || hasRestart;
@@ -181,10 +197,13 @@ export async function findHeadings(
   function reportAssumption(candidate: Candidate, heading: Heading | undefined): void {
     const { name, meaning, isMarked, isInTankColumn, firstTankRow, row } = candidate;
     const subject = `${quoteText(name)} on line ${row.line}`;
-    const isProven = isMarked || roomIndex !== undefined || (meaning === 'room' && !!openingLabel);
-    if (heading?.kind === 'room' && !isProven) {
-      const message = `${subject} is read as the room of the tanks below it. For an empty tank, write “empty” as its species.`;
-      addAssumption('room heading', message);
+    const isProven =
+      (isMarked && meaning !== 'tank') ||
+      (meaning !== 'rack' && roomIndex !== undefined) ||
+      (meaning === 'room' && !!openingLabel);
+    if (heading && heading.kind !== 'category' && !isProven) {
+      const message = `${subject} is read as the ${heading.kind} of the tanks below it. For an empty tank, write “empty” as its species.`;
+      addAssumption(`${heading.kind} heading`, message);
     }
     const isDoubtful = meaning === 'room' || (meaning === 'unknown' && areTanksNumbered);
     if (!heading && isDoubtful && isInTankColumn && firstTankRow && roomIndex === undefined) {
