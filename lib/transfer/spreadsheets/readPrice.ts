@@ -28,13 +28,6 @@ function listRowSetSizes(row: RowReader): number[] {
   return listSetSizes(texts.join(' '));
 }
 
-function isMadeOfSets(counts: Counts, setSize: number): boolean {
-  const { male, female, unsexed } = counts;
-  const total = sumCounts(counts);
-  if (unsexed === total) return total % setSize === 0;
-  return unsexed === 0 && Math.min(male, female) * setSize === total;
-}
-
 /** The basis that the price's own cell, the row's other cells or the header states. */
 function findStatedBasis(row: RowReader, field: PriceField, price: Price) {
   const headerBasis = row.sheet.conventions.priceHeaderBases[field];
@@ -44,27 +37,22 @@ function findStatedBasis(row: RowReader, field: PriceField, price: Price) {
   return unitBasis ?? headerBasis;
 }
 
-/** The number of fish that `price` is for. Undefined when the row mixes sets and other fish. */
+/** The number of fish that `price` is for. It is 1 unless the sheet states otherwise. */
 function resolveFishCount(row: RowReader, field: PriceField, price: Price, counts: Counts) {
   const basis = findStatedBasis(row, field, price);
   if (typeof basis === 'number') return basis;
-  const [setSize, otherSetSize] = listRowSetSizes(row);
+  const [setSize] = listRowSetSizes(row);
   if (!setSize) return 1;
 
   const { conventions, addAssumption } = row.sheet;
   const unitSize = conventions.isUnitColumn ? listSetSizes(row.getCell('sex'))[0] : undefined;
   if (unitSize) return unitSize;
-  if (basis === 'each') {
-    if (sumCounts(counts) > setSize) {
-      const message = `${row.describeCell(field)} is read as the price of one fish. For a pair or trio, write “per pair” or “per trio”.`;
-      addAssumption(`each ${field}`, message);
-    }
-    return 1;
+  // `each` beside a single pair can only mean each fish.
+  if (basis !== 'each' || sumCounts(counts) > setSize) {
+    const message = `${row.describeCell(field)} is read as the price of one fish. For a pair or trio, write “per pair” or “per trio”.`;
+    addAssumption(`set ${field}`, message);
   }
-  if (otherSetSize || !isMadeOfSets(counts, setSize)) return undefined;
-  const message = `${row.describeCell(field)} is read as the price of ${setSize} fish, since its row counts them in sets. For the price of one, write “per fish”.`;
-  addAssumption(`set ${field} ${setSize}`, message);
-  return setSize;
+  return 1;
 }
 
 /** The price of one fish. The price of several is divided, and its cell is kept in the notes. */
@@ -73,10 +61,6 @@ export function readPrice(row: RowReader, field: PriceField, counts: Counts): nu
   if (!price) return null;
   row.assertInRange(field, price.amount, RANGES.price);
   const fishCount = resolveFishCount(row, field, price, counts);
-  if (!fishCount) {
-    row.keepWithWarning(field, 'could be for one fish, or for a pair or trio');
-    return null;
-  }
   const { format, currencyNames, addAssumption } = row.sheet;
   const { amount, currency } = price;
   if (currency && !currencyNames.includes(currency.toUpperCase())) {
