@@ -81,7 +81,7 @@ export function ReadingTile({ control, reading, tank, previous }: ReadingTilePro
         hint={
           previous
             ? `Last ${formatReadingNumber(format, previous)} · ${format.formatDay(previous.date)}`
-            : 'Not tested yet'
+            : 'No earlier test'
         }
       />
     </Card>

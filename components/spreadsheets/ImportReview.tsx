@@ -43,6 +43,7 @@ export function ImportReview({ spreadsheet, onBack, onImported }: ImportReviewPr
   const { preview, readProgress, isImporting, importStatus, commitImport, cancelImport } =
     useImportPreview(table, layout);
   const additions = preview && describeAdditions(preview.summary, format);
+  const { roomCount, tankCount, groupCount, fishCount } = preview?.summary ?? {};
 
   function goBack() {
     if (isImporting) cancelImport();
@@ -83,10 +84,10 @@ export function ImportReview({ spreadsheet, onBack, onImported }: ImportReviewPr
         {!isLargeText && (
           <HeaderStats
             stats={[
-              { label: 'Rooms', value: preview?.summary.roomCount ?? '–' },
-              { label: 'Tanks', value: preview?.summary.tankCount ?? '–' },
-              { label: 'Groups', value: preview?.summary.groupCount ?? '–' },
-              { label: 'Fish', value: preview?.summary.fishCount ?? '–' },
+              { label: roomCount === 1 ? 'Room' : 'Rooms', value: roomCount ?? '–' },
+              { label: tankCount === 1 ? 'Tank' : 'Tanks', value: tankCount ?? '–' },
+              { label: groupCount === 1 ? 'Group' : 'Groups', value: groupCount ?? '–' },
+              { label: 'Fish', value: fishCount ?? '–' },
             ]}
           />
         )}

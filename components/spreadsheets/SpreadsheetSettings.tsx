@@ -20,7 +20,7 @@ export function SpreadsheetSettings() {
       <RowGroup>
         <ListRow
           title="Import a spreadsheet"
-          subtitle="Rooms, tanks and fish from a CSV file"
+          subtitle="Tanks and fish from a CSV file"
           icon={FileSpreadsheet}
           tone="orange"
           hasChevron
