@@ -36,15 +36,17 @@ export const scenes: Record<string, Scene> = {
   },
 
   async 'an import in progress'(app, capture) {
-    await app.launch();
-    await app.tap('Import a spreadsheet');
+    await app.launch('sample');
+    await app.openFromMore('Settings');
+    await app.tap(/^Import a spreadsheet/);
     await chooseSpreadsheet(app, 'fish-room.csv', STOCK_SHEET);
-    // A write that never ends holds the import at its last step.
+    // A promise that never settles blocks the import at its snapshot.
     await app.page.evaluate(() => {
-      devServices.storage.setMany = () => new Promise(() => undefined);
+      devServices.documents.move = () => new Promise(() => undefined);
     });
-    await app.tap(/^Import 4 tanks/);
+    await app.tap(/^Import \d/);
     await capture('import-progress');
+    await expect(app.getButton('Cancel')).toBeEnabled();
   },
 
   async 'pasting cells'(app, capture) {

@@ -54,6 +54,9 @@ export const scenes: Record<string, Scene> = {
     await expect(app.getText(/^Species lookup isn’t available/)).toBeVisible();
     await capture('group-form-offline');
     await app.tap(/^Selling/);
+    await app.getField('Show at most').fill('6');
+    await app.getText(/^Sales don’t lower/).scrollIntoViewIfNeeded();
+    await capture('group-form-sale-limit');
     await app.tap(/^Origin/);
     await app.getButton('Save and add another').scrollIntoViewIfNeeded();
     await capture('group-form-optional');
