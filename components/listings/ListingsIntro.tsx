@@ -22,7 +22,7 @@ export function ListingsIntro() {
           icon={RefreshCw}
           tone="green"
           title="Always up to date"
-          subtitle="Every sale changes the count online."
+          subtitle="Listings follow your stock, and end when it sells out."
         />
         <ListRow
           icon={Store}
