@@ -1,5 +1,6 @@
 import { FishRoomBuilder } from '@/dev/testing/FishRoomBuilder';
 import { EMPTY_RECORDS } from '@/lib/domain/records';
+import { pauseBackgroundWork } from '@/lib/utils/scheduling';
 
 import {
   createRecordFileParser,
@@ -92,4 +93,18 @@ test('rejects an endless line without buffering it', async () => {
   await expect(parseRecordFile('room', 'x'.repeat(2_000_000))).rejects.toMatchObject({
     reason: 'invalid',
   });
+});
+
+test('a serialized file is returned only once the pause after a touch is over', async () => {
+  jest.useFakeTimers();
+  const receiveText = jest.fn();
+  pauseBackgroundWork();
+  void serializeRecordFile('room', EMPTY_RECORDS.room).then(receiveText);
+
+  await jest.advanceTimersByTimeAsync(100);
+  expect(receiveText).not.toHaveBeenCalled();
+
+  await jest.runAllTimersAsync();
+  expect(receiveText).toHaveBeenCalled();
+  jest.useRealTimers();
 });

@@ -81,9 +81,13 @@ export async function serializeRecordFile<Type extends RecordType>(
   type: Type,
   table: RecordTable<RecordOf<Type>>
 ): Promise<string> {
+  const yieldIfDue = createBackgroundSlicer();
   const chunks: string[] = [];
   await writeRecordFile(type, table, (chunk) => void chunks.push(chunk));
-  return chunks.join('');
+  const text = chunks.join('');
+  // The join and the caller's write are each one long block, so a touch gets its turn between them.
+  await yieldIfDue();
+  return text;
 }
 
 export interface RecordFileParser<Type extends RecordType> {
