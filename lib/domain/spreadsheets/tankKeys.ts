@@ -1,8 +1,9 @@
 import type { Records } from '@/lib/domain/records';
 import type { Tank } from '@/lib/domain/schemas';
 import { memoizeSelector } from '@/lib/domain/selectors';
+import { compareByCreation } from '@/lib/domain/sortedList';
 import { findRoomOfTank, selectTanks, TANK_SOURCE_TYPES } from '@/lib/domain/tanks/selectors';
-import { compareStrings, normalizeText } from '@/lib/utils/text';
+import { normalizeText } from '@/lib/utils/text';
 
 /** Equal for names that differ only in case, accents or white space. */
 export function getNameKey(...names: (string | number)[]): string {
@@ -29,7 +30,7 @@ export const selectTankOrdinals = memoizeSelector(TANK_SOURCE_TYPES, (records) =
   const countOccurrence = createOccurrenceCounter();
   return new Map(
     [...selectTanks(records)]
-      .sort((left, right) => compareStrings(left.createdAt + left.id, right.createdAt + right.id))
+      .sort(compareByCreation)
       .map((tank) => [tank.id, countOccurrence(getNameKey(getRoomName(records, tank), tank.name))])
   );
 });

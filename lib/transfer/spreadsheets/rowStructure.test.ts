@@ -14,13 +14,16 @@ test.each([
   ['a price', 'Qty,Price,Notes', '3,4,', '1,$1,250.00,', '$1,250.00'],
   ['a decimal comma', 'Qty,Price,Notes', '3,4,', '1,6,50,', '6,50'],
   ['a decimal comma and a unit', 'Qty,Price,Notes', '3,4', '1,6,50 each', '6,50 each'],
-])('an unquoted comma with %s is an error', async (_name, headers, sound, split, number) => {
-  const { rows, errors } = await readSheet(
-    `Tank,Fish,${headers}\nA,Guppy,${sound}\nB,Koi,${split}`
-  );
-  expect(errors).toEqual([{ line: 3, message: expect.stringContaining(`“${number}” could be`) }]);
-  expect(rows).toHaveLength(1);
-});
+])(
+  'an unquoted comma with %s is an error',
+  async (_name, headers, validCells, splitCells, number) => {
+    const { rows, errors } = await readSheet(
+      `Tank,Fish,${headers}\nA,Guppy,${validCells}\nB,Koi,${splitCells}`
+    );
+    expect(errors).toEqual([{ line: 3, message: expect.stringContaining(`“${number}” could be`) }]);
+    expect(rows).toHaveLength(1);
+  }
+);
 
 test.each([
   ['tank numbers with leading zeros', 'Fish,Qty,Tank\nGuppy,3,001\nKoi,1,002'],
